@@ -1,0 +1,4 @@
+export * from './contact';
+export * from './idNumber';
+export * from './limits';
+export * from './schemas';

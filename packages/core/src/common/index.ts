@@ -1,0 +1,6 @@
+export * from './bogotaTime';
+export * from './errors';
+export * from './language';
+export * from './money';
+export * from './rotatingCode';
+export * from './schemas';

@@ -1,0 +1,67 @@
+import { z } from 'zod';
+import { MAX_AMOUNT_COP } from './money';
+
+export const DEFAULT_PAGE_SIZE = 50;
+export const MAX_PAGE_SIZE = 200;
+
+export const idSchema = z.uuid().toLowerCase();
+export const idParamsSchema = z.object({ id: idSchema });
+
+/** An ISO 8601 instant in a response. */
+export const timestampSchema = z.iso.datetime({ offset: true });
+
+/** An ISO 8601 instant in a request, bounded so that PostgreSQL and `Date` both accept it. */
+export const timestampInputSchema = timestampSchema.regex(
+  /^20\d\d-/,
+  'year must be between 2000 and 2099',
+);
+
+export const amountCopSchema = z.int().min(0).max(MAX_AMOUNT_COP);
+
+// PostgreSQL rejects NUL in text and jsonb, and unpaired surrogates in jsonb.
+const UNSTORABLE_CHARACTER_PATTERN = /[\0\ud800-\udfff]/u;
+
+/** Trimmed free text that PostgreSQL can store. Every text input starts from this schema. */
+export function createTextSchema(maxLength: number): z.ZodString {
+  return z
+    .string()
+    .trim()
+    .max(maxLength, { abort: true })
+    .normalize('NFC')
+    .refine(
+      (text) => !UNSTORABLE_CHARACTER_PATTERN.test(text),
+      'must not contain NUL or unpaired surrogate characters',
+    );
+}
+
+/** Text that `parseText` converts to its canonical form; a `null` result fails with `message`. */
+export function createParsedTextSchema(
+  parseText: (text: string) => string | null,
+  message: string,
+): z.ZodType<string, string> {
+  return createTextSchema(320).transform((text, context) => {
+    const parsedText = parseText(text);
+    if (parsedText === null) {
+      context.addIssue({ code: 'custom', message });
+      return z.NEVER;
+    }
+    return parsedText;
+  });
+}
+
+export const pageQuerySchema = z.object({
+  cursor: z.string().max(1000).optional(),
+  limit: z.coerce.number().int().min(1).max(MAX_PAGE_SIZE).default(DEFAULT_PAGE_SIZE),
+});
+export type PageQuery = z.infer<typeof pageQuerySchema>;
+
+export interface Page<Item> {
+  items: Item[];
+  nextCursor: string | null;
+}
+
+export function createPageSchema<Item extends z.ZodType>(
+  itemSchema: Item,
+): z.ZodObject<{ items: z.ZodArray<Item>; nextCursor: z.ZodNullable<z.ZodString> }> {
+  return z.object({ items: z.array(itemSchema), nextCursor: z.string().nullable() });
+}

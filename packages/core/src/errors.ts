@@ -1,0 +1,52 @@
+import { z } from 'zod';
+import { ACCOUNT_ERRORS } from './accounts/errors';
+import { COMMON_ERRORS } from './common/errors';
+import { EVENT_ERRORS } from './events/errors';
+import { PURCHASE_ERRORS } from './purchases/errors';
+import { WALLET_ERRORS } from './wallet/errors';
+
+/** Every error that the API returns, by code. */
+export const API_ERRORS = {
+  ...COMMON_ERRORS,
+  ...ACCOUNT_ERRORS,
+  ...EVENT_ERRORS,
+  ...PURCHASE_ERRORS,
+  ...WALLET_ERRORS,
+};
+
+export type ErrorCode = keyof typeof API_ERRORS;
+
+export const errorResponseSchema = z.object({
+  error: z.string().describe('English text'),
+  code: z.string().describe('Stable identifier that clients translate'),
+  details: z
+    .record(z.string(), z.union([z.string(), z.number(), z.array(z.string())]))
+    .optional()
+    .describe('Values for the translated message, such as `field` or `totalCop`'),
+});
+export type ErrorResponse = z.infer<typeof errorResponseSchema>;
+
+interface ApiErrorOptions {
+  /** Replaces the default English text of the code. */
+  message?: string;
+  details?: ErrorResponse['details'];
+}
+
+/** An expected failure that is reported to the client. Throwing it rolls back the transaction. */
+export class ApiError extends Error {
+  override readonly name = 'ApiError';
+  readonly code: ErrorCode;
+  readonly statusCode: number;
+  readonly details: ErrorResponse['details'];
+
+  constructor(code: ErrorCode, { message, details }: ApiErrorOptions = {}) {
+    super(message ?? API_ERRORS[code].message);
+    this.code = code;
+    this.statusCode = API_ERRORS[code].statusCode;
+    this.details = details;
+  }
+
+  toResponse(): ErrorResponse {
+    return { error: this.message, code: this.code, details: this.details };
+  }
+}

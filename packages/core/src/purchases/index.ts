@@ -1,0 +1,4 @@
+export * from './cardOrder';
+export * from './purchaseTenders';
+export * from './schemas';
+export * from './ticketSale';

@@ -1,0 +1,32 @@
+import { z } from 'zod';
+import { amountCopSchema, idSchema } from '../common/schemas';
+import { ticketSchema } from '../tickets/schemas';
+import { cardOrderSchema } from './cardOrder';
+import { MAX_TICKETS_PER_PURCHASE } from './ticketSale';
+
+export const purchaseRequestSchema = z.object({
+  ticketTypeId: idSchema,
+  quantity: z.int().min(1).max(MAX_TICKETS_PER_PURCHASE),
+  expectedTotalCop: amountCopSchema.describe('The total that the guest saw'),
+  paidBalance: amountCopSchema.default(0).describe('COP taken from the balance'),
+  paidCoins: amountCopSchema.default(0).describe('Number of coins spent'),
+});
+export type PurchaseRequest = z.infer<typeof purchaseRequestSchema>;
+
+export const purchaseSchema = cardOrderSchema.extend({
+  userId: idSchema,
+  venueId: idSchema,
+  totalCop: z.int(),
+  paidBalance: z.int(),
+  paidCoins: z.int(),
+  paidCard: z.int(),
+  coinsEarned: z.int(),
+  item: z.object({
+    kind: z.literal('tickets'),
+    eventId: idSchema,
+    ticketTypeId: idSchema,
+    quantity: z.int(),
+  }),
+  tickets: z.array(ticketSchema).describe('The issued tickets that the purchaser still owns'),
+});
+export type Purchase = z.infer<typeof purchaseSchema>;

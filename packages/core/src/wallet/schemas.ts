@@ -1,0 +1,27 @@
+import { z } from 'zod';
+import { timestampSchema } from '../common/schemas';
+import { cardOrderSchema, PAYMENT_METHODS } from '../purchases/cardOrder';
+import { MAX_TOP_UP_COP, MIN_TOP_UP_COP } from './limits';
+
+export const walletSchema = z.object({
+  balanceCop: z.int().describe('Includes heldBalanceCop'),
+  coins: z.int().describe('Includes pendingCoins and heldCoins; negative only after a reversal'),
+  pendingCoins: z.int().describe('Coins from receipts that the venue has not confirmed'),
+  heldBalanceCop: z.int().describe('Balance held by pending purchases'),
+  heldCoins: z.int().describe('Coins held by pending purchases'),
+  pendingTopUpCop: z.int().describe('Pending top-ups, which count toward the maximum balance'),
+  updatedAt: timestampSchema,
+});
+export type Wallet = z.infer<typeof walletSchema>;
+
+export const topUpRequestSchema = z.object({
+  amountCop: z.int().min(MIN_TOP_UP_COP).max(MAX_TOP_UP_COP),
+  paymentMethod: z.enum(PAYMENT_METHODS),
+});
+export type TopUpRequest = z.infer<typeof topUpRequestSchema>;
+
+export const topUpSchema = cardOrderSchema.extend({
+  amountCop: z.int(),
+  paymentMethod: z.enum(PAYMENT_METHODS),
+});
+export type TopUp = z.infer<typeof topUpSchema>;
