@@ -1,0 +1,230 @@
+CREATE TABLE "sessions" (
+	"token_hash" text PRIMARY KEY NOT NULL,
+	"user_id" uuid NOT NULL,
+	"last_used_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "users" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"name" text NOT NULL,
+	"email" text NOT NULL,
+	"email_verified_at" timestamp (3) with time zone,
+	"password_hash" text,
+	"phone" text,
+	"id_type" text,
+	"id_number" text,
+	"role" text DEFAULT 'guest' NOT NULL,
+	"staff_venue_id" uuid,
+	"language" text NOT NULL,
+	"biometric_enabled" boolean DEFAULT false NOT NULL,
+	"accepted_terms_at" timestamp (3) with time zone,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "users_email_unique" UNIQUE("email"),
+	CONSTRAINT "users_staff_have_a_venue" CHECK (("users"."role" in ('staff', 'manager')) = ("users"."staff_venue_id" is not null))
+);
+--> statement-breakpoint
+CREATE TABLE "audit_entries" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"actor_id" uuid NOT NULL,
+	"action" text NOT NULL,
+	"venue_id" uuid,
+	"target_id" uuid NOT NULL,
+	"details" jsonb DEFAULT '{}'::jsonb NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "card_payments" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"order_type" text NOT NULL,
+	"user_id" uuid NOT NULL,
+	"amount_cop" integer NOT NULL,
+	"payment_method" text NOT NULL,
+	"status" text DEFAULT 'open' NOT NULL,
+	"checkout_url" text,
+	"expires_at" timestamp (3) with time zone NOT NULL,
+	"next_poll_at" timestamp (3) with time zone,
+	"refund_error" text,
+	"created_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "door_scans" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"venue_id" uuid NOT NULL,
+	"staff_id" uuid NOT NULL,
+	"ticket_id" uuid,
+	"rejection_code" text,
+	"scanned_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "events" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"venue_id" uuid NOT NULL,
+	"title" text NOT NULL,
+	"starts_at" timestamp (3) with time zone NOT NULL,
+	"ends_at" timestamp (3) with time zone NOT NULL,
+	"genre" text NOT NULL,
+	"status" text DEFAULT 'scheduled' NOT NULL,
+	CONSTRAINT "events_end_after_start" CHECK ("events"."ends_at" > "events"."starts_at")
+);
+--> statement-breakpoint
+CREATE TABLE "ticket_types" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"event_id" uuid NOT NULL,
+	"name" text NOT NULL,
+	"price_cop" integer NOT NULL,
+	"credit_cop" integer NOT NULL,
+	"capacity" integer NOT NULL,
+	"sold" integer DEFAULT 0 NOT NULL,
+	"held" integer DEFAULT 0 NOT NULL,
+	"returnable" boolean NOT NULL,
+	"return_deadline_hours" integer NOT NULL,
+	"status" text DEFAULT 'on_sale' NOT NULL,
+	CONSTRAINT "ticket_types_credit_within_price" CHECK ("ticket_types"."credit_cop" between 0 and "ticket_types"."price_cop"),
+	CONSTRAINT "ticket_types_within_capacity" CHECK ("ticket_types"."sold" >= 0 and "ticket_types"."held" >= 0 and "ticket_types"."sold" + "ticket_types"."held" <= "ticket_types"."capacity")
+);
+--> statement-breakpoint
+CREATE TABLE "idempotency_keys" (
+	"user_id" uuid NOT NULL,
+	"key" text NOT NULL,
+	"request_hash" text NOT NULL,
+	"operation_id" uuid NOT NULL,
+	CONSTRAINT "idempotency_keys_user_id_key_pk" PRIMARY KEY("user_id","key")
+);
+--> statement-breakpoint
+CREATE TABLE "ledger_transfers" (
+	"id" bigint PRIMARY KEY GENERATED ALWAYS AS IDENTITY (sequence name "ledger_transfers_id_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
+	"type" text NOT NULL,
+	"unit" text NOT NULL,
+	"amount" integer NOT NULL,
+	"source_kind" text NOT NULL,
+	"source_id" uuid,
+	"destination_kind" text NOT NULL,
+	"destination_id" uuid,
+	"user_id" uuid,
+	"venue_id" uuid,
+	"ref_type" text NOT NULL,
+	"ref_id" uuid NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "ledger_transfers_positive_amount" CHECK ("ledger_transfers"."amount" > 0)
+);
+--> statement-breakpoint
+CREATE TABLE "photos" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"venue_id" uuid NOT NULL,
+	"content" "bytea" NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "purchases" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"user_id" uuid NOT NULL,
+	"venue_id" uuid NOT NULL,
+	"item" jsonb NOT NULL,
+	"total_cop" integer NOT NULL,
+	"paid_balance" integer NOT NULL,
+	"paid_coins" integer NOT NULL,
+	"paid_card" integer NOT NULL,
+	"coins_earned" integer NOT NULL,
+	"status" text NOT NULL,
+	"failure_code" text,
+	"created_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "tickets" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"ticket_type_id" uuid NOT NULL,
+	"event_id" uuid NOT NULL,
+	"venue_id" uuid NOT NULL,
+	"owner_id" uuid NOT NULL,
+	"purchase_id" uuid NOT NULL,
+	"status" text DEFAULT 'active' NOT NULL,
+	"qr_secret" text NOT NULL,
+	"used_at" timestamp (3) with time zone,
+	"credit_remaining_cop" integer DEFAULT 0 NOT NULL,
+	"price_cop" integer NOT NULL,
+	"credit_cop" integer NOT NULL,
+	"returnable" boolean NOT NULL,
+	"return_deadline_hours" integer NOT NULL,
+	"paid_coins" integer NOT NULL,
+	"paid_balance" integer NOT NULL,
+	"paid_card" integer NOT NULL,
+	CONSTRAINT "tickets_credit_within_grant" CHECK ("tickets"."credit_remaining_cop" between 0 and "tickets"."credit_cop")
+);
+--> statement-breakpoint
+CREATE TABLE "top_ups" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"user_id" uuid NOT NULL,
+	"amount_cop" integer NOT NULL,
+	"status" text DEFAULT 'pending' NOT NULL,
+	"failure_code" text,
+	"created_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "venues" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"name" text NOT NULL,
+	"category" text NOT NULL,
+	"lat" double precision NOT NULL,
+	"lng" double precision NOT NULL,
+	"address" text NOT NULL,
+	"neighborhood" text NOT NULL,
+	"city" text NOT NULL,
+	"hours" jsonb NOT NULL,
+	"tags" text[] NOT NULL,
+	"description" text NOT NULL,
+	"arrival_notes" text NOT NULL,
+	"photo_urls" text[] NOT NULL,
+	"accepts_reservations" boolean NOT NULL,
+	"stamp_goal" integer NOT NULL,
+	"stamp_minimum_cop" integer NOT NULL,
+	"stamp_reward_cop" integer NOT NULL,
+	"tax_id" text NOT NULL,
+	"commission_basis_points" integer NOT NULL,
+	"status" text DEFAULT 'active' NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "wallets" (
+	"user_id" uuid PRIMARY KEY NOT NULL,
+	"balance_cop" bigint DEFAULT 0 NOT NULL,
+	"confirmed_coins" bigint DEFAULT 0 NOT NULL,
+	"pending_coins" bigint DEFAULT 0 NOT NULL,
+	"held_balance_cop" integer DEFAULT 0 NOT NULL,
+	"held_coins" integer DEFAULT 0 NOT NULL,
+	"pending_top_up_cop" integer DEFAULT 0 NOT NULL,
+	"updated_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "wallets_balance_covers_holds" CHECK ("wallets"."balance_cop" >= "wallets"."held_balance_cop"),
+	CONSTRAINT "wallets_not_negative" CHECK (least("wallets"."pending_coins", "wallets"."held_balance_cop", "wallets"."held_coins", "wallets"."pending_top_up_cop") >= 0)
+);
+--> statement-breakpoint
+ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "users" ADD CONSTRAINT "users_staff_venue_id_venues_id_fk" FOREIGN KEY ("staff_venue_id") REFERENCES "public"."venues"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "audit_entries" ADD CONSTRAINT "audit_entries_actor_id_users_id_fk" FOREIGN KEY ("actor_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "audit_entries" ADD CONSTRAINT "audit_entries_venue_id_venues_id_fk" FOREIGN KEY ("venue_id") REFERENCES "public"."venues"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "card_payments" ADD CONSTRAINT "card_payments_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "events" ADD CONSTRAINT "events_venue_id_venues_id_fk" FOREIGN KEY ("venue_id") REFERENCES "public"."venues"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "ticket_types" ADD CONSTRAINT "ticket_types_event_id_events_id_fk" FOREIGN KEY ("event_id") REFERENCES "public"."events"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "photos" ADD CONSTRAINT "photos_venue_id_venues_id_fk" FOREIGN KEY ("venue_id") REFERENCES "public"."venues"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "purchases" ADD CONSTRAINT "purchases_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "tickets" ADD CONSTRAINT "tickets_ticket_type_id_ticket_types_id_fk" FOREIGN KEY ("ticket_type_id") REFERENCES "public"."ticket_types"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "tickets" ADD CONSTRAINT "tickets_owner_id_users_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "tickets" ADD CONSTRAINT "tickets_purchase_id_purchases_id_fk" FOREIGN KEY ("purchase_id") REFERENCES "public"."purchases"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "top_ups" ADD CONSTRAINT "top_ups_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "wallets" ADD CONSTRAINT "wallets_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+CREATE INDEX "sessions_user_index" ON "sessions" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "users_id_number_index" ON "users" USING btree ("id_number");--> statement-breakpoint
+CREATE INDEX "audit_entries_venue_index" ON "audit_entries" USING btree ("venue_id","id");--> statement-breakpoint
+CREATE INDEX "card_payments_status_index" ON "card_payments" USING btree ("status","expires_at");--> statement-breakpoint
+CREATE INDEX "card_payments_poll_index" ON "card_payments" USING btree ("next_poll_at") WHERE "card_payments"."next_poll_at" is not null;--> statement-breakpoint
+CREATE INDEX "events_venue_index" ON "events" USING btree ("venue_id","ends_at");--> statement-breakpoint
+CREATE INDEX "events_ends_at_index" ON "events" USING btree ("ends_at");--> statement-breakpoint
+CREATE INDEX "ticket_types_event_index" ON "ticket_types" USING btree ("event_id");--> statement-breakpoint
+CREATE INDEX "ledger_transfers_user_index" ON "ledger_transfers" USING btree ("user_id","id");--> statement-breakpoint
+CREATE INDEX "ledger_transfers_venue_index" ON "ledger_transfers" USING btree ("venue_id","created_at");--> statement-breakpoint
+CREATE INDEX "purchases_user_index" ON "purchases" USING btree ("user_id","id");--> statement-breakpoint
+CREATE UNIQUE INDEX "purchases_one_pending_index" ON "purchases" USING btree ("user_id",("item" ->> 'kind')) WHERE "purchases"."status" = 'pending';--> statement-breakpoint
+CREATE INDEX "tickets_owner_index" ON "tickets" USING btree ("owner_id","id");--> statement-breakpoint
+CREATE INDEX "tickets_event_index" ON "tickets" USING btree ("event_id");--> statement-breakpoint
+CREATE INDEX "tickets_purchase_index" ON "tickets" USING btree ("purchase_id");--> statement-breakpoint
+CREATE INDEX "top_ups_user_index" ON "top_ups" USING btree ("user_id","id");--> statement-breakpoint
+CREATE INDEX "venues_name_index" ON "venues" USING btree ("name","id");--> statement-breakpoint
+CREATE INDEX "venues_tax_id_index" ON "venues" USING btree ("tax_id");
