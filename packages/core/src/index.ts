@@ -1,4 +1,5 @@
 export * from './accounts';
+export * from './auditLog';
 export * from './common';
 export * from './door';
 export * from './errors';

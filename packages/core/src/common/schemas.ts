@@ -16,7 +16,15 @@ export const timestampInputSchema = timestampSchema.regex(
   'year must be between 2000 and 2099',
 );
 
-export const amountCopSchema = z.int().min(0).max(MAX_AMOUNT_COP);
+export function createIntegerSchema(min: number, max: number): z.ZodInt {
+  const rangeOptions = {
+    error: ({ input }: { input: unknown }) =>
+      `must be between ${min} and ${max}, received ${input}`,
+  };
+  return z.int().min(min, rangeOptions).max(max, rangeOptions);
+}
+
+export const amountCopSchema = createIntegerSchema(0, MAX_AMOUNT_COP);
 
 // PostgreSQL rejects NUL in text and jsonb, and unpaired surrogates in jsonb.
 const UNSTORABLE_CHARACTER_PATTERN = /[\0\ud800-\udfff]/u;

@@ -1,12 +1,12 @@
 import { z } from 'zod';
-import { amountCopSchema, idSchema } from '../common/schemas';
+import { amountCopSchema, createIntegerSchema, idSchema } from '../common/schemas';
 import { ticketSchema } from '../tickets/schemas';
 import { cardOrderSchema } from './cardOrder';
 import { MAX_TICKETS_PER_PURCHASE } from './ticketSale';
 
 export const purchaseRequestSchema = z.object({
   ticketTypeId: idSchema,
-  quantity: z.int().min(1).max(MAX_TICKETS_PER_PURCHASE),
+  quantity: createIntegerSchema(1, MAX_TICKETS_PER_PURCHASE),
   expectedTotalCop: amountCopSchema.describe('The total that the guest saw'),
   paidBalance: amountCopSchema.default(0).describe('COP taken from the balance'),
   paidCoins: amountCopSchema.default(0).describe('Number of coins spent'),

@@ -1,5 +1,6 @@
 export * from './coins';
 export * from './ledgerTypes';
 export * from './limits';
+export * from './maxBalance';
 export * from './schemas';
 export * from './spendableFunds';

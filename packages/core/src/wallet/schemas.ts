@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { timestampSchema } from '../common/schemas';
+import { createIntegerSchema, timestampSchema } from '../common/schemas';
 import { cardOrderSchema, PAYMENT_METHODS } from '../purchases/cardOrder';
 import { MAX_TOP_UP_COP, MIN_TOP_UP_COP } from './limits';
 
@@ -15,7 +15,7 @@ export const walletSchema = z.object({
 export type Wallet = z.infer<typeof walletSchema>;
 
 export const topUpRequestSchema = z.object({
-  amountCop: z.int().min(MIN_TOP_UP_COP).max(MAX_TOP_UP_COP),
+  amountCop: createIntegerSchema(MIN_TOP_UP_COP, MAX_TOP_UP_COP),
   paymentMethod: z.enum(PAYMENT_METHODS),
 });
 export type TopUpRequest = z.infer<typeof topUpRequestSchema>;

@@ -1,3 +1,4 @@
+import { ApiError } from '../errors';
 import type { Wallet } from './schemas';
 
 export interface SpendableFunds {
@@ -18,4 +19,17 @@ export function getSpendableFunds(
     balanceCop: wallet.balanceCop - wallet.heldBalanceCop + replacedPurchase.paidBalance,
     coins: Math.max(0, coins),
   };
+}
+
+export function assertSufficientFunds(
+  funds: SpendableFunds,
+  { paidBalance, paidCoins }: { paidBalance: number; paidCoins: number },
+): void {
+  if (paidCoins > funds.coins) {
+    throw new ApiError('insufficient_coins', { details: { spendableCoins: funds.coins } });
+  }
+  if (paidBalance > funds.balanceCop) {
+    const shortfallCop = paidBalance - funds.balanceCop;
+    throw new ApiError('insufficient_balance', { details: { shortfallCop } });
+  }
 }

@@ -1,0 +1,38 @@
+import { z } from 'zod';
+import { StartupError } from './startupError';
+
+const baseUrlSchema = z.url({ protocol: /^https?$/ }).transform((url) => url.replace(/\/+$/, ''));
+
+const configSchema = z.object({
+  DATABASE_URL: z.string().regex(/^postgres(ql)?:\/\//, 'must start with postgres://'),
+  HOST: z.string().default('0.0.0.0'),
+  PORT: z.coerce.number().int().min(1).max(65_535).default(3000),
+  PUBLIC_URL: baseUrlSchema,
+  LOG_LEVEL: z.enum(['debug', 'info', 'warn', 'error', 'silent']).default('info'),
+  PAYMENT_GATEWAY_URL: baseUrlSchema,
+  PAYMENT_GATEWAY_API_KEY: z.string(),
+  PAYMENT_GATEWAY_WEBHOOK_SECRET: z.string(),
+});
+export type Config = z.infer<typeof configSchema>;
+
+/** Parses `environment` with `schema`. An empty variable counts as unset. */
+export function parseEnvironment<Output>(
+  schema: z.ZodType<Output>,
+  environment: NodeJS.ProcessEnv,
+): Output {
+  const variables = Object.fromEntries(Object.entries(environment).filter(([, value]) => value));
+  const result = schema.safeParse(variables, {
+    error: (issue) => (issue.input === undefined ? 'is required' : undefined),
+  });
+  if (!result.success) {
+    const problems = result.error.issues.map(
+      ({ path, message }) => `${path.join('.')}: ${message}`,
+    );
+    throw new StartupError(`Invalid configuration. ${problems.join('; ')}`);
+  }
+  return result.data;
+}
+
+export function readConfig(environment: NodeJS.ProcessEnv): Config {
+  return parseEnvironment(configSchema, environment);
+}

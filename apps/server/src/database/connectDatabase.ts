@@ -1,0 +1,40 @@
+import { drizzle, type NodePgDatabase } from 'drizzle-orm/node-postgres';
+import pg from 'pg';
+import type { Logger } from '../adapters/logger';
+import { StartupError } from '../startupError';
+
+const POOL_SIZE = 10;
+const CONNECTION_TIMEOUT_MS = 60_000;
+
+/** The pool or an open transaction. A function that only reads accepts either. */
+export type Executor = NodePgDatabase;
+export type Database = Executor & { $client: pg.Pool };
+
+export function createExecutor<Client extends pg.Pool | pg.PoolClient>(
+  client: Client,
+): Executor & { $client: Client } {
+  return drizzle({ client, casing: 'snake_case' }) as Executor & { $client: Client };
+}
+
+export async function connectDatabase(databaseUrl: string, logger: Logger): Promise<Database> {
+  const pool = new pg.Pool({
+    connectionString: databaseUrl,
+    max: POOL_SIZE,
+    connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
+  });
+
+  // Without these listeners, a dropped connection is an uncaught exception.
+  function logConnectionError(error: Error): void {
+    logger.warn({ err: error }, 'Database connection lost');
+  }
+  pool.on('error', logConnectionError);
+  pool.on('connect', (client) => client.on('error', logConnectionError));
+
+  await pool.query('select 1').catch(async (error: NodeJS.ErrnoException) => {
+    await pool.end();
+    throw new StartupError(
+      `Cannot connect to PostgreSQL at DATABASE_URL: ${error.message || error.code}`,
+    );
+  });
+  return createExecutor(pool);
+}

@@ -1,0 +1,34 @@
+import type pg from 'pg';
+import { createExecutor, type Database, type Executor } from './connectDatabase';
+
+export type Transaction = Executor & { $client: pg.PoolClient };
+
+/**
+ * Runs `operation` in a transaction and rolls it back if `operation` throws.
+ *
+ * Rows are locked in this order, so that transactions cannot deadlock: idempotency key, wallets
+ * (by user id), the records that those users own (tickets before vouchers), ticket types (by id).
+ *
+ * Drizzle's own `transaction()` is not used: it leaks the connection when BEGIN fails.
+ */
+export async function runTransaction<Result>(
+  database: Database,
+  operation: (transaction: Transaction) => Promise<Result>,
+): Promise<Result> {
+  const client = await database.$client.connect();
+  let connectionError: Error | undefined;
+  try {
+    await client.query('begin');
+    const result = await operation(createExecutor(client));
+    await client.query('commit');
+    return result;
+  } catch (error) {
+    await client.query('rollback').catch((rollbackError: Error) => {
+      connectionError = rollbackError;
+    });
+    throw error;
+  } finally {
+    // The pool discards a client that is released with an error.
+    client.release(connectionError);
+  }
+}

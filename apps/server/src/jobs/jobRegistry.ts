@@ -1,0 +1,14 @@
+import { deleteExpiredSessionsJob } from '../modules/accounts/sessions';
+import { expireCardPaymentsJob } from '../modules/cardPayments/expireCardPayments';
+import { pollCardPaymentsJob } from '../modules/cardPayments/pollCardPayments';
+import { refundCardPaymentJob } from '../modules/cardPayments/refundCardPayment';
+import { settleCardPaymentJob } from '../modules/cardPayments/settleCardPayment';
+import type { Job, RecurringJob } from './job';
+
+export const QUEUED_JOBS: Job<unknown>[] = [refundCardPaymentJob, settleCardPaymentJob];
+
+export const RECURRING_JOBS: RecurringJob[] = [
+  deleteExpiredSessionsJob,
+  expireCardPaymentsJob,
+  pollCardPaymentsJob,
+];

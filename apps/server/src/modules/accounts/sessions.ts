@@ -1,0 +1,83 @@
+import { createHash, randomBytes } from 'node:crypto';
+import { ApiError, DAY_MS, HOUR_MS, type Role, type Session } from '@cocuyo/core';
+import { and, eq, gt, lte } from 'drizzle-orm';
+import type { Executor } from '../../database/connectDatabase';
+import type { Dependencies } from '../../dependencies';
+import { EVERY_HOUR, type RecurringJob } from '../../jobs/job';
+import { sessions, type UserRow, users } from './tables';
+import { toUser } from './users';
+
+const SESSION_LIFETIME_MS = 90 * DAY_MS;
+
+// `lastUsedAt` is written at most this often, so that most requests only read the session.
+const LAST_USE_RESOLUTION_MS = HOUR_MS;
+
+/** The user who makes a request. Role and venue are read from the database every time. */
+export interface Actor {
+  id: string;
+  role: Role;
+  staffVenueId: string | null;
+  sessionTokenHash: string;
+}
+
+export function generateToken(): string {
+  return randomBytes(32).toString('base64url');
+}
+
+export function hashToken(token: string): string {
+  return createHash('sha256').update(token).digest('hex');
+}
+
+function getExpiryCutoff(now: Date): Date {
+  return new Date(now.getTime() - SESSION_LIFETIME_MS);
+}
+
+export async function createSession(
+  executor: Executor,
+  user: UserRow,
+  now: Date,
+): Promise<Session> {
+  const token = generateToken();
+  await executor
+    .insert(sessions)
+    .values({ tokenHash: hashToken(token), userId: user.id, lastUsedAt: now });
+  return { token, user: toUser(user) };
+}
+
+export async function authenticateSession(
+  { database, clock }: Dependencies,
+  token: string,
+): Promise<Actor> {
+  const now = clock.getNow();
+  const sessionTokenHash = hashToken(token);
+  const isThisSession = eq(sessions.tokenHash, sessionTokenHash);
+  const [session] = await database
+    .select({
+      user: { id: users.id, role: users.role, staffVenueId: users.staffVenueId },
+      lastUsedAt: sessions.lastUsedAt,
+    })
+    .from(sessions)
+    .innerJoin(users, eq(users.id, sessions.userId))
+    .where(and(isThisSession, gt(sessions.lastUsedAt, getExpiryCutoff(now))));
+  if (!session) {
+    throw new ApiError('invalid_session');
+  }
+  if (now.getTime() - session.lastUsedAt.getTime() > LAST_USE_RESOLUTION_MS) {
+    await database.update(sessions).set({ lastUsedAt: now }).where(isThisSession);
+  }
+  return { ...session.user, sessionTokenHash };
+}
+
+export async function deleteSession(executor: Executor, tokenHash: string): Promise<void> {
+  await executor.delete(sessions).where(eq(sessions.tokenHash, tokenHash));
+}
+
+export const deleteExpiredSessionsJob: RecurringJob = {
+  name: 'deleteExpiredSessions',
+  schedule: EVERY_HOUR,
+  async run({ database, clock }) {
+    await database
+      .delete(sessions)
+      .where(lte(sessions.lastUsedAt, getExpiryCutoff(clock.getNow())));
+  },
+};

@@ -1,0 +1,24 @@
+import type { Session, SignUpRequest } from '@cocuyo/core';
+import { runTransaction } from '../../database/runTransaction';
+import type { Dependencies } from '../../dependencies';
+import { hashPassword } from './passwords';
+import { createSession } from './sessions';
+import { insertUser } from './users';
+
+export async function signUp(
+  { database, clock }: Dependencies,
+  { password, acceptedTerms, ...profile }: SignUpRequest,
+): Promise<Session> {
+  const passwordHash = await hashPassword(password);
+  const now = clock.getNow();
+
+  return runTransaction(database, async (transaction) => {
+    const user = await insertUser(transaction, {
+      ...profile,
+      passwordHash,
+      acceptedTermsAt: now,
+      createdAt: now,
+    });
+    return createSession(transaction, user, now);
+  });
+}

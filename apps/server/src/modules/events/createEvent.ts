@@ -1,0 +1,33 @@
+import { ApiError, type CreateEventRequest, hasEventEnded, type VenueEvent } from '@cocuyo/core';
+import { generateId } from '../../database/columns';
+import type { Dependencies } from '../../dependencies';
+import type { Actor } from '../accounts/sessions';
+import { assertManagesVenue } from '../accounts/venueAccess';
+import { getVenueRow } from '../venues/venueQueries';
+import { getEvent } from './eventQueries';
+import { events } from './tables';
+
+export async function createEvent(
+  { database, clock }: Dependencies,
+  actor: Actor,
+  request: CreateEventRequest,
+): Promise<VenueEvent> {
+  assertManagesVenue(actor, request.venueId);
+  const venue = await getVenueRow(database, request.venueId);
+  if (hasEventEnded(request, clock.getNow())) {
+    throw new ApiError('invalid_input', {
+      message: `endsAt: must be in the future, received ${request.endsAt}`,
+      details: { field: 'endsAt' },
+    });
+  }
+
+  const id = generateId();
+  await database.insert(events).values({
+    ...request,
+    id,
+    venueId: venue.id,
+    startsAt: new Date(request.startsAt),
+    endsAt: new Date(request.endsAt),
+  });
+  return getEvent(database, id);
+}

@@ -1,0 +1,62 @@
+import type { LedgerEntryType, LedgerRefType } from '@cocuyo/core';
+import type { Transaction } from '../../database/runTransaction';
+import { ACCOUNT_UNITS, type LedgerAccount } from './accounts';
+import { ledgerTransfers } from './tables';
+import { updateRunningBalances } from './updateRunningBalances';
+
+export interface Transfer {
+  type: LedgerEntryType;
+  source: LedgerAccount;
+  destination: LedgerAccount;
+  /** In the accounts' unit. A transfer of 0 is omitted. */
+  amount: number;
+}
+
+/** The operation to which a group of transfers belongs. */
+export interface Posting {
+  /** The user in whose wallet activity the transfers appear. */
+  userId: string | null;
+  venueId: string | null;
+  refType: LedgerRefType;
+  refId: string;
+  createdAt: Date;
+}
+
+function toTransferRow(
+  posting: Posting,
+  { type, source, destination, amount }: Transfer,
+): typeof ledgerTransfers.$inferInsert {
+  const unit = ACCOUNT_UNITS[source.kind];
+  if (unit !== ACCOUNT_UNITS[destination.kind]) {
+    throw new Error(`source ${source.kind} and destination ${destination.kind} differ in unit`);
+  }
+  return {
+    ...posting,
+    type,
+    unit,
+    amount,
+    sourceKind: source.kind,
+    sourceId: source.id,
+    destinationKind: destination.kind,
+    destinationId: destination.id,
+  };
+}
+
+/**
+ * The only writer of the ledger: appends `transfers` and updates the running balances that they
+ * change. The caller checks funds under the wallet's lock; CHECK constraints are the backstop.
+ */
+export async function postTransfers(
+  transaction: Transaction,
+  posting: Posting,
+  transfers: Transfer[],
+): Promise<void> {
+  const nonZeroTransfers = transfers.filter((transfer) => transfer.amount !== 0);
+  if (nonZeroTransfers.length === 0) {
+    return;
+  }
+  await updateRunningBalances(transaction, nonZeroTransfers, posting.createdAt);
+  await transaction
+    .insert(ledgerTransfers)
+    .values(nonZeroTransfers.map((transfer) => toTransferRow(posting, transfer)));
+}

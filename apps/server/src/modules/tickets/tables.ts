@@ -1,0 +1,51 @@
+import type { TicketStatus } from '@cocuyo/core';
+import { sql } from 'drizzle-orm';
+import { boolean, check, index, integer, pgTable, text, uuid } from 'drizzle-orm/pg-core';
+import { createTimestampColumn, generateId } from '../../database/columns';
+import { users } from '../accounts/tables';
+import { ticketTypes } from '../events/tables';
+import { purchases } from '../purchases/tables';
+
+export const tickets = pgTable(
+  'tickets',
+  {
+    id: uuid().primaryKey().$defaultFn(generateId),
+    ticketTypeId: uuid()
+      .notNull()
+      .references(() => ticketTypes.id),
+    // Copied from the ticket type, whose own foreign keys guarantee them.
+    eventId: uuid().notNull(),
+    venueId: uuid().notNull(),
+    ownerId: uuid()
+      .notNull()
+      .references(() => users.id),
+    purchaseId: uuid()
+      .notNull()
+      .references(() => purchases.id),
+    status: text().$type<Exclude<TicketStatus, 'expired'>>().notNull().default('active'),
+    qrSecret: text().notNull(),
+    usedAt: createTimestampColumn(),
+    creditRemainingCop: integer().notNull().default(0),
+
+    // The terms at the time of the purchase.
+    priceCop: integer().notNull(),
+    creditCop: integer().notNull(),
+    returnable: boolean().notNull(),
+    returnDeadlineHours: integer().notNull(),
+
+    // This ticket's share of each of the purchase's tenders.
+    paidCoins: integer().notNull(),
+    paidBalance: integer().notNull(),
+    paidCard: integer().notNull(),
+  },
+  (table) => [
+    index('tickets_owner_index').on(table.ownerId, table.id),
+    index('tickets_event_index').on(table.eventId),
+    index('tickets_purchase_index').on(table.purchaseId),
+    check(
+      'tickets_credit_within_grant',
+      sql`${table.creditRemainingCop} between 0 and ${table.creditCop}`,
+    ),
+  ],
+);
+export type TicketRow = typeof tickets.$inferSelect;

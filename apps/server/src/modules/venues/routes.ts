@@ -1,0 +1,49 @@
+import {
+  createPageSchema,
+  createVenueRequestSchema,
+  idParamsSchema,
+  managedVenueSchema,
+  pageQuerySchema,
+  venueSchema,
+} from '@cocuyo/core';
+import type { RoutePlugin } from '../../dependencies';
+import { createVenue } from './createVenue';
+import { getVenueRow, listVenues } from './venueQueries';
+
+export const venueRoutes: RoutePlugin = async (server, { dependencies }) => {
+  server.get(
+    '/venues',
+    {
+      config: { access: 'authenticated' },
+      schema: {
+        summary: 'List the active venues by name',
+        querystring: pageQuerySchema,
+        response: { 200: createPageSchema(venueSchema) },
+      },
+    },
+    (request) => listVenues(dependencies.database, request.query),
+  );
+
+  server.get(
+    '/venues/:id',
+    {
+      config: { access: 'authenticated' },
+      schema: { summary: 'Get a venue', params: idParamsSchema, response: { 200: venueSchema } },
+    },
+    (request) => getVenueRow(dependencies.database, request.params.id),
+  );
+
+  server.post(
+    '/admin/venues',
+    {
+      config: { access: ['admin'] },
+      schema: {
+        summary: 'Create a venue',
+        body: createVenueRequestSchema,
+        response: { 201: managedVenueSchema },
+      },
+    },
+    async (request, reply) =>
+      reply.status(201).send(await createVenue(dependencies, request.actor, request.body)),
+  );
+};

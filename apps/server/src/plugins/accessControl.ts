@@ -1,0 +1,41 @@
+import { ApiError, type Role } from '@cocuyo/core';
+import type { FastifyInstance } from 'fastify';
+import type { Dependencies } from '../dependencies';
+import { type Actor, authenticateSession } from '../modules/accounts/sessions';
+
+/** Who may call a route: anyone, any signed-in user, or the listed roles. */
+export type Access = 'public' | 'authenticated' | readonly Role[];
+
+declare module 'fastify' {
+  interface FastifyContextConfig {
+    access?: Access;
+  }
+  interface FastifyRequest {
+    /** The signed-in user. It is not set on public routes. */
+    actor: Actor;
+  }
+}
+
+export const VENUE_STAFF_ROLES = ['staff', 'manager'] as const;
+export const MANAGEMENT_ROLES = ['manager', 'admin'] as const;
+
+/** Enforces each route's `config.access`. A route that declares none is denied to everyone. */
+export function registerAccessControl(server: FastifyInstance, dependencies: Dependencies): void {
+  server.decorateRequest('actor');
+
+  // preParsing precedes reading the body, so an anonymous upload is refused without being read.
+  server.addHook('preParsing', async (request) => {
+    const { access = [] } = request.routeOptions.config;
+    if (access === 'public' || request.is404) {
+      return;
+    }
+    const token = /^Bearer (\S+)$/i.exec(request.headers.authorization ?? '')?.[1];
+    if (!token) {
+      throw new ApiError('invalid_session');
+    }
+    request.actor = await authenticateSession(dependencies, token);
+    if (access !== 'authenticated' && !access.includes(request.actor.role)) {
+      throw new ApiError('forbidden');
+    }
+  });
+}

@@ -1,0 +1,13 @@
+/** A problem that the operator must correct; its message names the variable concerned. */
+export class StartupError extends Error {
+  override readonly name = 'StartupError';
+}
+
+/** Prints a `StartupError` without a stack trace and exits. Any other error is rethrown. */
+export function exitOnStartupError(error: unknown): never {
+  if (error instanceof StartupError) {
+    console.error(error.message);
+    process.exit(1);
+  }
+  throw error;
+}
