@@ -12,6 +12,8 @@ const configSchema = z.object({
   PAYMENT_GATEWAY_URL: baseUrlSchema,
   PAYMENT_GATEWAY_API_KEY: z.string(),
   PAYMENT_GATEWAY_WEBHOOK_SECRET: z.string(),
+  SMTP_URL: z.url({ protocol: /^smtps?$/ }),
+  MAIL_FROM: z.string(),
 });
 export type Config = z.infer<typeof configSchema>;
 

@@ -1,6 +1,7 @@
 import type { FastifyPluginAsyncZod } from 'fastify-type-provider-zod';
 import type { Clock } from './adapters/clock';
 import type { Logger } from './adapters/logger';
+import type { Mailer } from './adapters/mailer';
 import type { PaymentGateway } from './adapters/paymentGateway';
 import type { Database } from './database/connectDatabase';
 
@@ -14,6 +15,7 @@ export interface Dependencies {
   database: Database;
   clock: Clock;
   logger: Logger;
+  mailer: Mailer;
   paymentGateway: PaymentGateway;
   settings: Settings;
 }

@@ -1,6 +1,7 @@
 import { createHttpPaymentGateway } from './adapters/httpPaymentGateway';
 import { systemClock } from './adapters/clock';
 import { createLogger } from './adapters/logger';
+import { createSmtpMailer } from './adapters/smtpMailer';
 import { readConfig } from './config';
 import { connectDatabase } from './database/connectDatabase';
 import { migrateDatabase } from './database/migrateDatabase';
@@ -18,6 +19,7 @@ async function startProductionServer(): Promise<void> {
       database,
       logger,
       clock: systemClock,
+      mailer: createSmtpMailer({ url: config.SMTP_URL, from: config.MAIL_FROM }, logger),
       paymentGateway: createHttpPaymentGateway({
         url: config.PAYMENT_GATEWAY_URL,
         apiKey: config.PAYMENT_GATEWAY_API_KEY,

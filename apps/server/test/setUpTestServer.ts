@@ -17,6 +17,7 @@ export function setUpTestServer() {
   beforeEach(({ onTestFailed }) => {
     testContext.clock.setTime(TEST_START_TIME);
     testContext.cardProcessor.availability = 'available';
+    testContext.mailer.isAvailable = true;
     testContext.logLines.length = 0;
     onTestFailed(() => {
       const errorLines = testContext.logLines.filter(

@@ -14,6 +14,7 @@ import { migrateDatabase } from '../src/database/migrateDatabase';
 import { RECURRING_JOBS } from '../src/jobs/jobRegistry';
 import { createRunnerOptions } from '../src/jobs/jobRunner';
 import { TestClock } from './TestClock';
+import { TestMailer } from './TestMailer';
 
 /**
  * Starts the real server on a new database and a free loopback port, with the stand-ins of dev/.
@@ -31,7 +32,16 @@ export async function startTestServer({ clock = new TestClock() } = {}) {
   const cardProcessor = new FakeCardProcessor();
   const paymentGateway = createHttpPaymentGateway(await cardProcessor.start());
 
-  const dependencies = { database, clock, logger, paymentGateway, settings: { publicUrl: '' } };
+  const mailer = new TestMailer();
+
+  const dependencies = {
+    mailer,
+    database,
+    clock,
+    logger,
+    paymentGateway,
+    settings: { publicUrl: '' },
+  };
   const server = buildServer(dependencies);
   const url = await server.listen({ host: '127.0.0.1', port: 0 });
   dependencies.settings.publicUrl = url;
@@ -44,6 +54,7 @@ export async function startTestServer({ clock = new TestClock() } = {}) {
     databaseUrl,
     clock,
     cardProcessor,
+    mailer,
     logLines,
 
     /** Runs every recurring job once, then every queued job that is due. */

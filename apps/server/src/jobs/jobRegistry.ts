@@ -3,12 +3,20 @@ import { expireCardPaymentsJob } from '../modules/cardPayments/expireCardPayment
 import { pollCardPaymentsJob } from '../modules/cardPayments/pollCardPayments';
 import { refundCardPaymentJob } from '../modules/cardPayments/refundCardPayment';
 import { settleCardPaymentJob } from '../modules/cardPayments/settleCardPayment';
+import { deleteUndeliveredMailJob, sendMailJob } from '../modules/mail/enqueueMail';
+import { deleteEndedRateLimitWindowsJob } from '../modules/rateLimits/consumeRateLimit';
 import type { Job, RecurringJob } from './job';
 
-export const QUEUED_JOBS: Job<unknown>[] = [refundCardPaymentJob, settleCardPaymentJob];
+export const QUEUED_JOBS: Job<unknown>[] = [
+  sendMailJob,
+  refundCardPaymentJob,
+  settleCardPaymentJob,
+];
 
 export const RECURRING_JOBS: RecurringJob[] = [
+  deleteEndedRateLimitWindowsJob,
   deleteExpiredSessionsJob,
+  deleteUndeliveredMailJob,
   expireCardPaymentsJob,
   pollCardPaymentsJob,
 ];
