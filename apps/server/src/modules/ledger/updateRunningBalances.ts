@@ -1,6 +1,7 @@
 import { eq, sql } from 'drizzle-orm';
 import type { Transaction } from '../../database/runTransaction';
 import { tickets } from '../tickets/tables';
+import { vouchers } from '../vouchers/tables';
 import { wallets } from '../wallets/tables';
 import type { AccountKind } from './accounts';
 import type { Transfer } from './postTransfers';
@@ -49,5 +50,17 @@ export async function updateRunningBalances(
       .update(tickets)
       .set({ creditRemainingCop: sql`${tickets.creditRemainingCop} + ${creditChange}` })
       .where(eq(tickets.id, ticketId));
+  }
+
+  for (const voucherId of listAccountIds(transfers, ['voucher_purchased', 'voucher_reward'])) {
+    const purchasedChange = calculateNetChange(transfers, 'voucher_purchased', voucherId);
+    const rewardChange = calculateNetChange(transfers, 'voucher_reward', voucherId);
+    await transaction
+      .update(vouchers)
+      .set({
+        purchasedCop: sql`${vouchers.purchasedCop} + ${purchasedChange}`,
+        rewardCop: sql`${vouchers.rewardCop} + ${rewardChange}`,
+      })
+      .where(eq(vouchers.id, voucherId));
   }
 }
