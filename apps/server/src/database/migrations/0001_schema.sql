@@ -198,6 +198,28 @@ CREATE TABLE "venues" (
 	"created_at" timestamp (3) with time zone NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "voucher_scans" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"voucher_id" uuid NOT NULL,
+	"time_step" integer NOT NULL,
+	"expires_at" timestamp (3) with time zone NOT NULL,
+	"redeemed_at" timestamp (3) with time zone
+);
+--> statement-breakpoint
+CREATE TABLE "vouchers" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"owner_id" uuid NOT NULL,
+	"venue_id" uuid NOT NULL,
+	"qr_secret" text NOT NULL,
+	"purchased_cop" bigint DEFAULT 0 NOT NULL,
+	"reward_cop" bigint DEFAULT 0 NOT NULL,
+	"stamps" integer DEFAULT 0 NOT NULL,
+	"stamp_dates" text[] DEFAULT '{}' NOT NULL,
+	"completed_cards" jsonb DEFAULT '[]'::jsonb NOT NULL,
+	"unrecovered_reward_cop" integer DEFAULT 0 NOT NULL,
+	CONSTRAINT "vouchers_not_negative" CHECK (least("vouchers"."purchased_cop", "vouchers"."reward_cop", "vouchers"."stamps", "vouchers"."unrecovered_reward_cop") >= 0)
+);
+--> statement-breakpoint
 CREATE TABLE "wallets" (
 	"user_id" uuid PRIMARY KEY NOT NULL,
 	"balance_cop" bigint DEFAULT 0 NOT NULL,
@@ -225,6 +247,8 @@ ALTER TABLE "tickets" ADD CONSTRAINT "tickets_ticket_type_id_ticket_types_id_fk"
 ALTER TABLE "tickets" ADD CONSTRAINT "tickets_owner_id_users_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "tickets" ADD CONSTRAINT "tickets_purchase_id_purchases_id_fk" FOREIGN KEY ("purchase_id") REFERENCES "public"."purchases"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "top_ups" ADD CONSTRAINT "top_ups_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "voucher_scans" ADD CONSTRAINT "voucher_scans_voucher_id_vouchers_id_fk" FOREIGN KEY ("voucher_id") REFERENCES "public"."vouchers"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "vouchers" ADD CONSTRAINT "vouchers_owner_id_users_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "wallets" ADD CONSTRAINT "wallets_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "sessions_user_index" ON "sessions" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "users_id_number_index" ON "users" USING btree ("id_number");--> statement-breakpoint
@@ -243,4 +267,6 @@ CREATE INDEX "tickets_event_index" ON "tickets" USING btree ("event_id");--> sta
 CREATE INDEX "tickets_purchase_index" ON "tickets" USING btree ("purchase_id");--> statement-breakpoint
 CREATE INDEX "top_ups_user_index" ON "top_ups" USING btree ("user_id","id");--> statement-breakpoint
 CREATE INDEX "venues_name_index" ON "venues" USING btree ("name","id");--> statement-breakpoint
-CREATE INDEX "venues_tax_id_index" ON "venues" USING btree ("tax_id");
+CREATE INDEX "venues_tax_id_index" ON "venues" USING btree ("tax_id");--> statement-breakpoint
+CREATE UNIQUE INDEX "voucher_scans_code_index" ON "voucher_scans" USING btree ("voucher_id","time_step");--> statement-breakpoint
+CREATE UNIQUE INDEX "vouchers_owner_venue_index" ON "vouchers" USING btree ("owner_id","venue_id");
