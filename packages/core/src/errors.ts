@@ -3,6 +3,7 @@ import { ACCOUNT_ERRORS } from './accounts/errors';
 import { COMMON_ERRORS } from './common/errors';
 import { EVENT_ERRORS } from './events/errors';
 import { PURCHASE_ERRORS } from './purchases/errors';
+import { RESERVATION_ERRORS } from './reservations/errors';
 import { WALLET_ERRORS } from './wallet/errors';
 
 /** Every error that the API returns, by code. */
@@ -11,6 +12,7 @@ export const API_ERRORS = {
   ...ACCOUNT_ERRORS,
   ...EVENT_ERRORS,
   ...PURCHASE_ERRORS,
+  ...RESERVATION_ERRORS,
   ...WALLET_ERRORS,
 };
 

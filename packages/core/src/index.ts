@@ -5,6 +5,7 @@ export * from './door';
 export * from './errors';
 export * from './events';
 export * from './purchases';
+export * from './reservations';
 export * from './tickets';
 export * from './venues';
 export * from './wallet';

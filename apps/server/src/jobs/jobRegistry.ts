@@ -5,6 +5,7 @@ import { refundCardPaymentJob } from '../modules/cardPayments/refundCardPayment'
 import { settleCardPaymentJob } from '../modules/cardPayments/settleCardPayment';
 import { deleteUndeliveredMailJob, sendMailJob } from '../modules/mail/enqueueMail';
 import { deleteEndedRateLimitWindowsJob } from '../modules/rateLimits/consumeRateLimit';
+import { declineOverdueReservationsJob } from '../modules/reservations/declineOverdueReservations';
 import type { Job, RecurringJob } from './job';
 
 export const QUEUED_JOBS: Job<unknown>[] = [
@@ -14,6 +15,7 @@ export const QUEUED_JOBS: Job<unknown>[] = [
 ];
 
 export const RECURRING_JOBS: RecurringJob[] = [
+  declineOverdueReservationsJob,
   deleteEndedRateLimitWindowsJob,
   deleteExpiredSessionsJob,
   deleteUndeliveredMailJob,

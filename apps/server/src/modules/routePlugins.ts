@@ -6,6 +6,7 @@ import { eventRoutes } from './events/routes';
 import { healthRoutes } from './health/routes';
 import { photoRoutes } from './photos/routes';
 import { purchaseRoutes } from './purchases/routes';
+import { reservationRoutes } from './reservations/routes';
 import { ticketRoutes } from './tickets/routes';
 import { topUpRoutes } from './topUps/routes';
 import { venueRoutes } from './venues/routes';
@@ -19,6 +20,7 @@ export const ROUTE_PLUGINS: RoutePlugin[] = [
   healthRoutes,
   photoRoutes,
   purchaseRoutes,
+  reservationRoutes,
   ticketRoutes,
   topUpRoutes,
   venueRoutes,

@@ -1,1 +1,3 @@
+export * from './distance';
+export * from './openingHours';
 export * from './schemas';

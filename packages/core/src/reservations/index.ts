@@ -1,0 +1,2 @@
+export * from './reservationRules';
+export * from './schemas';
