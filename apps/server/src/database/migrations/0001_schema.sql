@@ -144,6 +144,17 @@ CREATE TABLE "rate_limit_windows" (
 	"ends_at" timestamp (3) with time zone NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "reservations" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"user_id" uuid NOT NULL,
+	"venue_id" uuid NOT NULL,
+	"date_time" timestamp (3) with time zone NOT NULL,
+	"party_size" integer NOT NULL,
+	"note" text NOT NULL,
+	"status" text DEFAULT 'pending' NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "tickets" (
 	"id" uuid PRIMARY KEY NOT NULL,
 	"ticket_type_id" uuid NOT NULL,
@@ -243,6 +254,8 @@ ALTER TABLE "ticket_types" ADD CONSTRAINT "ticket_types_event_id_events_id_fk" F
 ALTER TABLE "outgoing_mails" ADD CONSTRAINT "outgoing_mails_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "photos" ADD CONSTRAINT "photos_venue_id_venues_id_fk" FOREIGN KEY ("venue_id") REFERENCES "public"."venues"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "purchases" ADD CONSTRAINT "purchases_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "reservations" ADD CONSTRAINT "reservations_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "reservations" ADD CONSTRAINT "reservations_venue_id_venues_id_fk" FOREIGN KEY ("venue_id") REFERENCES "public"."venues"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "tickets" ADD CONSTRAINT "tickets_ticket_type_id_ticket_types_id_fk" FOREIGN KEY ("ticket_type_id") REFERENCES "public"."ticket_types"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "tickets" ADD CONSTRAINT "tickets_owner_id_users_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "tickets" ADD CONSTRAINT "tickets_purchase_id_purchases_id_fk" FOREIGN KEY ("purchase_id") REFERENCES "public"."purchases"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -262,6 +275,9 @@ CREATE INDEX "ledger_transfers_user_index" ON "ledger_transfers" USING btree ("u
 CREATE INDEX "ledger_transfers_venue_index" ON "ledger_transfers" USING btree ("venue_id","created_at");--> statement-breakpoint
 CREATE INDEX "purchases_user_index" ON "purchases" USING btree ("user_id","id");--> statement-breakpoint
 CREATE UNIQUE INDEX "purchases_one_pending_index" ON "purchases" USING btree ("user_id",("item" ->> 'kind')) WHERE "purchases"."status" = 'pending';--> statement-breakpoint
+CREATE INDEX "reservations_user_index" ON "reservations" USING btree ("user_id","date_time","id");--> statement-breakpoint
+CREATE INDEX "reservations_venue_index" ON "reservations" USING btree ("venue_id","date_time","id");--> statement-breakpoint
+CREATE INDEX "reservations_pending_index" ON "reservations" USING btree ("date_time") WHERE "reservations"."status" = 'pending';--> statement-breakpoint
 CREATE INDEX "tickets_owner_index" ON "tickets" USING btree ("owner_id","id");--> statement-breakpoint
 CREATE INDEX "tickets_event_index" ON "tickets" USING btree ("event_id");--> statement-breakpoint
 CREATE INDEX "tickets_purchase_index" ON "tickets" USING btree ("purchase_id");--> statement-breakpoint
