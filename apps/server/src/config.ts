@@ -38,3 +38,8 @@ export function parseEnvironment<Output>(
 export function readConfig(environment: NodeJS.ProcessEnv): Config {
   return parseEnvironment(configSchema, environment);
 }
+
+export function readDatabaseUrl(environment: NodeJS.ProcessEnv): string {
+  const schema = z.object({ DATABASE_URL: configSchema.shape.DATABASE_URL });
+  return parseEnvironment(schema, environment).DATABASE_URL;
+}

@@ -1,12 +1,18 @@
+import { fileURLToPath } from 'node:url';
 import { createHttpPaymentGateway } from './adapters/httpPaymentGateway';
 import { systemClock } from './adapters/clock';
 import { createLogger } from './adapters/logger';
 import { createSmtpMailer } from './adapters/smtpMailer';
+import { buildServer } from './buildServer';
 import { readConfig } from './config';
 import { connectDatabase } from './database/connectDatabase';
 import { migrateDatabase } from './database/migrateDatabase';
+import type { Dependencies } from './dependencies';
+import { backOfficePages } from './plugins/backOfficePages';
 import { startServer } from './startServer';
 import { exitOnStartupError } from './startupError';
+
+const BACK_OFFICE_DIRECTORY = fileURLToPath(new URL('../../backoffice/dist', import.meta.url));
 
 async function startProductionServer(): Promise<void> {
   const config = readConfig(process.env);
@@ -14,21 +20,21 @@ async function startProductionServer(): Promise<void> {
   const database = await connectDatabase(config.DATABASE_URL, logger);
   await migrateDatabase(database, logger);
 
-  await startServer(
-    {
-      database,
-      logger,
-      clock: systemClock,
-      mailer: createSmtpMailer({ url: config.SMTP_URL, from: config.MAIL_FROM }, logger),
-      paymentGateway: createHttpPaymentGateway({
-        url: config.PAYMENT_GATEWAY_URL,
-        apiKey: config.PAYMENT_GATEWAY_API_KEY,
-        webhookSecret: config.PAYMENT_GATEWAY_WEBHOOK_SECRET,
-      }),
-      settings: { publicUrl: config.PUBLIC_URL },
-    },
-    { host: config.HOST, port: config.PORT },
-  );
+  const dependencies: Dependencies = {
+    database,
+    logger,
+    clock: systemClock,
+    mailer: createSmtpMailer({ url: config.SMTP_URL, from: config.MAIL_FROM }, logger),
+    paymentGateway: createHttpPaymentGateway({
+      url: config.PAYMENT_GATEWAY_URL,
+      apiKey: config.PAYMENT_GATEWAY_API_KEY,
+      webhookSecret: config.PAYMENT_GATEWAY_WEBHOOK_SECRET,
+    }),
+    settings: { publicUrl: config.PUBLIC_URL },
+  };
+  const server = buildServer(dependencies);
+  await server.register(backOfficePages, { directory: BACK_OFFICE_DIRECTORY });
+  await startServer(dependencies, { host: config.HOST, port: config.PORT }, server);
 }
 
 await startProductionServer().catch(exitOnStartupError);

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { ACCOUNT_ERRORS } from './accounts/errors';
+import { BACK_OFFICE_ERRORS } from './backOffice/errors';
 import { COMMON_ERRORS } from './common/errors';
 import { EVENT_ERRORS } from './events/errors';
 import { PURCHASE_ERRORS } from './purchases/errors';
@@ -10,6 +11,7 @@ import { WALLET_ERRORS } from './wallet/errors';
 export const API_ERRORS = {
   ...COMMON_ERRORS,
   ...ACCOUNT_ERRORS,
+  ...BACK_OFFICE_ERRORS,
   ...EVENT_ERRORS,
   ...PURCHASE_ERRORS,
   ...RESERVATION_ERRORS,

@@ -1,5 +1,6 @@
 export * from './accounts';
 export * from './auditLog';
+export * from './backOffice';
 export * from './common';
 export * from './door';
 export * from './errors';

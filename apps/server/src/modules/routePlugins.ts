@@ -1,28 +1,40 @@
 import type { RoutePlugin } from '../dependencies';
 import { accountRoutes } from './accounts/routes';
+import { auditLogRoutes } from './auditLog/routes';
 import { cardPaymentRoutes } from './cardPayments/routes';
 import { doorRoutes } from './door/routes';
+import { eventManagementRoutes } from './eventManagement/routes';
 import { eventRoutes } from './events/routes';
 import { healthRoutes } from './health/routes';
+import { photoManagementRoutes } from './photos/managementRoutes';
 import { photoRoutes } from './photos/routes';
 import { purchaseRoutes } from './purchases/routes';
 import { reservationRoutes } from './reservations/routes';
+import { settlementRoutes } from './settlement/routes';
+import { teamRoutes } from './team/routes';
 import { ticketRoutes } from './tickets/routes';
 import { topUpRoutes } from './topUps/routes';
+import { venueManagementRoutes } from './venueManagement/routes';
 import { venueRoutes } from './venues/routes';
 import { walletRoutes } from './wallets/routes';
 
 export const ROUTE_PLUGINS: RoutePlugin[] = [
   accountRoutes,
+  auditLogRoutes,
   cardPaymentRoutes,
   doorRoutes,
+  eventManagementRoutes,
   eventRoutes,
   healthRoutes,
+  photoManagementRoutes,
   photoRoutes,
   purchaseRoutes,
   reservationRoutes,
+  settlementRoutes,
+  teamRoutes,
   ticketRoutes,
   topUpRoutes,
+  venueManagementRoutes,
   venueRoutes,
   walletRoutes,
 ];

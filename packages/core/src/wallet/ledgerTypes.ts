@@ -26,5 +26,6 @@ export const LEDGER_REF_TYPES = [
   'venue_payment',
   'gift',
   'receipt',
+  'payout',
 ] as const;
 export type LedgerRefType = (typeof LEDGER_REF_TYPES)[number];

@@ -25,6 +25,9 @@ export const users = pgTable(
   },
   (table) => [
     index('users_id_number_index').on(table.idNumber),
+    index('users_staff_venue_index')
+      .on(table.staffVenueId, table.id)
+      .where(sql`${table.staffVenueId} is not null`),
     check(
       'users_staff_have_a_venue',
       sql`(${table.role} in ('staff', 'manager')) = (${table.staffVenueId} is not null)`,

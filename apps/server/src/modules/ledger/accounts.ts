@@ -32,7 +32,11 @@ export const ACCOUNT_UNITS = {
   // A venue: the source of the coins earned on its confirmed receipts, which it funds.
   venue_coins: 'coins',
 
+  // A venue: the source of its payouts, each of which reduces what it is owed.
+  venue_payouts: 'COP',
+
   // No id: the network's own accounts.
+  bank_transfers: 'COP',
   card_processor: 'COP',
   network_coins: 'coins',
   network_pending_coins: 'coins',
@@ -48,6 +52,9 @@ export interface LedgerAccount {
 
 /** The source of all money that enters the network. */
 export const CARD_PROCESSOR_ACCOUNT: LedgerAccount = { kind: 'card_processor', id: null };
+
+/** The destination of all money that leaves the network. */
+export const BANK_TRANSFERS_ACCOUNT: LedgerAccount = { kind: 'bank_transfers', id: null };
 
 /** Issues the coins earned in the app, and takes back the coins that are spent. */
 export const NETWORK_COINS_ACCOUNT: LedgerAccount = { kind: 'network_coins', id: null };

@@ -1,0 +1,7 @@
+export * from './adminSchemas';
+export * from './eventSchemas';
+export * from './formatNit';
+export * from './limits';
+export * from './settlementSchemas';
+export * from './statementLabels';
+export * from './venueSchemas';
