@@ -155,6 +155,22 @@ CREATE TABLE "reservations" (
 	"created_at" timestamp (3) with time zone NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "past_commission_rates" (
+	"id" bigint PRIMARY KEY GENERATED ALWAYS AS IDENTITY (sequence name "past_commission_rates_id_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
+	"venue_id" uuid NOT NULL,
+	"basis_points" integer NOT NULL,
+	"ended_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "payouts" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"venue_id" uuid NOT NULL,
+	"amount_cop" integer NOT NULL,
+	"reference" text NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"reversed_at" timestamp (3) with time zone
+);
+--> statement-breakpoint
 CREATE TABLE "tickets" (
 	"id" uuid PRIMARY KEY NOT NULL,
 	"ticket_type_id" uuid NOT NULL,
@@ -256,6 +272,8 @@ ALTER TABLE "photos" ADD CONSTRAINT "photos_venue_id_venues_id_fk" FOREIGN KEY (
 ALTER TABLE "purchases" ADD CONSTRAINT "purchases_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "reservations" ADD CONSTRAINT "reservations_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "reservations" ADD CONSTRAINT "reservations_venue_id_venues_id_fk" FOREIGN KEY ("venue_id") REFERENCES "public"."venues"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "past_commission_rates" ADD CONSTRAINT "past_commission_rates_venue_id_venues_id_fk" FOREIGN KEY ("venue_id") REFERENCES "public"."venues"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "payouts" ADD CONSTRAINT "payouts_venue_id_venues_id_fk" FOREIGN KEY ("venue_id") REFERENCES "public"."venues"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "tickets" ADD CONSTRAINT "tickets_ticket_type_id_ticket_types_id_fk" FOREIGN KEY ("ticket_type_id") REFERENCES "public"."ticket_types"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "tickets" ADD CONSTRAINT "tickets_owner_id_users_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "tickets" ADD CONSTRAINT "tickets_purchase_id_purchases_id_fk" FOREIGN KEY ("purchase_id") REFERENCES "public"."purchases"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -265,6 +283,7 @@ ALTER TABLE "vouchers" ADD CONSTRAINT "vouchers_owner_id_users_id_fk" FOREIGN KE
 ALTER TABLE "wallets" ADD CONSTRAINT "wallets_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "sessions_user_index" ON "sessions" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "users_id_number_index" ON "users" USING btree ("id_number");--> statement-breakpoint
+CREATE INDEX "users_staff_venue_index" ON "users" USING btree ("staff_venue_id","id") WHERE "users"."staff_venue_id" is not null;--> statement-breakpoint
 CREATE INDEX "audit_entries_venue_index" ON "audit_entries" USING btree ("venue_id","id");--> statement-breakpoint
 CREATE INDEX "card_payments_status_index" ON "card_payments" USING btree ("status","expires_at");--> statement-breakpoint
 CREATE INDEX "card_payments_poll_index" ON "card_payments" USING btree ("next_poll_at") WHERE "card_payments"."next_poll_at" is not null;--> statement-breakpoint
@@ -273,11 +292,14 @@ CREATE INDEX "events_ends_at_index" ON "events" USING btree ("ends_at");--> stat
 CREATE INDEX "ticket_types_event_index" ON "ticket_types" USING btree ("event_id");--> statement-breakpoint
 CREATE INDEX "ledger_transfers_user_index" ON "ledger_transfers" USING btree ("user_id","id");--> statement-breakpoint
 CREATE INDEX "ledger_transfers_venue_index" ON "ledger_transfers" USING btree ("venue_id","created_at");--> statement-breakpoint
+CREATE INDEX "photos_venue_index" ON "photos" USING btree ("venue_id");--> statement-breakpoint
 CREATE INDEX "purchases_user_index" ON "purchases" USING btree ("user_id","id");--> statement-breakpoint
 CREATE UNIQUE INDEX "purchases_one_pending_index" ON "purchases" USING btree ("user_id",("item" ->> 'kind')) WHERE "purchases"."status" = 'pending';--> statement-breakpoint
 CREATE INDEX "reservations_user_index" ON "reservations" USING btree ("user_id","date_time","id");--> statement-breakpoint
 CREATE INDEX "reservations_venue_index" ON "reservations" USING btree ("venue_id","date_time","id");--> statement-breakpoint
 CREATE INDEX "reservations_pending_index" ON "reservations" USING btree ("date_time") WHERE "reservations"."status" = 'pending';--> statement-breakpoint
+CREATE INDEX "past_commission_rates_venue_index" ON "past_commission_rates" USING btree ("venue_id","ended_at","id");--> statement-breakpoint
+CREATE INDEX "payouts_venue_index" ON "payouts" USING btree ("venue_id","id");--> statement-breakpoint
 CREATE INDEX "tickets_owner_index" ON "tickets" USING btree ("owner_id","id");--> statement-breakpoint
 CREATE INDEX "tickets_event_index" ON "tickets" USING btree ("event_id");--> statement-breakpoint
 CREATE INDEX "tickets_purchase_index" ON "tickets" USING btree ("purchase_id");--> statement-breakpoint
