@@ -4,6 +4,7 @@ import { BACK_OFFICE_ERRORS } from './backOffice/errors';
 import { COMMON_ERRORS } from './common/errors';
 import { EVENT_ERRORS } from './events/errors';
 import { PURCHASE_ERRORS } from './purchases/errors';
+import { RECEIPT_ERRORS } from './receipts/errors';
 import { RESERVATION_ERRORS } from './reservations/errors';
 import { WALLET_ERRORS } from './wallet/errors';
 
@@ -14,6 +15,7 @@ export const API_ERRORS = {
   ...BACK_OFFICE_ERRORS,
   ...EVENT_ERRORS,
   ...PURCHASE_ERRORS,
+  ...RECEIPT_ERRORS,
   ...RESERVATION_ERRORS,
   ...WALLET_ERRORS,
 };

@@ -6,6 +6,7 @@ export * from './door';
 export * from './errors';
 export * from './events';
 export * from './purchases';
+export * from './receipts';
 export * from './reservations';
 export * from './tickets';
 export * from './venues';

@@ -18,5 +18,10 @@ export const AUDIT_ACTIONS = [
   'event_duplicated',
   'ticket_type_updated',
   'ticket_type_created',
+  'invoices_uploaded',
+  'receipt_claim_confirmed',
+  'receipt_claim_rejected',
+  'venue_api_key_created',
+  'venue_api_key_revoked',
 ] as const;
 export type AuditAction = (typeof AUDIT_ACTIONS)[number];
