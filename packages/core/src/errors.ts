@@ -3,9 +3,11 @@ import { ACCOUNT_ERRORS } from './accounts/errors';
 import { BACK_OFFICE_ERRORS } from './backOffice/errors';
 import { COMMON_ERRORS } from './common/errors';
 import { EVENT_ERRORS } from './events/errors';
+import { GIFT_ERRORS } from './gifts/errors';
 import { PURCHASE_ERRORS } from './purchases/errors';
 import { RECEIPT_ERRORS } from './receipts/errors';
 import { RESERVATION_ERRORS } from './reservations/errors';
+import { RETURN_ERRORS } from './returns/errors';
 import { WALLET_ERRORS } from './wallet/errors';
 
 /** Every error that the API returns, by code. */
@@ -14,7 +16,9 @@ export const API_ERRORS = {
   ...ACCOUNT_ERRORS,
   ...BACK_OFFICE_ERRORS,
   ...EVENT_ERRORS,
+  ...GIFT_ERRORS,
   ...PURCHASE_ERRORS,
+  ...RETURN_ERRORS,
   ...RECEIPT_ERRORS,
   ...RESERVATION_ERRORS,
   ...WALLET_ERRORS,

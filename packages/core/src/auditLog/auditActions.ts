@@ -23,5 +23,7 @@ export const AUDIT_ACTIONS = [
   'receipt_claim_rejected',
   'venue_api_key_created',
   'venue_api_key_revoked',
+  'event_cancelled',
+  'event_rescheduled',
 ] as const;
 export type AuditAction = (typeof AUDIT_ACTIONS)[number];

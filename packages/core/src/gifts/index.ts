@@ -1,0 +1,4 @@
+export * from './claimCode';
+export * from './contact';
+export * from './limits';
+export * from './schemas';

@@ -1,0 +1,1 @@
+export const GIFT_LIFETIME_DAYS = 7;

@@ -1,0 +1,2 @@
+export * from './formatNotification';
+export * from './schemas';

@@ -1,0 +1,3 @@
+export * from './returnPolicy';
+export * from './schemas';
+export * from './ticketRefund';
