@@ -18,6 +18,8 @@ CREATE TABLE "users" (
 	"language" text NOT NULL,
 	"biometric_enabled" boolean DEFAULT false NOT NULL,
 	"accepted_terms_at" timestamp (3) with time zone,
+	"erasure_due_at" timestamp (3) with time zone,
+	"erased_at" timestamp (3) with time zone,
 	"created_at" timestamp (3) with time zone NOT NULL,
 	CONSTRAINT "users_email_unique" UNIQUE("email"),
 	CONSTRAINT "users_staff_have_a_venue" CHECK (("users"."role" in ('staff', 'manager')) = ("users"."staff_venue_id" is not null))
@@ -31,6 +33,15 @@ CREATE TABLE "audit_entries" (
 	"target_id" uuid NOT NULL,
 	"details" jsonb DEFAULT '{}'::jsonb NOT NULL,
 	"created_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "bills" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"venue_id" uuid NOT NULL,
+	"staff_id" uuid NOT NULL,
+	"total_cop" integer NOT NULL,
+	"status" text DEFAULT 'open' NOT NULL,
+	"expires_at" timestamp (3) with time zone NOT NULL
 );
 --> statement-breakpoint
 CREATE TABLE "card_payments" (
@@ -54,6 +65,26 @@ CREATE TABLE "door_scans" (
 	"ticket_id" uuid,
 	"rejection_code" text,
 	"scanned_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "email_codes" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"user_id" uuid NOT NULL,
+	"purpose" text NOT NULL,
+	"email" text NOT NULL,
+	"code_hash" text,
+	"attempt_count" integer NOT NULL,
+	"expires_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "failed_ticket_refunds" (
+	"ticket_id" uuid PRIMARY KEY NOT NULL,
+	"error_message" text NOT NULL,
+	"last_attempt_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "pending_cancellations" (
+	"event_id" uuid PRIMARY KEY NOT NULL
 );
 --> statement-breakpoint
 CREATE TABLE "events" (
@@ -83,12 +114,37 @@ CREATE TABLE "ticket_types" (
 	CONSTRAINT "ticket_types_within_capacity" CHECK ("ticket_types"."sold" >= 0 and "ticket_types"."held" >= 0 and "ticket_types"."sold" + "ticket_types"."held" <= "ticket_types"."capacity")
 );
 --> statement-breakpoint
+CREATE TABLE "gifts" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"item_type" text NOT NULL,
+	"item_id" uuid NOT NULL,
+	"venue_id" uuid NOT NULL,
+	"from_user_id" uuid NOT NULL,
+	"to_contact" text,
+	"to_user_id" uuid,
+	"claim_code" text,
+	"status" text DEFAULT 'sent' NOT NULL,
+	"purchased_cop" bigint DEFAULT 0 NOT NULL,
+	"reward_cop" bigint DEFAULT 0 NOT NULL,
+	"expires_at" timestamp (3) with time zone NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "gifts_claim_code_unique" UNIQUE("claim_code")
+);
+--> statement-breakpoint
 CREATE TABLE "idempotency_keys" (
 	"user_id" uuid NOT NULL,
 	"key" text NOT NULL,
 	"request_hash" text NOT NULL,
 	"operation_id" uuid NOT NULL,
 	CONSTRAINT "idempotency_keys_user_id_key_pk" PRIMARY KEY("user_id","key")
+);
+--> statement-breakpoint
+CREATE TABLE "identities" (
+	"provider" text NOT NULL,
+	"subject" text NOT NULL,
+	"user_id" uuid NOT NULL,
+	"apple_refresh_token" text,
+	CONSTRAINT "identities_provider_subject_pk" PRIMARY KEY("provider","subject")
 );
 --> statement-breakpoint
 CREATE TABLE "ledger_transfers" (
@@ -114,6 +170,16 @@ CREATE TABLE "outgoing_mails" (
 	"recipient" text NOT NULL,
 	"subject" text NOT NULL,
 	"text" text NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "notifications" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"user_id" uuid NOT NULL,
+	"actor_id" uuid,
+	"content" jsonb NOT NULL,
+	"deduplication_key" text,
+	"read_at" timestamp (3) with time zone,
 	"created_at" timestamp (3) with time zone NOT NULL
 );
 --> statement-breakpoint
@@ -201,6 +267,29 @@ CREATE TABLE "top_ups" (
 	"created_at" timestamp (3) with time zone NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "venue_payments" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"kind" text NOT NULL,
+	"status" text DEFAULT 'paid' NOT NULL,
+	"user_id" uuid NOT NULL,
+	"venue_id" uuid NOT NULL,
+	"bill_id" uuid,
+	"business_date" date NOT NULL,
+	"total_cop" integer NOT NULL,
+	"paid_credit" integer NOT NULL,
+	"paid_voucher" integer NOT NULL,
+	"paid_coins" integer NOT NULL,
+	"paid_balance" integer NOT NULL,
+	"coins_earned" integer NOT NULL,
+	"meets_stamp_minimum" boolean NOT NULL,
+	"stamp_earned" boolean NOT NULL,
+	"stamp_reward_cop" integer NOT NULL,
+	"verified_at" timestamp (3) with time zone,
+	"verification_id" uuid,
+	"voided_at" timestamp (3) with time zone,
+	"created_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "venues" (
 	"id" uuid PRIMARY KEY NOT NULL,
 	"name" text NOT NULL,
@@ -264,10 +353,20 @@ ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY
 ALTER TABLE "users" ADD CONSTRAINT "users_staff_venue_id_venues_id_fk" FOREIGN KEY ("staff_venue_id") REFERENCES "public"."venues"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "audit_entries" ADD CONSTRAINT "audit_entries_actor_id_users_id_fk" FOREIGN KEY ("actor_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "audit_entries" ADD CONSTRAINT "audit_entries_venue_id_venues_id_fk" FOREIGN KEY ("venue_id") REFERENCES "public"."venues"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "bills" ADD CONSTRAINT "bills_venue_id_venues_id_fk" FOREIGN KEY ("venue_id") REFERENCES "public"."venues"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "bills" ADD CONSTRAINT "bills_staff_id_users_id_fk" FOREIGN KEY ("staff_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "card_payments" ADD CONSTRAINT "card_payments_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "email_codes" ADD CONSTRAINT "email_codes_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "failed_ticket_refunds" ADD CONSTRAINT "failed_ticket_refunds_ticket_id_tickets_id_fk" FOREIGN KEY ("ticket_id") REFERENCES "public"."tickets"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "pending_cancellations" ADD CONSTRAINT "pending_cancellations_event_id_events_id_fk" FOREIGN KEY ("event_id") REFERENCES "public"."events"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "events" ADD CONSTRAINT "events_venue_id_venues_id_fk" FOREIGN KEY ("venue_id") REFERENCES "public"."venues"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "ticket_types" ADD CONSTRAINT "ticket_types_event_id_events_id_fk" FOREIGN KEY ("event_id") REFERENCES "public"."events"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "gifts" ADD CONSTRAINT "gifts_from_user_id_users_id_fk" FOREIGN KEY ("from_user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "gifts" ADD CONSTRAINT "gifts_to_user_id_users_id_fk" FOREIGN KEY ("to_user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "identities" ADD CONSTRAINT "identities_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "outgoing_mails" ADD CONSTRAINT "outgoing_mails_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "notifications" ADD CONSTRAINT "notifications_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "notifications" ADD CONSTRAINT "notifications_actor_id_users_id_fk" FOREIGN KEY ("actor_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "photos" ADD CONSTRAINT "photos_venue_id_venues_id_fk" FOREIGN KEY ("venue_id") REFERENCES "public"."venues"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "purchases" ADD CONSTRAINT "purchases_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "reservations" ADD CONSTRAINT "reservations_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -278,20 +377,35 @@ ALTER TABLE "tickets" ADD CONSTRAINT "tickets_ticket_type_id_ticket_types_id_fk"
 ALTER TABLE "tickets" ADD CONSTRAINT "tickets_owner_id_users_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "tickets" ADD CONSTRAINT "tickets_purchase_id_purchases_id_fk" FOREIGN KEY ("purchase_id") REFERENCES "public"."purchases"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "top_ups" ADD CONSTRAINT "top_ups_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "venue_payments" ADD CONSTRAINT "venue_payments_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "venue_payments" ADD CONSTRAINT "venue_payments_venue_id_venues_id_fk" FOREIGN KEY ("venue_id") REFERENCES "public"."venues"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "venue_payments" ADD CONSTRAINT "venue_payments_bill_id_bills_id_fk" FOREIGN KEY ("bill_id") REFERENCES "public"."bills"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "voucher_scans" ADD CONSTRAINT "voucher_scans_voucher_id_vouchers_id_fk" FOREIGN KEY ("voucher_id") REFERENCES "public"."vouchers"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "vouchers" ADD CONSTRAINT "vouchers_owner_id_users_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "wallets" ADD CONSTRAINT "wallets_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "sessions_user_index" ON "sessions" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "users_id_number_index" ON "users" USING btree ("id_number");--> statement-breakpoint
 CREATE INDEX "users_staff_venue_index" ON "users" USING btree ("staff_venue_id","id") WHERE "users"."staff_venue_id" is not null;--> statement-breakpoint
+CREATE INDEX "users_erasure_due_index" ON "users" USING btree ("erasure_due_at") WHERE "users"."erasure_due_at" is not null;--> statement-breakpoint
+CREATE INDEX "users_erased_index" ON "users" USING btree ("id") WHERE "users"."erased_at" is not null;--> statement-breakpoint
 CREATE INDEX "audit_entries_venue_index" ON "audit_entries" USING btree ("venue_id","id");--> statement-breakpoint
 CREATE INDEX "card_payments_status_index" ON "card_payments" USING btree ("status","expires_at");--> statement-breakpoint
 CREATE INDEX "card_payments_poll_index" ON "card_payments" USING btree ("next_poll_at") WHERE "card_payments"."next_poll_at" is not null;--> statement-breakpoint
+CREATE UNIQUE INDEX "email_codes_user_purpose_index" ON "email_codes" USING btree ("user_id","purpose");--> statement-breakpoint
 CREATE INDEX "events_venue_index" ON "events" USING btree ("venue_id","ends_at");--> statement-breakpoint
 CREATE INDEX "events_ends_at_index" ON "events" USING btree ("ends_at");--> statement-breakpoint
 CREATE INDEX "ticket_types_event_index" ON "ticket_types" USING btree ("event_id");--> statement-breakpoint
+CREATE INDEX "gifts_sender_index" ON "gifts" USING btree ("from_user_id","id");--> statement-breakpoint
+CREATE INDEX "gifts_recipient_index" ON "gifts" USING btree ("to_user_id");--> statement-breakpoint
+CREATE INDEX "gifts_contact_index" ON "gifts" USING btree ("to_contact");--> statement-breakpoint
+CREATE INDEX "gifts_pending_index" ON "gifts" USING btree ("expires_at") WHERE "gifts"."status" = 'sent';--> statement-breakpoint
+CREATE UNIQUE INDEX "gifts_pending_ticket_index" ON "gifts" USING btree ("item_id") WHERE "gifts"."status" = 'sent' and "gifts"."item_type" = 'ticket';--> statement-breakpoint
+CREATE INDEX "identities_user_index" ON "identities" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "ledger_transfers_user_index" ON "ledger_transfers" USING btree ("user_id","id");--> statement-breakpoint
 CREATE INDEX "ledger_transfers_venue_index" ON "ledger_transfers" USING btree ("venue_id","created_at");--> statement-breakpoint
+CREATE INDEX "notifications_user_index" ON "notifications" USING btree ("user_id","id");--> statement-breakpoint
+CREATE INDEX "notifications_created_at_index" ON "notifications" USING btree ("created_at");--> statement-breakpoint
+CREATE UNIQUE INDEX "notifications_deduplication_index" ON "notifications" USING btree ("user_id","deduplication_key");--> statement-breakpoint
 CREATE INDEX "photos_venue_index" ON "photos" USING btree ("venue_id");--> statement-breakpoint
 CREATE INDEX "purchases_user_index" ON "purchases" USING btree ("user_id","id");--> statement-breakpoint
 CREATE UNIQUE INDEX "purchases_one_pending_index" ON "purchases" USING btree ("user_id",("item" ->> 'kind')) WHERE "purchases"."status" = 'pending';--> statement-breakpoint
@@ -304,6 +418,10 @@ CREATE INDEX "tickets_owner_index" ON "tickets" USING btree ("owner_id","id");--
 CREATE INDEX "tickets_event_index" ON "tickets" USING btree ("event_id");--> statement-breakpoint
 CREATE INDEX "tickets_purchase_index" ON "tickets" USING btree ("purchase_id");--> statement-breakpoint
 CREATE INDEX "top_ups_user_index" ON "top_ups" USING btree ("user_id","id");--> statement-breakpoint
+CREATE INDEX "venue_payments_user_index" ON "venue_payments" USING btree ("user_id","id");--> statement-breakpoint
+CREATE INDEX "venue_payments_venue_index" ON "venue_payments" USING btree ("venue_id","id");--> statement-breakpoint
+CREATE INDEX "venue_payments_date_index" ON "venue_payments" USING btree ("venue_id","business_date","id");--> statement-breakpoint
+CREATE UNIQUE INDEX "venue_payments_bill_index" ON "venue_payments" USING btree ("bill_id");--> statement-breakpoint
 CREATE INDEX "venues_name_index" ON "venues" USING btree ("name","id");--> statement-breakpoint
 CREATE INDEX "venues_tax_id_index" ON "venues" USING btree ("tax_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "voucher_scans_code_index" ON "voucher_scans" USING btree ("voucher_id","time_step");--> statement-breakpoint
