@@ -95,6 +95,7 @@ CREATE TABLE "events" (
 	"ends_at" timestamp (3) with time zone NOT NULL,
 	"genre" text NOT NULL,
 	"status" text DEFAULT 'scheduled' NOT NULL,
+	"date_revision" integer DEFAULT 0 NOT NULL,
 	CONSTRAINT "events_end_after_start" CHECK ("events"."ends_at" > "events"."starts_at")
 );
 --> statement-breakpoint
@@ -252,6 +253,7 @@ CREATE TABLE "tickets" (
 	"credit_cop" integer NOT NULL,
 	"returnable" boolean NOT NULL,
 	"return_deadline_hours" integer NOT NULL,
+	"date_revision" integer DEFAULT 0 NOT NULL,
 	"paid_coins" integer NOT NULL,
 	"paid_balance" integer NOT NULL,
 	"paid_card" integer NOT NULL,
