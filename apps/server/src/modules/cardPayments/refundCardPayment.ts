@@ -1,13 +1,14 @@
 import { and, eq } from 'drizzle-orm';
 import { runTransaction } from '../../database/runTransaction';
 import type { Job } from '../../jobs/job';
+import { notifyUser } from '../notifications/notifyUser';
 import { CARD_ORDER_HANDLERS } from './cardOrderHandlers';
 import { cardPayments } from './tables';
 
 /** Returns a charge whose order could not be delivered. A failure is stored and retried. */
 export const refundCardPaymentJob: Job<{ paymentId: string }> = {
   name: 'refundCardPayment',
-  async run({ database, paymentGateway }, { paymentId }) {
+  async run({ database, paymentGateway, clock }, { paymentId }) {
     const isAwaitingRefund = and(
       eq(cardPayments.id, paymentId),
       eq(cardPayments.status, 'refund_pending'),
@@ -35,6 +36,12 @@ export const refundCardPaymentJob: Job<{ paymentId: string }> = {
         .update(table)
         .set({ status: 'refunded', failureCode: 'unfulfillable' })
         .where(eq(table.id, paymentId));
+      await notifyUser(transaction, {
+        userId: payment.userId,
+        content: { type: 'card_refunded', amountCop: payment.amountCop },
+        deduplicationKey: `card_refunded:${paymentId}`,
+        createdAt: clock.getNow(),
+      });
     });
   },
 };

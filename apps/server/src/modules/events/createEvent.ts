@@ -7,6 +7,15 @@ import { getVenueRow } from '../venues/venueQueries';
 import { getEvent } from './eventQueries';
 import { events } from './tables';
 
+export function assertFutureEndTime(request: { endsAt: string }, now: Date): void {
+  if (hasEventEnded(request, now)) {
+    throw new ApiError('invalid_input', {
+      message: `endsAt: must be in the future, received ${request.endsAt}`,
+      details: { field: 'endsAt' },
+    });
+  }
+}
+
 export async function createEvent(
   { database, clock }: Dependencies,
   actor: Actor,
@@ -14,12 +23,7 @@ export async function createEvent(
 ): Promise<VenueEvent> {
   assertManagesVenue(actor, request.venueId);
   const venue = await getVenueRow(database, request.venueId);
-  if (hasEventEnded(request, clock.getNow())) {
-    throw new ApiError('invalid_input', {
-      message: `endsAt: must be in the future, received ${request.endsAt}`,
-      details: { field: 'endsAt' },
-    });
-  }
+  assertFutureEndTime(request, clock.getNow());
 
   const id = generateId();
   await database.insert(events).values({

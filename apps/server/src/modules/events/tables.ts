@@ -16,6 +16,8 @@ export const events = pgTable(
     endsAt: createTimestampColumn().notNull(),
     genre: text().notNull(),
     status: text({ enum: EVENT_STATUSES }).notNull().default('scheduled'),
+    /** Incremented each time the event moves to another business date. */
+    dateRevision: integer().notNull().default(0),
   },
   (table) => [
     index('events_venue_index').on(table.venueId, table.endsAt),

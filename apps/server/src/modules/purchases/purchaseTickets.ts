@@ -5,7 +5,6 @@ import {
   type Purchase,
   type PurchaseRequest,
   resolvePurchaseTenders,
-  type TicketType,
 } from '@cocuyo/core';
 import { eq } from 'drizzle-orm';
 import type { Transaction } from '../../database/runTransaction';
@@ -21,11 +20,12 @@ import { failPendingPurchase, releasePurchaseHolds } from './failPendingPurchase
 import { issueTickets } from './issueTickets';
 import { getPurchase, toPurchase } from './purchaseQueries';
 import { type PurchaseRow, purchases, type TicketItem } from './tables';
-import { getOpenTicketOffer } from './ticketOffer';
+import { getOpenTicketOffer, type TicketOffer } from './ticketOffer';
 
-function createTicketItem(ticketType: TicketType, quantity: number): TicketItem {
+function createTicketItem({ ticketType, event }: TicketOffer, quantity: number): TicketItem {
   const { id, eventId, priceCop, creditCop, returnable, returnDeadlineHours } = ticketType;
-  const terms = { priceCop, creditCop, returnable, returnDeadlineHours };
+  const { dateRevision } = event;
+  const terms = { priceCop, creditCop, returnable, returnDeadlineHours, dateRevision };
   return { kind: 'tickets', eventId, ticketTypeId: id, quantity, terms };
 }
 
@@ -72,7 +72,7 @@ async function createTicketPurchase(
     id: purchaseId,
     userId: actor.id,
     venueId: offer.event.venueId,
-    item: createTicketItem(offer.ticketType, quantity),
+    item: createTicketItem(offer, quantity),
     status: tenders.paidCard > 0 ? 'pending' : 'paid',
     failureCode: null,
     createdAt: now,

@@ -10,7 +10,13 @@ export interface TicketItem {
   eventId: string;
   ticketTypeId: string;
   quantity: number;
-  terms: { priceCop: number; creditCop: number; returnable: boolean; returnDeadlineHours: number };
+  terms: {
+    priceCop: number;
+    creditCop: number;
+    returnable: boolean;
+    returnDeadlineHours: number;
+    dateRevision: number;
+  };
 }
 
 export const purchases = pgTable(

@@ -32,6 +32,8 @@ export const tickets = pgTable(
     creditCop: integer().notNull(),
     returnable: boolean().notNull(),
     returnDeadlineHours: integer().notNull(),
+    /** The event's `dateRevision`; a later one overrides the return terms. */
+    dateRevision: integer().notNull().default(0),
 
     // This ticket's share of each of the purchase's tenders.
     paidCoins: integer().notNull(),

@@ -1,5 +1,6 @@
 import {
   getEffectiveTicketStatus,
+  getReturnTerms,
   type Page,
   type Ticket,
   type TicketListQuery,
@@ -29,6 +30,7 @@ export function toTicket(row: TicketRow, details: PassDetails, now: Date): Ticke
   const status = getEffectiveTicketStatus({ status: row.status, event }, now);
   return {
     ...row,
+    ...getReturnTerms(row, event),
     status,
     qrSecret: status === 'active' ? row.qrSecret : undefined,
     usedAt: row.usedAt?.toISOString() ?? null,

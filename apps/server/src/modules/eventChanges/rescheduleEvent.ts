@@ -1,0 +1,87 @@
+import {
+  assertEventOpen,
+  getBusinessDate,
+  getDoorOpenTime,
+  type RescheduleEventRequest,
+  type VenueEvent,
+} from '@cocuyo/core';
+import { isEqual } from 'date-fns/isEqual';
+import { eq } from 'drizzle-orm';
+import { generateId } from '../../database/columns';
+import { runTransaction, type Transaction } from '../../database/runTransaction';
+import type { Dependencies } from '../../dependencies';
+import { enqueueJob } from '../../jobs/job';
+import type { Actor } from '../accounts/sessions';
+import { recordAuditEntry } from '../auditLog/recordAuditEntry';
+import { assertFutureEndTime } from '../events/createEvent';
+import { getEvent } from '../events/eventQueries';
+import { lockManagedEvent } from '../events/lockManagedEvent';
+import { type EventRow, events } from '../events/tables';
+import { getVenueRow } from '../venues/venueQueries';
+import { notifyTicketHoldersJob } from './notifyTicketHolders';
+
+async function enqueueHolderNotifications(
+  transaction: Transaction,
+  event: EventRow,
+  returnDeadline: Date | null,
+): Promise<void> {
+  const venue = await getVenueRow(transaction, event.venueId);
+  await enqueueJob(transaction, notifyTicketHoldersJob, {
+    eventId: event.id,
+    deduplicationKey: `event_rescheduled:${generateId()}`,
+    content: {
+      type: 'event_rescheduled',
+      eventTitle: event.title,
+      venueName: venue.name,
+      startsAt: event.startsAt.toISOString(),
+      endsAt: event.endsAt.toISOString(),
+      returnDeadline: returnDeadline?.toISOString() ?? null,
+    },
+  });
+}
+
+/**
+ * Changes only the event's row: admission, return deadlines, gift expiry and the lapse of cover
+ * credit all derive from it.
+ */
+export function rescheduleEvent(
+  { database, clock }: Dependencies,
+  actor: Actor,
+  eventId: string,
+  request: RescheduleEventRequest,
+): Promise<VenueEvent> {
+  const now = clock.getNow();
+  const schedule = { startsAt: new Date(request.startsAt), endsAt: new Date(request.endsAt) };
+
+  return runTransaction(database, async (transaction) => {
+    const event = await lockManagedEvent(transaction, actor, eventId);
+    assertEventOpen(event, now);
+    assertFutureEndTime(request, now);
+    if (isEqual(schedule.startsAt, event.startsAt) && isEqual(schedule.endsAt, event.endsAt)) {
+      return getEvent(transaction, eventId);
+    }
+
+    const hasDateChanged = getBusinessDate(schedule.startsAt) !== getBusinessDate(event.startsAt);
+    await transaction
+      .update(events)
+      .set({ ...schedule, dateRevision: event.dateRevision + (hasDateChanged ? 1 : 0) })
+      .where(eq(events.id, eventId));
+
+    const doorOpenTime = getDoorOpenTime(schedule);
+    const returnDeadline = hasDateChanged && now < doorOpenTime ? doorOpenTime : null;
+    await enqueueHolderNotifications(transaction, { ...event, ...schedule }, returnDeadline);
+    await recordAuditEntry(transaction, {
+      actorId: actor.id,
+      action: 'event_rescheduled',
+      venueId: event.venueId,
+      targetId: eventId,
+      details: {
+        ...request,
+        previousStartsAt: event.startsAt.toISOString(),
+        previousEndsAt: event.endsAt.toISOString(),
+      },
+      createdAt: now,
+    });
+    return getEvent(transaction, eventId);
+  });
+}
