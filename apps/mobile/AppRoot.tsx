@@ -1,0 +1,26 @@
+import { ExpoRoot } from 'expo-router';
+import { type ComponentProps, type ReactNode, useState } from 'react';
+import { Provider as StoreProvider } from 'react-redux';
+import { ServicesContext } from './context/ServicesContext';
+import { ThemeProvider } from './context/ThemeContext';
+import type { Services } from './services/device';
+import { createStore } from './store/createStore';
+
+interface AppRootProps {
+  services: Services;
+  routes: ComponentProps<typeof ExpoRoot>['context'];
+  /** Defaults to the link that launched the app. */
+  initialUrl?: string;
+}
+
+export function AppRoot({ services, routes, initialUrl }: AppRootProps): ReactNode {
+  const [store] = useState(() => createStore(services));
+
+  return (
+    <ServicesContext value={services}>
+      <StoreProvider store={store}>
+        <ExpoRoot context={routes} location={initialUrl} wrapper={ThemeProvider} />
+      </StoreProvider>
+    </ServicesContext>
+  );
+}

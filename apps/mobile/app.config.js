@@ -1,0 +1,64 @@
+const path = require('node:path');
+
+const BACKGROUND_COLOR = '#121212';
+
+// Absolute, because dev/mobile extends this configuration from another directory.
+function resolveImage(fileName) {
+  return path.join(__dirname, 'assets/images', fileName);
+}
+
+/** @type {import('expo/config').ExpoConfig} */
+module.exports = {
+  name: 'Cocuyo',
+  slug: 'cocuyo',
+  scheme: 'cocuyo',
+  version: '0.1.0',
+  platforms: ['ios', 'android'],
+  orientation: 'portrait',
+  userInterfaceStyle: 'automatic',
+  icon: resolveImage('icon.png'),
+  locales: { es: { ios: require('./locales/es/infoPlist.json') } },
+  ios: {
+    bundleIdentifier: 'co.cocuyo.app',
+    config: { usesNonExemptEncryption: false },
+    infoPlist: { CFBundleAllowMixedLocalizations: true },
+  },
+  android: {
+    package: 'co.cocuyo.app',
+    allowBackup: false,
+    adaptiveIcon: {
+      foregroundImage: resolveImage('adaptive-icon.png'),
+      monochromeImage: resolveImage('adaptive-icon-monochrome.png'),
+      backgroundColor: BACKGROUND_COLOR,
+    },
+    blockedPermissions: [
+      'android.permission.READ_EXTERNAL_STORAGE',
+      'android.permission.RECORD_AUDIO',
+      'android.permission.SYSTEM_ALERT_WINDOW',
+      'android.permission.WRITE_EXTERNAL_STORAGE',
+      'android.permission.WRITE_SETTINGS',
+    ],
+  },
+  plugins: [
+    ['expo-router', { sitemap: false }],
+    ['expo-localization', { supportedLocales: ['es', 'en'] }],
+    ['expo-secure-store', { configureAndroidBackup: false }],
+    [
+      'expo-camera',
+      {
+        cameraPermission: 'Cocuyo uses the camera to read QR codes.',
+        microphonePermission: false,
+        recordAudioAndroid: false,
+      },
+    ],
+    [
+      'expo-splash-screen',
+      {
+        image: resolveImage('splash-icon.png'),
+        imageWidth: 200,
+        backgroundColor: BACKGROUND_COLOR,
+      },
+    ],
+  ],
+  extra: { apiBaseUrl: process.env.API_BASE_URL },
+};

@@ -1,0 +1,9 @@
+import { Stack } from 'expo-router';
+import type { ReactNode } from 'react';
+
+// A deep link opens its screen above the tabs.
+export const unstable_settings = { anchor: '(tabs)' };
+
+export default function AuthenticatedLayout(): ReactNode {
+  return <Stack screenOptions={{ headerShown: false }} />;
+}

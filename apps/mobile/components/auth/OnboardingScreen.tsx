@@ -1,0 +1,42 @@
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { SPACING } from '../../constants/theme';
+import { useTranslation } from '../../hooks';
+import { Button, Column, Group, Illustration, ListRow, ScrollScreen, Text } from '../ui';
+import { BrandMark } from './BrandMark';
+
+export function OnboardingScreen(): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <ScrollScreen
+      footer={
+        <>
+          <Button label={t('auth.signUpTitle')} onPress={() => router.push('/sign-up')} />
+          <Button
+            label={t('auth.signIn')}
+            variant="secondary"
+            onPress={() => router.push('/sign-in')}
+          />
+        </>
+      }
+    >
+      <Column style={styles.hero}>
+        <BrandMark />
+        <Illustration icon="qrcode" />
+        <Text variant="title" role="heading" align="center">
+          {t('auth.onboarding.title')}
+        </Text>
+      </Column>
+      <Group>
+        <ListRow icon="ticket-confirmation-outline" title={t('auth.onboarding.cover')} />
+        <ListRow icon="qrcode-scan" title={t('auth.onboarding.offline')} />
+        <ListRow icon="star-four-points-outline" title={t('auth.onboarding.coins')} />
+      </Group>
+    </ScrollScreen>
+  );
+}
+
+const styles = StyleSheet.create({
+  hero: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', paddingTop: SPACING.medium },
+});

@@ -1,0 +1,98 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Switch } from 'react-native-paper';
+import { SPACING } from '../../constants/theme';
+import { useTheme } from '../../hooks';
+import { Touchable } from '../buttons/Touchable';
+import { Fill } from '../layout/Flex';
+import { Icon, type IconName } from '../typography/Icon';
+import { Text } from '../typography/Text';
+
+interface ListRowProps {
+  title: string;
+  subtitle?: string;
+  icon?: IconName;
+  value?: string;
+  color?: 'accent' | 'error';
+  /** Replaces the chevron of a tappable row; `null` removes it. */
+  trailing?: ReactNode;
+  onPress?: () => void;
+}
+
+/** A row of a `Group`. */
+export function ListRow({
+  title,
+  subtitle,
+  icon,
+  value,
+  color,
+  trailing,
+  onPress,
+}: ListRowProps): ReactNode {
+  const content = (
+    <>
+      {icon && <Icon name={icon} color={color} />}
+      <Fill>
+        <Text color={color}>{title}</Text>
+        {subtitle ? (
+          <Text variant="secondary" color="secondaryText">
+            {subtitle}
+          </Text>
+        ) : null}
+      </Fill>
+      {value ? (
+        <Text color="secondaryText" align="right" style={rowStyles.value}>
+          {value}
+        </Text>
+      ) : null}
+      {onPress && trailing === undefined ? (
+        <Icon name="chevron-right" color="secondaryText" />
+      ) : (
+        trailing
+      )}
+    </>
+  );
+  return onPress ? (
+    <Touchable onPress={() => onPress()} style={rowStyles.row}>
+      {content}
+    </Touchable>
+  ) : (
+    <View style={rowStyles.row}>{content}</View>
+  );
+}
+
+interface SwitchRowProps extends Pick<ListRowProps, 'title' | 'subtitle' | 'icon'> {
+  isOn: boolean;
+  onChange: (isOn: boolean) => void;
+  isDisabled?: boolean;
+}
+
+export function SwitchRow({ isOn, onChange, isDisabled, ...rowProps }: SwitchRowProps): ReactNode {
+  const { colors } = useTheme();
+  return (
+    <ListRow
+      {...rowProps}
+      trailing={
+        <Switch
+          accessibilityLabel={rowProps.title}
+          value={isOn}
+          onValueChange={onChange}
+          disabled={isDisabled}
+          color={colors.accentFill}
+        />
+      }
+    />
+  );
+}
+
+export const rowStyles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.gutter,
+    minHeight: 54,
+    paddingHorizontal: SPACING.panelHorizontal,
+    paddingVertical: 10,
+  },
+  value: { maxWidth: '50%' },
+});

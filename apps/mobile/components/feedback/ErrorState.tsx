@@ -1,0 +1,16 @@
+import type { ReactNode } from 'react';
+import { useIsOnline, useTranslation } from '../../hooks';
+import { EmptyState } from './EmptyState';
+
+export function ErrorState({ error, onRetry }: { error: unknown; onRetry: () => void }): ReactNode {
+  const { t, translateError } = useTranslation();
+  const isOnline = useIsOnline();
+  return (
+    <EmptyState
+      icon={isOnline ? 'alert-circle-outline' : 'cloud-off-outline'}
+      title={t('common.errors.title')}
+      message={translateError(error)}
+      action={{ label: t('common.retry'), icon: 'refresh', variant: 'secondary', onPress: onRetry }}
+    />
+  );
+}

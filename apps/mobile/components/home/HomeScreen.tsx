@@ -1,0 +1,34 @@
+import type { ReactNode } from 'react';
+import { useCurrentUser, useTranslation } from '../../hooks';
+import { useGetUpcomingTicketsQuery } from '../../store/ticketsApi';
+import { useGetWalletQuery } from '../../store/walletApi';
+import { PendingPurchases } from '../checkout/PendingPurchases';
+import { StaffEntries } from '../staff/StaffEntries';
+import { CardSkeleton, LargeTitleHeader, QueryFallback, ScrollScreen } from '../ui';
+import { BalancePass } from '../wallet/BalancePass';
+import { NextTicket } from './NextTicket';
+
+export function HomeScreen(): ReactNode {
+  const { t } = useTranslation();
+  const firstName = useCurrentUser()?.name.split(' ')[0] ?? '';
+  const walletQuery = useGetWalletQuery();
+  const ticketsQuery = useGetUpcomingTicketsQuery();
+
+  return (
+    <ScrollScreen
+      header={<LargeTitleHeader title={t('home.greeting', { name: firstName })} />}
+      onRefresh={() => Promise.all([walletQuery.refetch(), ticketsQuery.refetch()])}
+    >
+      <StaffEntries />
+      <PendingPurchases />
+      {walletQuery.data && <BalancePass wallet={walletQuery.data} />}
+      {ticketsQuery.data && <NextTicket tickets={ticketsQuery.data} />}
+      {!(walletQuery.data && ticketsQuery.data) && (
+        <QueryFallback
+          queries={[walletQuery, ticketsQuery]}
+          skeleton={<CardSkeleton count={2} />}
+        />
+      )}
+    </ScrollScreen>
+  );
+}

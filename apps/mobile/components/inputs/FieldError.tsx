@@ -1,0 +1,14 @@
+import { useField } from 'formik';
+import type { ReactNode } from 'react';
+import { Text } from '../typography/Text';
+
+/** Shows the error of a Formik field once the field has been touched. */
+export function FieldError({ name }: { name: string }): ReactNode {
+  const [, { touched, error }] = useField(name);
+  if (!touched || !error) return null;
+  return (
+    <Text variant="caption" color="error" role="alert" aria-live="polite">
+      {error}
+    </Text>
+  );
+}

@@ -1,0 +1,59 @@
+import { Formik, type FormikHelpers, type FormikValues, useFormikContext } from 'formik';
+import type { ReactNode } from 'react';
+import { Keyboard } from 'react-native';
+import type { AnyObjectSchema } from 'yup';
+import { useTranslation } from '../../hooks';
+import { Button, type ButtonProps } from '../buttons/Button';
+import { Notice } from '../feedback/Notice';
+
+interface FormProps<Values> {
+  initialValues: Values;
+  validationSchema: AnyObjectSchema;
+  /** If it rejects, `SubmitButton` shows the reason and the values are kept. */
+  onSubmit: (values: Values, helpers: FormikHelpers<Values>) => Promise<unknown>;
+  children: ReactNode;
+}
+
+export function Form<Values extends FormikValues>({
+  onSubmit,
+  children,
+  ...formikProps
+}: FormProps<Values>): ReactNode {
+  const { translateError } = useTranslation();
+
+  async function handleSubmit(values: Values, helpers: FormikHelpers<Values>): Promise<void> {
+    helpers.setStatus(undefined);
+    try {
+      await onSubmit(values, helpers);
+    } catch (error) {
+      helpers.setStatus(translateError(error));
+    }
+  }
+
+  return (
+    <Formik {...formikProps} onSubmit={handleSubmit}>
+      <>{children}</>
+    </Formik>
+  );
+}
+
+/** Submits the enclosing `Form`, and shows why the last submission failed. */
+export function SubmitButton(props: Omit<ButtonProps, 'onPress' | 'isLoading'>): ReactNode {
+  const { t } = useTranslation();
+  const { submitForm, isSubmitting, isValid, submitCount, status } = useFormikContext();
+  // The invalid field may be scrolled out of view.
+  const message: string | undefined =
+    submitCount > 0 && !isValid ? t('common.errors.invalidFields') : status;
+
+  function handlePress(): void {
+    Keyboard.dismiss();
+    void submitForm();
+  }
+
+  return (
+    <>
+      {message ? <Notice tone="error" message={message} /> : null}
+      <Button {...props} isLoading={isSubmitting} onPress={handlePress} />
+    </>
+  );
+}

@@ -1,0 +1,26 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View, type ViewProps } from 'react-native';
+import { SPACING } from '../../constants/theme';
+
+interface FlexProps extends ViewProps {
+  gap?: keyof typeof SPACING;
+}
+
+/** Lays out its children horizontally, centered on the cross axis. */
+export function Row({ gap = 'medium', style, ...props }: FlexProps): ReactNode {
+  return <View style={[styles.row, { gap: SPACING[gap] }, style]} {...props} />;
+}
+
+export function Column({ gap = 'medium', style, ...props }: FlexProps): ReactNode {
+  return <View style={[{ gap: SPACING[gap] }, style]} {...props} />;
+}
+
+/** Takes the remaining space of its parent. */
+export function Fill({ style, ...props }: ViewProps): ReactNode {
+  return <View style={[styles.fill, style]} {...props} />;
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center' },
+  fill: { flex: 1 },
+});

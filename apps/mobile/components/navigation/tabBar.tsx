@@ -1,0 +1,55 @@
+import type { BottomTabNavigationOptions } from 'expo-router/js-tabs';
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { FONTS, SPACING } from '../../constants/theme';
+import { useTheme } from '../../hooks';
+import { Icon, type IconName } from '../ui';
+
+const TAB_BAR_HEIGHT = 60;
+
+type WithOutline<Name> = Name extends `${infer FilledName}-outline` ? FilledName : never;
+
+/** Returns a `tabBarIcon` that is filled when selected and outlined otherwise. */
+export function createTabIcon(
+  name: Extract<WithOutline<IconName>, IconName>,
+): BottomTabNavigationOptions['tabBarIcon'] {
+  return function TabIcon({ focused }): ReactNode {
+    return focused ? (
+      <Icon name={name} size={25} color="accent" />
+    ) : (
+      <Icon name={`${name}-outline`} size={25} color="secondaryText" />
+    );
+  };
+}
+
+export function useTabBarOptions(): BottomTabNavigationOptions {
+  const { colors } = useTheme();
+  const insets = useSafeAreaInsets();
+  return {
+    headerShown: false,
+    tabBarActiveTintColor: colors.accent,
+    tabBarInactiveTintColor: colors.secondaryText,
+    tabBarAllowFontScaling: false,
+    tabBarLabelPosition: 'below-icon',
+    tabBarLabelStyle: styles.label,
+    tabBarStyle: [
+      styles.bar,
+      {
+        height: TAB_BAR_HEIGHT + insets.bottom,
+        backgroundColor: colors.surface,
+        borderColor: colors.border,
+      },
+    ],
+  };
+}
+
+const styles = StyleSheet.create({
+  bar: { paddingTop: SPACING.tiny },
+  label: {
+    fontFamily: FONTS.medium,
+    fontSize: 11,
+    lineHeight: 14,
+    marginHorizontal: -SPACING.tiny,
+  },
+});

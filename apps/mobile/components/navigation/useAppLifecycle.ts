@@ -1,0 +1,24 @@
+import { useEffect } from 'react';
+import { useAppStore, useCurrentUser, useServices } from '../../hooks';
+import { useGetCurrentUserQuery } from '../../store/authApi';
+import { subscribeToOfflineQueries } from '../../store/offlineQueries';
+import { restoreSession } from '../../store/sessionThunks';
+import { monitorConnectivity, registerSyncTriggers } from '../../store/syncTriggers';
+
+/** Restores the session at launch, and keeps the user and the offline data in sync. */
+export function useAppLifecycle(): void {
+  const { network } = useServices();
+  const store = useAppStore();
+  const userId = useCurrentUser()?.id;
+
+  useEffect(() => {
+    if (store.getState().session.status === 'restoring') void store.dispatch(restoreSession());
+  }, [store]);
+  useEffect(() => registerSyncTriggers(store), [store]);
+  useEffect(() => monitorConnectivity(store, network), [store, network]);
+  useEffect(
+    () => (userId ? store.dispatch(subscribeToOfflineQueries()) : undefined),
+    [store, userId],
+  );
+  useGetCurrentUserQuery(undefined, { skip: !userId });
+}

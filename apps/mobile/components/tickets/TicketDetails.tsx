@@ -1,0 +1,39 @@
+import { formatBogotaTime, getDoorOpenTime, isTicketUpcoming, MINUTE_MS } from '@cocuyo/core';
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { useServerTime, useTranslation } from '../../hooks';
+import type { CachedTicket } from '../../store/ticketsApi';
+import { Group, ListRow } from '../ui';
+
+export function TicketDetails({ ticket }: { ticket: CachedTicket }): ReactNode {
+  const { t, formatCop, formatDateTime } = useTranslation();
+  const { event, venue } = ticket;
+  const isUpcoming = isTicketUpcoming(ticket, useServerTime(MINUTE_MS));
+  const isUsed = ticket.status === 'used';
+  const doorHours = {
+    from: formatBogotaTime(getDoorOpenTime(event)),
+    until: formatBogotaTime(event.endsAt),
+  };
+
+  return (
+    <Group>
+      <ListRow
+        icon="calendar-blank-outline"
+        title={formatDateTime(event.startsAt)}
+        subtitle={isUpcoming && !isUsed ? t('tickets.doorOpens', doorHours) : undefined}
+      />
+      {isUpcoming && ticket.creditCop > 0 && (
+        <ListRow
+          icon="glass-cocktail"
+          title={formatCop(isUsed ? ticket.creditRemainingCop : ticket.creditCop)}
+          subtitle={t(isUsed ? 'tickets.creditRemaining' : 'tickets.credit')}
+        />
+      )}
+      <ListRow
+        icon="map-marker-outline"
+        title={venue.address}
+        onPress={() => router.navigate(`/venues/${ticket.venueId}`)}
+      />
+    </Group>
+  );
+}

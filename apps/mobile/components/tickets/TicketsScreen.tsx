@@ -1,0 +1,41 @@
+import { router, useLocalSearchParams } from 'expo-router';
+import type { ReactNode } from 'react';
+import { useTranslation } from '../../hooks';
+import { CardSkeleton, EmptyState, LargeTitleHeader, ListScreen, SegmentedControl } from '../ui';
+import { TicketGroupPass } from './TicketGroupPass';
+import { TICKET_PERIODS, useTicketGroups } from './useTicketGroups';
+
+export function TicketsScreen(): ReactNode {
+  const { t } = useTranslation();
+  const period = useLocalSearchParams().period === 'past' ? 'past' : 'upcoming';
+  const { query, groups } = useTicketGroups()[period];
+  const periodOptions = TICKET_PERIODS.map((value) => ({
+    value,
+    label: t(`tickets.periods.${value}`),
+  }));
+
+  return (
+    <ListScreen
+      header={<LargeTitleHeader title={t('tickets.title')} />}
+      listHeader={
+        <SegmentedControl
+          options={periodOptions}
+          value={period}
+          onChange={(value) => router.setParams({ period: value })}
+        />
+      }
+      query={query}
+      items={groups}
+      renderItem={(group) => <TicketGroupPass group={group} />}
+      skeleton={<CardSkeleton count={2} />}
+      emptyState={
+        <EmptyState
+          icon="ticket-confirmation-outline"
+          title={t(`tickets.empty.${period}.title`)}
+          message={t(`tickets.empty.${period}.message`)}
+          action={{ label: t('tickets.findVenue'), onPress: () => router.navigate('/explore') }}
+        />
+      }
+    />
+  );
+}

@@ -1,0 +1,34 @@
+import { MINUTE_MS } from '@cocuyo/core';
+import { useServerTime } from '../../hooks';
+import { flattenPages } from '../../store/pagination';
+import { useGetPastTicketsInfiniteQuery, useGetUpcomingTicketsQuery } from '../../store/ticketsApi';
+import type { ListQuery } from '../ui';
+import { groupPastTickets, groupUpcomingTickets, type TicketGroup } from './ticketGroups';
+
+export const TICKET_PERIODS = ['upcoming', 'past'] as const;
+export type TicketPeriod = (typeof TICKET_PERIODS)[number];
+
+const CACHE_ONLY = { refetchOnMountOrArgChange: false };
+
+/** Returns the synced tickets of each period, without a request. */
+export function useTicketGroups(): Record<
+  TicketPeriod,
+  { query: ListQuery; groups: TicketGroup[] | undefined }
+> {
+  const now = useServerTime(MINUTE_MS);
+  const upcomingQuery = useGetUpcomingTicketsQuery(undefined, CACHE_ONLY);
+  const pastQuery = useGetPastTicketsInfiniteQuery(undefined, CACHE_ONLY);
+  const upcomingTickets = upcomingQuery.data;
+  const pastTickets = flattenPages(pastQuery.data);
+
+  return {
+    upcoming: {
+      query: upcomingQuery,
+      groups: upcomingTickets && groupUpcomingTickets(upcomingTickets, now),
+    },
+    past: {
+      query: pastQuery,
+      groups: pastTickets && groupPastTickets(pastTickets, upcomingTickets ?? [], now),
+    },
+  };
+}

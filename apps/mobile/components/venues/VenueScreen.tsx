@@ -1,0 +1,69 @@
+import { useLocalSearchParams } from 'expo-router';
+import type { ReactNode } from 'react';
+import { useTranslation } from '../../hooks';
+import { useGetVenueEventsQuery, useGetVenueQuery } from '../../store/venuesApi';
+import {
+  CardSkeleton,
+  Column,
+  DetailHeader,
+  Group,
+  ListRow,
+  Notice,
+  QueryFallback,
+  RowSkeleton,
+  ScrollScreen,
+  Section,
+  Text,
+} from '../ui';
+import { EventCard } from './EventCard';
+import { OpeningHoursSection } from './OpeningHoursSection';
+import { formatVenueArea } from './venueFormatting';
+import { VenuePhotos } from './VenuePhotos';
+
+export function VenueScreen(): ReactNode {
+  const { t } = useTranslation();
+  const { venueId } = useLocalSearchParams<{ venueId: string }>();
+  const venueQuery = useGetVenueQuery(venueId);
+  const eventsQuery = useGetVenueEventsQuery(venueId);
+  const venue = venueQuery.currentData;
+  const events = eventsQuery.currentData;
+
+  return (
+    <ScrollScreen
+      header={<DetailHeader title={venue?.name ?? ''} />}
+      onRefresh={() => Promise.all([venueQuery.refetch(), eventsQuery.refetch()])}
+    >
+      {venue ? (
+        <>
+          <VenuePhotos venue={venue} />
+          <Column gap="tiny">
+            <Text
+              variant="label"
+              color="accent"
+            >{`${t(`venues.categories.${venue.category}`)} · ${formatVenueArea(venue)}`}</Text>
+            {venue.description ? <Text>{venue.description}</Text> : null}
+          </Column>
+          <Group>
+            <ListRow
+              icon="map-marker-outline"
+              title={venue.address}
+              subtitle={venue.arrivalNotes}
+            />
+          </Group>
+          <Section title={t('venues.events')}>
+            {!events && <QueryFallback queries={[eventsQuery]} skeleton={<RowSkeleton />} />}
+            {events?.length === 0 && (
+              <Notice icon="calendar-blank-outline" message={t('venues.noEvents')} />
+            )}
+            {events?.map((event) => (
+              <EventCard key={event.id} event={event} />
+            ))}
+          </Section>
+          <OpeningHoursSection hours={venue.hours} />
+        </>
+      ) : (
+        <QueryFallback queries={[venueQuery, eventsQuery]} skeleton={<CardSkeleton count={2} />} />
+      )}
+    </ScrollScreen>
+  );
+}

@@ -1,0 +1,36 @@
+import type { Wallet } from '@cocuyo/core';
+import type { ReactNode } from 'react';
+import { BRAND_GRADIENT } from '../../constants/gradients';
+import { useTranslation } from '../../hooks';
+import { Badge, Column, PassCard, Text } from '../ui';
+
+export function BalancePass({ wallet }: { wallet: Wallet }): ReactNode {
+  const { t, formatCop, formatCoins } = useTranslation();
+  return (
+    <PassCard
+      gradient={BRAND_GRADIENT}
+      icon="wallet"
+      title="Cocuyo"
+      badge={<Badge tone="onMedia" icon="star-four-points" label={formatCoins(wallet.coins)} />}
+    >
+      <Column gap="tiny">
+        <Text variant="label" color="onMedia">
+          {t('wallet.balance')}
+        </Text>
+        <Text variant="display" color="onMedia" numberOfLines={1} adjustsFontSizeToFit>
+          {formatCop(wallet.balanceCop)}
+        </Text>
+        {wallet.heldBalanceCop > 0 && (
+          <Text variant="secondary" color="onMedia">
+            {t('wallet.heldBalance', { amount: formatCop(wallet.heldBalanceCop) })}
+          </Text>
+        )}
+        {wallet.pendingCoins > 0 && (
+          <Text variant="secondary" color="onMedia">
+            {t('wallet.pendingCoins', { coins: formatCoins(wallet.pendingCoins) })}
+          </Text>
+        )}
+      </Column>
+    </PassCard>
+  );
+}

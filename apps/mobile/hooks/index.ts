@@ -1,0 +1,10 @@
+export { useServices } from '../context/ServicesContext';
+export { useTheme } from '../context/ThemeContext';
+export * from '../store/hooks';
+export * from './useAndroidBack';
+export * from './useIdempotentMutation';
+export * from './useIsAppActive';
+export * from './usePermission';
+export * from './usePolling';
+export * from './useServerTime';
+export * from './useTranslation';

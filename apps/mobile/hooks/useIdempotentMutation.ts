@@ -1,0 +1,91 @@
+import { HOUR_MS } from '@cocuyo/core';
+import { useRef, useState } from 'react';
+import { useServices } from '../context/ServicesContext';
+import { hasErrorCode, isClientError } from '../services/api/requestError';
+import type { IdempotentRequest } from '../store/api';
+import { useAppStorage, useCurrentUser } from '../store/hooks';
+
+// Shorter than the server's retention of idempotency keys, after which a retry would run again.
+const MAX_RETRY_AGE_MS = 12 * HOUR_MS;
+
+interface Attempt<Body> {
+  request: IdempotentRequest<Body>;
+  createdAtMs: number;
+}
+
+export interface IdempotentMutation<Body, Result> {
+  /** Resolves to `undefined` on failure, and when another call is in flight (a double tap). */
+  submit: (body: Body) => Promise<Result | undefined>;
+  /** The body of a request whose outcome is unknown. Pass it to `submit` to retry with its key. */
+  unconfirmedBody: Body | undefined;
+  /** Forgets the error and the unconfirmed request. */
+  reset: () => void;
+  isSubmitting: boolean;
+  error: unknown;
+}
+
+/**
+ * Sends a mutation with an `Idempotency-Key`. The request is stored under `operationName` before it
+ * is sent and until the API accepts or refuses it, so a retry reuses the key, even after a restart.
+ */
+export function useIdempotentMutation<Body, Result>(
+  operationName: string,
+  triggerMutation: (request: IdempotentRequest<Body>) => { unwrap(): Promise<Result> },
+): IdempotentMutation<Body, Result> {
+  const { clock, crypto } = useServices();
+  const user = useCurrentUser();
+  const cache = useAppStorage().getUserCache(user?.id ?? 'anonymous');
+  const entryName = `attempt.${operationName}`;
+
+  function readAttempt(): Attempt<Body> | undefined {
+    const attempt = cache.read(entryName) as Attempt<Body> | undefined;
+    return attempt && clock.getTimeMs() - attempt.createdAtMs < MAX_RETRY_AGE_MS
+      ? attempt
+      : undefined;
+  }
+
+  const [unconfirmedBody, setUnconfirmedBody] = useState(() => readAttempt()?.request.body);
+  const [isSubmitting, setIsSubmitting] = useState(false);
+  const [error, setError] = useState<unknown>();
+  // A second tap can arrive before `isSubmitting` has rendered.
+  const isInFlightRef = useRef(false);
+
+  async function submit(body: Body): Promise<Result | undefined> {
+    if (isInFlightRef.current) return undefined;
+    isInFlightRef.current = true;
+    setIsSubmitting(true);
+    setError(undefined);
+
+    const storedAttempt = readAttempt();
+    const isRetry =
+      storedAttempt && JSON.stringify(storedAttempt.request.body) === JSON.stringify(body);
+    const attempt = isRetry
+      ? storedAttempt
+      : { request: { body, idempotencyKey: crypto.createUuid() }, createdAtMs: clock.getTimeMs() };
+
+    try {
+      cache.write(entryName, attempt);
+      const result = await triggerMutation(attempt.request).unwrap();
+      cache.remove(entryName);
+      return result;
+    } catch (submitError) {
+      // A rate-limited retry says nothing about the outcome of the first attempt.
+      const isRateLimitedRetry = isRetry && hasErrorCode(submitError, 'rate_limited');
+      if (isClientError(submitError) && !isRateLimitedRetry) cache.remove(entryName);
+      setError(submitError);
+      return undefined;
+    } finally {
+      isInFlightRef.current = false;
+      setIsSubmitting(false);
+      setUnconfirmedBody(readAttempt()?.request.body);
+    }
+  }
+
+  function reset(): void {
+    cache.remove(entryName);
+    setUnconfirmedBody(undefined);
+    setError(undefined);
+  }
+
+  return { submit, unconfirmedBody, reset, isSubmitting, error };
+}

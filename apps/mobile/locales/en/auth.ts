@@ -1,0 +1,41 @@
+export const auth = {
+  onboarding: {
+    title: 'Your night, in one pass',
+    cover: 'Buy the cover before you go out',
+    offline: 'Get in with your QR, even with no signal',
+    coins: 'Earn coins at every venue in the network',
+  },
+  signIn: 'Sign in',
+  signInTitle: 'Welcome to Cocuyo',
+  signInSubtitle: 'Sign in to see your tickets and balance.',
+  sessionExpired: 'Your session has ended. Sign in again.',
+  signUpTitle: 'Create an account',
+  signUp: 'Create account',
+  idHint: 'Venues need your ID to issue electronic invoices in your name.',
+  terms:
+    'I am 18 or older, and I authorize Cocuyo to process my personal data under Law 1581 of 2012.',
+  fields: {
+    name: 'Full name',
+    email: 'Email',
+    password: 'Password',
+    phone: 'Phone',
+    idType: 'ID type',
+    idNumber: 'ID number',
+  },
+  idTypes: {
+    CC: 'Citizenship card (CC)',
+    CE: 'Foreigner ID (CE)',
+    PP: 'Passport',
+    NIT: 'Tax ID (NIT)',
+  },
+  validation: {
+    name: 'Enter your name',
+    email: 'Enter an email like name@example.com',
+    password: 'Enter your password',
+    minLength: 'Use at least %{length} characters',
+    maxLength: 'Use at most %{length} characters',
+    phone: 'Enter a phone number like 300 123 4567',
+    idNumber: 'Enter the number as it appears on your ID',
+    terms: 'Accept to create your account',
+  },
+};

@@ -1,0 +1,22 @@
+export const checkout = {
+  title: 'Checkout',
+  payWith: 'Pay with',
+  useCoins: 'Use coins',
+  useBalance: 'Use balance',
+  available: '%{amount} available',
+  card: 'Card',
+  credit: '%{amount} counts toward your consumption',
+  coinsToEarn: 'You will earn %{coins}',
+  returnable: 'Returnable until %{hours} hours before the event.',
+  notReturnable: 'This ticket cannot be returned.',
+  pay: 'Pay %{amount}',
+  getFree: 'Confirm',
+  offline: 'Purchases need a connection.',
+  paidTitle: 'You are in',
+  paidMessage: {
+    one: 'Your ticket is saved on this phone and opens with no signal.',
+    other: 'Your %{count} tickets are saved on this phone and open with no signal.',
+  },
+  coinsEarned: 'You earned %{coins}',
+  viewTickets: 'View my tickets',
+};

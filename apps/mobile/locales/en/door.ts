@@ -1,0 +1,27 @@
+export const door = {
+  title: 'Door scanner',
+  entryHint: 'Scan tickets and admit guests',
+  instruction: "Point at the guest's QR code",
+  cameraReason: 'Cocuyo uses it only to read ticket codes. Nothing is recorded.',
+  checking: 'Checking…',
+  results: {
+    ADMIT: 'ADMIT',
+    REJECT: 'REJECT',
+  },
+  scanNext: 'Scan next',
+  uncheckedTitle: 'Not checked',
+  alreadyUsedAt: 'Already used at %{time}',
+  rejections: {
+    malformed_code: 'Not a Cocuyo ticket',
+    unknown_ticket: 'Unknown ticket',
+    invalid_signature: 'Invalid code',
+    wrong_venue: 'Ticket is for another venue',
+    already_used: 'Already used',
+    event_cancelled: 'Event was cancelled',
+    ticket_returned: 'Ticket was returned',
+    gift_pending: 'Ticket is a pending gift',
+    event_ended: 'Event has ended',
+    door_not_open: 'Too early for this event',
+    code_expired: 'Code has expired',
+  },
+};

@@ -1,0 +1,51 @@
+import type * as en from '../en';
+import type { Translation } from '../types';
+
+export const common: Translation<typeof en.common> = {
+  retry: 'Reintentar',
+  back: 'Volver',
+  cancel: 'Cancelar',
+  close: 'Cerrar',
+  loading: 'Cargando',
+  total: 'Total',
+  free: 'Gratis',
+  increase: 'Aumentar',
+  decrease: 'Disminuir',
+  showPassword: 'Mostrar contraseña',
+  hidePassword: 'Ocultar contraseña',
+  continue: 'Continuar',
+  openSettings: 'Abrir Ajustes',
+  pageOf: '%{number} de %{total}',
+  coins: {
+    one: '%{amount} moneda',
+    other: '%{amount} monedas',
+  },
+  offline: 'Sin conexión',
+  offlineHint: 'Tus boletas siguen sirviendo',
+  backOnline: 'Volvió la conexión',
+  discard: {
+    title: '¿Descartar lo que escribiste?',
+    message: 'Si sales ahora, no se guardará.',
+    confirm: 'Descartar',
+    cancel: 'Seguir editando',
+  },
+  errors: {
+    title: 'No pudimos cargar esto',
+    unreachable: 'No hay conexión con Cocuyo. Revisa tu señal.',
+    timeout: 'Cocuyo está tardando mucho en responder.',
+    invalidFields: 'Revisa los campos marcados.',
+    unexpected: 'Algo salió mal. Inténtalo de nuevo.',
+  },
+  apiErrors: {
+    malformed_request: 'No pudimos leer la solicitud.',
+    invalid_session: 'Tu sesión terminó. Ingresa de nuevo.',
+    forbidden: 'Tu cuenta no tiene permiso para hacer esto.',
+    not_found: 'No encontramos lo que buscas.',
+    payload_too_large: 'La solicitud es demasiado grande.',
+    invalid_input: 'Hay un dato que no es válido. Revísalo e inténtalo de nuevo.',
+    idempotency_key_reused: 'Esta solicitud ya se envió con otros datos.',
+    rate_limited: 'Demasiados intentos. Inténtalo más tarde.',
+    internal_error: 'Algo falló de nuestro lado.',
+    service_unavailable: 'El servicio no está disponible por ahora.',
+  },
+};

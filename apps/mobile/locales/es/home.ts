@@ -1,0 +1,10 @@
+import type * as en from '../en';
+import type { Translation } from '../types';
+
+export const home: Translation<typeof en.home> = {
+  title: 'Inicio',
+  greeting: 'Hola, %{name}',
+  nextTicket: 'Tu próxima boleta',
+  noTicketTitle: 'Aún no tienes plan',
+  noTicketMessage: 'Busca un sitio y compra el cover antes de salir.',
+};

@@ -1,0 +1,25 @@
+import type * as en from '../en';
+import type { Translation } from '../types';
+
+export const venues: Translation<typeof en.venues> = {
+  categories: {
+    club: 'Discoteca',
+    bar: 'Bar',
+    restaurant: 'Restaurante',
+  },
+  events: 'Eventos',
+  noEvents: 'Por ahora no hay eventos a la venta.',
+  hours: 'Horario',
+  closed: 'Cerrado',
+  credit: '%{amount} consumibles',
+  noCredit: 'Solo entrada',
+  buy: 'Comprar',
+  buyLabel: 'Comprar boleta: %{name}',
+  soldOut: 'Agotado',
+  notOnSale: 'No disponible',
+  cancelled: 'Cancelado',
+  remaining: {
+    one: 'Queda 1',
+    other: 'Quedan %{count}',
+  },
+};

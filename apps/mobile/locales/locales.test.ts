@@ -1,0 +1,33 @@
+import { TRANSLATORS } from '.';
+import * as en from './en';
+import * as es from './es';
+
+function listPlaceholders(section, path = '') {
+  if (typeof section === 'string') {
+    return [...new Set(section.match(/%\{\w+\}/g))].map((placeholder) => `${path} ${placeholder}`);
+  }
+  return Object.entries(section)
+    .filter(([key]) => key !== 'apiErrors')
+    .flatMap(([key, value]) => listPlaceholders(value, `${path}.${key}`));
+}
+
+it('uses the same placeholders in both languages', () => {
+  expect(listPlaceholders(es).sort()).toEqual(listPlaceholders(en).sort());
+});
+
+it('translates an API error by code and formats its amount', () => {
+  const error = {
+    kind: 'api',
+    code: 'price_changed',
+    error: 'The price has changed',
+    details: { totalCop: 45_000 },
+  };
+
+  expect(TRANSLATORS.es.translateError(error)).toBe('El precio cambió. El nuevo total es $45.000.');
+});
+
+it("falls back to the API's text for an unknown code", () => {
+  const error = { kind: 'api', code: 'added_after_release', error: 'The venue is closed' };
+
+  expect(TRANSLATORS.es.translateError(error)).toBe('The venue is closed');
+});

@@ -1,0 +1,27 @@
+import type { ErrorCode, ErrorResponse } from '@cocuyo/core';
+
+export type RequestError =
+  /** Our API answered with an error. */
+  | ({ kind: 'api'; status: number } & ErrorResponse)
+  /** Nothing answered, or something other than our API did, such as a captive portal. */
+  | { kind: 'unreachable' }
+  | { kind: 'timeout' }
+  /** The session changed while the request was in flight, so its response was discarded. */
+  | { kind: 'discarded' };
+
+export function isRequestError(error: unknown): error is RequestError {
+  return typeof error === 'object' && error !== null && 'kind' in error;
+}
+
+export function hasErrorCode(error: unknown, code: ErrorCode): boolean {
+  return isRequestError(error) && error.kind === 'api' && error.code === code;
+}
+
+/** Whether the API refused the request. After any other failure, it may have been committed. */
+export function isClientError(error: unknown): boolean {
+  return isRequestError(error) && error.kind === 'api' && error.status < 500;
+}
+
+export function isConnectivityError(error: RequestError): boolean {
+  return error.kind === 'api' ? error.status === 503 : error.kind !== 'discarded';
+}

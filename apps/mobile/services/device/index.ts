@@ -1,0 +1,36 @@
+import Constants from 'expo-constants';
+import { browser } from './browser';
+import { camera } from './camera';
+import { clock } from './clock';
+import { crypto } from './crypto';
+import { display } from './display';
+import { haptics } from './haptics';
+import { keyValueStore } from './keyValueStore';
+import { localization } from './localization';
+import { network } from './network';
+import { secureStore } from './secureStore';
+
+const DEVICE_ADAPTERS = {
+  browser,
+  camera,
+  clock,
+  crypto,
+  display,
+  haptics,
+  keyValueStore,
+  localization,
+  network,
+  secureStore,
+};
+
+/** Everything that the app takes from its environment. */
+export type Services = typeof DEVICE_ADAPTERS & { apiBaseUrl: string };
+
+export function createDeviceServices(apiBaseUrl: string): Services {
+  return { ...DEVICE_ADAPTERS, apiBaseUrl };
+}
+
+/** Returns the value that `API_BASE_URL` had at build time. */
+export function getConfiguredApiBaseUrl(): string | undefined {
+  return Constants.expoConfig?.extra?.apiBaseUrl;
+}

@@ -1,0 +1,62 @@
+import { api } from './api';
+import type { AppStore, AppThunk, RootState } from './createStore';
+import { observeState } from './observeState';
+import { ticketsApi } from './ticketsApi';
+import { walletApi } from './walletApi';
+
+/**
+ * Queries without an argument that work offline. Each result is stored in the user's cache,
+ * restored at launch, and refetched at launch, on foreground and on reconnect.
+ */
+const OFFLINE_QUERIES: OfflineQuery[] = [
+  ticketsApi.endpoints.getUpcomingTickets,
+  ticketsApi.endpoints.getPastTickets,
+  walletApi.endpoints.getWallet,
+];
+
+interface OfflineQuery {
+  name: string;
+  select(argument: undefined): (state: RootState) => { data?: unknown };
+  initiate(argument: undefined, options: { forceRefetch: true }): AppThunk<{ unsubscribe(): void }>;
+}
+
+type QueryEntries = Parameters<typeof api.util.upsertQueryEntries>[0];
+
+export function restoreOfflineQueries(userId: string): AppThunk {
+  return (dispatch, _getState, { storage }) => {
+    const cache = storage.getUserCache(userId);
+    const entries = OFFLINE_QUERIES.map(({ name }) => ({
+      endpointName: name,
+      arg: undefined,
+      value: cache.read(name),
+    })).filter(({ value }) => value !== undefined);
+    // The type of `api` does not include the endpoints that features inject.
+    dispatch(api.util.upsertQueryEntries(entries as QueryEntries));
+  };
+}
+
+/** Fetches the offline queries and keeps them subscribed until the returned function is called. */
+export function subscribeToOfflineQueries(): AppThunk<() => void> {
+  return (dispatch) => {
+    const subscriptions = OFFLINE_QUERIES.map((query) =>
+      dispatch(query.initiate(undefined, { forceRefetch: true })),
+    );
+    return () => subscriptions.forEach((subscription) => subscription.unsubscribe());
+  };
+}
+
+export function persistOfflineQueries(store: AppStore): AppThunk {
+  return (_dispatch, getState, { storage }) => {
+    for (const query of OFFLINE_QUERIES) {
+      const selectResult = query.select(undefined);
+      observeState(
+        store,
+        (state) => selectResult(state).data,
+        (data) => {
+          const { user } = getState().session;
+          if (user && data !== undefined) storage.getUserCache(user.id).write(query.name, data);
+        },
+      );
+    }
+  };
+}

@@ -1,0 +1,2 @@
+// For Jest, which runs from the repository root.
+module.exports = { presets: ['babel-preset-expo'] };

@@ -1,0 +1,12 @@
+import { createApp } from '@cocuyo/mobile/createApp';
+import { createDeviceServices, getConfiguredApiBaseUrl } from '@cocuyo/mobile/services/device';
+import { registerRootComponent } from 'expo';
+import Constants from 'expo-constants';
+
+const DEV_API_PORT = 3000;
+
+// The dev API runs on the computer that serves the bundle.
+const metroHostname = new URL(`http://${Constants.expoConfig?.hostUri ?? 'localhost'}`).hostname;
+const apiBaseUrl = getConfiguredApiBaseUrl() ?? `http://${metroHostname}:${DEV_API_PORT}`;
+
+registerRootComponent(createApp(createDeviceServices(apiBaseUrl)));

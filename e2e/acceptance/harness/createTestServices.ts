@@ -1,0 +1,39 @@
+import { createHash, randomUUID } from 'node:crypto';
+import { createMemoryKeyValueStore, createMemorySecureStore } from './fakes/memoryStores';
+import { createTestCamera } from './fakes/testCamera';
+
+export const testCrypto = {
+  createUuid: randomUUID,
+  digestSha256: async (bytes) =>
+    Uint8Array.from(createHash('sha256').update(bytes).digest()).buffer,
+};
+
+function createTestDisplay() {
+  return {
+    fullBrightnessHolderCount: 0,
+    setColorScheme: jest.fn(),
+    acquireFullBrightness() {
+      this.fullBrightnessHolderCount += 1;
+      return () => {
+        this.fullBrightnessHolderCount -= 1;
+      };
+    },
+  };
+}
+
+/** Returns a stand-in for each adapter of apps/mobile/services/device. */
+export function createTestServices({ network, clock }) {
+  return {
+    apiBaseUrl: network.url,
+    browser: { openPaymentPage: jest.fn().mockResolvedValue(undefined) },
+    camera: createTestCamera(),
+    clock,
+    crypto: testCrypto,
+    display: createTestDisplay(),
+    haptics: { playResult: jest.fn(), playSelection: jest.fn() },
+    keyValueStore: createMemoryKeyValueStore(),
+    localization: { languageCode: 'en' },
+    network,
+    secureStore: createMemorySecureStore(),
+  };
+}
