@@ -10,6 +10,7 @@ import { buildDevServer } from './buildDevServer';
 import { FakeCardProcessor } from './cardProcessor/FakeCardProcessor';
 import { createDatabaseIfMissing, DEV_DATABASE_URL } from './databases';
 import { readDevConfig } from './devConfig';
+import { seedDatabase } from './seed/seedDatabase';
 
 async function startDevServer(): Promise<void> {
   const { host, ports } = readDevConfig(process.env);
@@ -29,6 +30,7 @@ async function startDevServer(): Promise<void> {
     settings: { publicUrl: `http://127.0.0.1:${ports.api}` },
   };
 
+  await seedDatabase(dependencies, cardProcessor);
   await startServer(dependencies, { host, port: ports.api }, buildDevServer(dependencies));
   console.log(`API ready at http://localhost:${ports.api}`);
 }
