@@ -49,6 +49,14 @@ describe('seedDatabase', () => {
     expect(await findWalletsOutOfBalance(testContext)).toEqual([]);
   });
 
+  it('gives each of 30 venues at least two photos', async () => {
+    const guest = await logIn('guest');
+
+    const { body } = await guest.get('/venues');
+
+    expect(body.items.filter(({ photoUrls }) => photoUrls.length >= 2)).toHaveLength(30);
+  });
+
   it('sells out one event', async () => {
     const guest = await logIn('guest');
 

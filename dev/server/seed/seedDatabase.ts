@@ -12,12 +12,14 @@ import {
   seedSoldOutEvent,
 } from './seedOrders';
 import { seedLogins, seedOtherGuests } from './seedUsers';
+import { seedVenuePhotos } from './seedVenuePhotos';
 import { seedVenues } from './seedVenues';
 
 type SeedStep = (context: SeedContext) => Promise<void>;
 
 /** The sample data of each feature. Steps run in order on every start, so each is idempotent. */
 const SEED_STEPS: SeedStep[] = [
+  seedVenuePhotos,
   seedGuestBalance,
   seedCurrentEventTickets,
   seedGroupTickets,
