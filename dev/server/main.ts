@@ -1,6 +1,7 @@
 import { systemClock } from '@cocuyo/server/adapters/clock';
 import { createHttpPaymentGateway } from '@cocuyo/server/adapters/httpPaymentGateway';
 import { createLogger } from '@cocuyo/server/adapters/logger';
+import { createSmtpMailer } from '@cocuyo/server/adapters/smtpMailer';
 import { connectDatabase } from '@cocuyo/server/database/connectDatabase';
 import { migrateDatabase } from '@cocuyo/server/database/migrateDatabase';
 import type { Dependencies } from '@cocuyo/server/dependencies';
@@ -10,6 +11,9 @@ import { buildDevServer } from './buildDevServer';
 import { FakeCardProcessor } from './cardProcessor/FakeCardProcessor';
 import { createDatabaseIfMissing, DEV_DATABASE_URL } from './databases';
 import { readDevConfig } from './devConfig';
+import { FakeIdentityProvider } from './identityProvider/FakeIdentityProvider';
+import { registerDevAccountRoutes } from './identityProvider/registerDevAccountRoutes';
+import { printMail, SmtpInbox } from './mail/SmtpInbox';
 import { seedDatabase } from './seed/seedDatabase';
 
 async function startDevServer(): Promise<void> {
@@ -21,17 +25,24 @@ async function startDevServer(): Promise<void> {
 
   const cardProcessor = new FakeCardProcessor();
   const gatewayConfig = await cardProcessor.start({ host, port: ports.cardProcessor });
+  const identityProvider = new FakeIdentityProvider(systemClock);
+  const publicUrl = `http://127.0.0.1:${ports.api}`;
+  const legalPageUrl = `${publicUrl}/dev/legal`;
 
   const dependencies: Dependencies = {
     database,
     logger,
     clock: systemClock,
+    mailer: createSmtpMailer(await new SmtpInbox(printMail).start(), logger),
+    identityProviders: await identityProvider.start(),
     paymentGateway: createHttpPaymentGateway(gatewayConfig),
-    settings: { publicUrl: `http://127.0.0.1:${ports.api}` },
+    settings: { publicUrl, dataPolicyUrl: legalPageUrl, termsUrl: legalPageUrl },
   };
 
   await seedDatabase(dependencies, cardProcessor);
-  await startServer(dependencies, { host, port: ports.api }, buildDevServer(dependencies));
+  const server = buildDevServer(dependencies);
+  registerDevAccountRoutes(server, identityProvider);
+  await startServer(dependencies, { host, port: ports.api }, server);
   console.log(`API ready at http://localhost:${ports.api}`);
 }
 

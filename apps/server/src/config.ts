@@ -14,6 +14,8 @@ const configSchema = z.object({
   PAYMENT_GATEWAY_WEBHOOK_SECRET: z.string(),
   SMTP_URL: z.url({ protocol: /^smtps?$/ }),
   MAIL_FROM: z.string(),
+  DATA_POLICY_URL: z.url({ protocol: /^https?$/ }),
+  TERMS_URL: z.url({ protocol: /^https?$/ }),
 });
 export type Config = z.infer<typeof configSchema>;
 

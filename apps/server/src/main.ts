@@ -5,6 +5,7 @@ import { createLogger } from './adapters/logger';
 import { createSmtpMailer } from './adapters/smtpMailer';
 import { buildServer } from './buildServer';
 import { readConfig } from './config';
+import { configureIdentityProviders } from './configureIdentityProviders';
 import { connectDatabase } from './database/connectDatabase';
 import { migrateDatabase } from './database/migrateDatabase';
 import type { Dependencies } from './dependencies';
@@ -16,6 +17,7 @@ const BACK_OFFICE_DIRECTORY = fileURLToPath(new URL('../../backoffice/dist', imp
 
 async function startProductionServer(): Promise<void> {
   const config = readConfig(process.env);
+  const identityProviders = configureIdentityProviders(process.env);
   const logger = createLogger(config.LOG_LEVEL);
   const database = await connectDatabase(config.DATABASE_URL, logger);
   await migrateDatabase(database, logger);
@@ -24,13 +26,18 @@ async function startProductionServer(): Promise<void> {
     database,
     logger,
     clock: systemClock,
+    identityProviders,
     mailer: createSmtpMailer({ url: config.SMTP_URL, from: config.MAIL_FROM }, logger),
     paymentGateway: createHttpPaymentGateway({
       url: config.PAYMENT_GATEWAY_URL,
       apiKey: config.PAYMENT_GATEWAY_API_KEY,
       webhookSecret: config.PAYMENT_GATEWAY_WEBHOOK_SECRET,
     }),
-    settings: { publicUrl: config.PUBLIC_URL },
+    settings: {
+      publicUrl: config.PUBLIC_URL,
+      dataPolicyUrl: config.DATA_POLICY_URL,
+      termsUrl: config.TERMS_URL,
+    },
   };
   const server = buildServer(dependencies);
   await server.register(backOfficePages, { directory: BACK_OFFICE_DIRECTORY });

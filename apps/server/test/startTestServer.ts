@@ -6,6 +6,7 @@ import {
   dropDatabase,
   getDatabaseUrl,
 } from '../../../dev/server/databases';
+import { FakeIdentityProvider } from '../../../dev/server/identityProvider/FakeIdentityProvider';
 import { createHttpPaymentGateway } from '../src/adapters/httpPaymentGateway';
 import { createLogger } from '../src/adapters/logger';
 import { buildServer } from '../src/buildServer';
@@ -33,6 +34,7 @@ export async function startTestServer({ clock = new TestClock() } = {}) {
   const paymentGateway = createHttpPaymentGateway(await cardProcessor.start());
 
   const mailer = new TestMailer();
+  const identityProvider = new FakeIdentityProvider(clock);
 
   const dependencies = {
     mailer,
@@ -40,7 +42,12 @@ export async function startTestServer({ clock = new TestClock() } = {}) {
     clock,
     logger,
     paymentGateway,
-    settings: { publicUrl: '' },
+    identityProviders: await identityProvider.start(),
+    settings: {
+      publicUrl: '',
+      dataPolicyUrl: 'https://example.com/data-policy',
+      termsUrl: 'https://example.com/terms',
+    },
   };
   const server = buildServer(dependencies);
   const url = await server.listen({ host: '127.0.0.1', port: 0 });
@@ -54,6 +61,7 @@ export async function startTestServer({ clock = new TestClock() } = {}) {
     databaseUrl,
     clock,
     cardProcessor,
+    identityProvider,
     mailer,
     logLines,
 
@@ -76,6 +84,7 @@ export async function startTestServer({ clock = new TestClock() } = {}) {
     async stop() {
       await server.close();
       await cardProcessor.stop();
+      await identityProvider.stop();
       await database.$client.end();
       await dropDatabase(databaseUrl);
     },

@@ -1,14 +1,22 @@
+import { enqueueDueErasuresJob, eraseAccountJob } from '../modules/accountDeletion/eraseAccounts';
 import { deleteExpiredSessionsJob } from '../modules/accounts/sessions';
 import { expireCardPaymentsJob } from '../modules/cardPayments/expireCardPayments';
 import { pollCardPaymentsJob } from '../modules/cardPayments/pollCardPayments';
 import { refundCardPaymentJob } from '../modules/cardPayments/refundCardPayment';
 import { settleCardPaymentJob } from '../modules/cardPayments/settleCardPayment';
+import { issueResetCodeJob } from '../modules/credentials/resetPassword';
+import { deleteExpiredEmailCodesJob, sendEmailCodeJob } from '../modules/emailCodes/issueEmailCode';
+import { revokeAppleTokenJob } from '../modules/identities/unlinkIdentities';
 import { deleteUndeliveredMailJob, sendMailJob } from '../modules/mail/enqueueMail';
 import { deleteEndedRateLimitWindowsJob } from '../modules/rateLimits/consumeRateLimit';
 import { declineOverdueReservationsJob } from '../modules/reservations/declineOverdueReservations';
 import type { Job, RecurringJob } from './job';
 
 export const QUEUED_JOBS: Job<unknown>[] = [
+  eraseAccountJob,
+  issueResetCodeJob,
+  revokeAppleTokenJob,
+  sendEmailCodeJob,
   sendMailJob,
   refundCardPaymentJob,
   settleCardPaymentJob,
@@ -17,8 +25,10 @@ export const QUEUED_JOBS: Job<unknown>[] = [
 export const RECURRING_JOBS: RecurringJob[] = [
   declineOverdueReservationsJob,
   deleteEndedRateLimitWindowsJob,
+  deleteExpiredEmailCodesJob,
   deleteExpiredSessionsJob,
   deleteUndeliveredMailJob,
+  enqueueDueErasuresJob,
   expireCardPaymentsJob,
   pollCardPaymentsJob,
 ];

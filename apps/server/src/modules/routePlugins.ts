@@ -1,11 +1,14 @@
 import type { RoutePlugin } from '../dependencies';
+import { accountDeletionRoutes } from './accountDeletion/routes';
 import { accountRoutes } from './accounts/routes';
 import { auditLogRoutes } from './auditLog/routes';
 import { cardPaymentRoutes } from './cardPayments/routes';
+import { credentialRoutes } from './credentials/routes';
 import { doorRoutes } from './door/routes';
 import { eventManagementRoutes } from './eventManagement/routes';
 import { eventRoutes } from './events/routes';
 import { healthRoutes } from './health/routes';
+import { identityRoutes } from './identities/routes';
 import { photoManagementRoutes } from './photos/managementRoutes';
 import { photoRoutes } from './photos/routes';
 import { purchaseRoutes } from './purchases/routes';
@@ -19,13 +22,16 @@ import { venueRoutes } from './venues/routes';
 import { walletRoutes } from './wallets/routes';
 
 export const ROUTE_PLUGINS: RoutePlugin[] = [
+  accountDeletionRoutes,
   accountRoutes,
   auditLogRoutes,
   cardPaymentRoutes,
+  credentialRoutes,
   doorRoutes,
   eventManagementRoutes,
   eventRoutes,
   healthRoutes,
+  identityRoutes,
   photoManagementRoutes,
   photoRoutes,
   purchaseRoutes,

@@ -1,10 +1,13 @@
 import { ApiError, type Role } from '@cocuyo/core';
 import type { FastifyInstance } from 'fastify';
 import type { Dependencies } from '../dependencies';
-import { type Actor, authenticateSession } from '../modules/accounts/sessions';
+import { type Actor, authenticateSession, isRestrictedToken } from '../modules/accounts/sessions';
 
-/** Who may call a route: anyone, any signed-in user, or the listed roles. */
-export type Access = 'public' | 'authenticated' | readonly Role[];
+/**
+ * Who may call a route: anyone, a signed-in user, or the listed roles. A user who has not given an
+ * ID, phone and consent can only read `authenticated` routes; `any_session` has no such condition.
+ */
+export type Access = 'public' | 'any_session' | 'authenticated' | readonly Role[];
 
 declare module 'fastify' {
   interface FastifyContextConfig {
@@ -34,7 +37,10 @@ export function registerAccessControl(server: FastifyInstance, dependencies: Dep
       throw new ApiError('invalid_session');
     }
     request.actor = await authenticateSession(dependencies, token);
-    if (access !== 'authenticated' && !access.includes(request.actor.role)) {
+    if (access === 'authenticated' && request.method !== 'GET' && isRestrictedToken(token)) {
+      throw new ApiError('profile_incomplete');
+    }
+    if (typeof access !== 'string' && !access.includes(request.actor.role)) {
       throw new ApiError('forbidden');
     }
   });

@@ -42,20 +42,27 @@ export const userSchema = z.object({
   staffVenueId: idSchema.nullable(),
   language: z.enum(LANGUAGES),
   emailVerified: z.boolean(),
+  hasPassword: z.boolean(),
+  profileComplete: z.boolean().describe('Whether the ID, phone and consent are recorded'),
   biometricEnabled: z.boolean(),
+  erasureDueAt: timestampSchema.nullable().describe('Set while a deletion request is pending'),
   createdAt: timestampSchema,
 });
 export type User = z.infer<typeof userSchema>;
 
-export const signUpRequestSchema = z
-  .object({
-    name: createTextSchema(MAX_NAME_LENGTH).min(1),
+/** What every user provides before buying, however they signed up. */
+export const profileFieldsSchema = z.object({
+  name: createTextSchema(MAX_NAME_LENGTH).min(1),
+  idType: z.enum(ID_TYPES),
+  idNumber: createTextSchema(40),
+  phone: phoneSchema,
+  acceptedTerms: z.literal(true, 'must be true'),
+});
+
+export const signUpRequestSchema = profileFieldsSchema
+  .extend({
     email: emailSchema,
     password: passwordSchema,
-    idType: z.enum(ID_TYPES),
-    idNumber: createTextSchema(40),
-    phone: phoneSchema,
-    acceptedTerms: z.literal(true, 'must be true'),
     language: z.enum(LANGUAGES).default(DEFAULT_LANGUAGE),
   })
   .transform(transformIdNumber);

@@ -1,10 +1,19 @@
-import { loginRequestSchema, sessionSchema, signUpRequestSchema, userSchema } from '@cocuyo/core';
+import {
+  loginRequestSchema,
+  profileCompletionRequestSchema,
+  profileUpdateRequestSchema,
+  sessionSchema,
+  signUpRequestSchema,
+  userSchema,
+} from '@cocuyo/core';
 import { z } from 'zod';
+import { runTransaction } from '../../database/runTransaction';
 import type { RoutePlugin } from '../../dependencies';
+import { completeProfile } from './completeProfile';
 import { logIn } from './logIn';
-import { deleteSession } from './sessions';
+import { deleteSession, lockActor } from './sessions';
 import { signUp } from './signUp';
-import { getUserRow, toUser } from './users';
+import { getUserRow, toUser, updateUser } from './users';
 
 export const accountRoutes: RoutePlugin = async (server, { dependencies }) => {
   server.post(
@@ -36,7 +45,7 @@ export const accountRoutes: RoutePlugin = async (server, { dependencies }) => {
   server.post(
     '/auth/logout',
     {
-      config: { access: 'authenticated' },
+      config: { access: 'any_session' },
       schema: { summary: 'Revoke this session', response: { 204: z.undefined() } },
     },
     async (request, reply) => {
@@ -48,9 +57,39 @@ export const accountRoutes: RoutePlugin = async (server, { dependencies }) => {
   server.get(
     '/me',
     {
-      config: { access: 'authenticated' },
+      config: { access: 'any_session' },
       schema: { summary: 'Get the signed-in user', response: { 200: userSchema } },
     },
     async (request) => toUser(await getUserRow(dependencies.database, request.actor.id)),
+  );
+
+  server.patch(
+    '/me',
+    {
+      config: { access: 'any_session' },
+      schema: {
+        summary: 'Change the name, phone or preferences; only an admin changes an ID number',
+        body: profileUpdateRequestSchema,
+        response: { 200: userSchema },
+      },
+    },
+    ({ actor, body }) =>
+      runTransaction(dependencies.database, async (transaction) => {
+        await lockActor(transaction, actor);
+        return toUser(await updateUser(transaction, actor.id, body));
+      }),
+  );
+
+  server.post(
+    '/me/complete-profile',
+    {
+      config: { access: 'any_session' },
+      schema: {
+        summary: 'Record the ID, phone and consent; the returned session replaces this one',
+        body: profileCompletionRequestSchema,
+        response: { 200: sessionSchema },
+      },
+    },
+    ({ actor, body }) => completeProfile(dependencies, actor, body),
   );
 };

@@ -1,16 +1,20 @@
 import { createHash, randomBytes } from 'node:crypto';
 import { ApiError, DAY_MS, HOUR_MS, type Role, type Session } from '@cocuyo/core';
-import { and, eq, gt, lte } from 'drizzle-orm';
+import { and, eq, gt, lte, ne } from 'drizzle-orm';
 import type { Executor } from '../../database/connectDatabase';
+import type { Transaction } from '../../database/runTransaction';
 import type { Dependencies } from '../../dependencies';
 import { EVERY_HOUR, type RecurringJob } from '../../jobs/job';
 import { sessions, type UserRow, users } from './tables';
-import { toUser } from './users';
+import { isProfileComplete, lockUser, toUser } from './users';
 
 const SESSION_LIFETIME_MS = 90 * DAY_MS;
 
 // `lastUsedAt` is written at most this often, so that most requests only read the session.
 const LAST_USE_RESOLUTION_MS = HOUR_MS;
+
+// The stored hash covers the prefix, so removing it invalidates the token.
+const RESTRICTED_TOKEN_PREFIX = 'restricted.';
 
 /** The user who makes a request. Role and venue are read from the database every time. */
 export interface Actor {
@@ -32,12 +36,18 @@ function getExpiryCutoff(now: Date): Date {
   return new Date(now.getTime() - SESSION_LIFETIME_MS);
 }
 
+/** Whether the session began before its user's ID, phone and consent were recorded. */
+export function isRestrictedToken(token: string): boolean {
+  return token.startsWith(RESTRICTED_TOKEN_PREFIX);
+}
+
 export async function createSession(
   executor: Executor,
   user: UserRow,
   now: Date,
 ): Promise<Session> {
-  const token = generateToken();
+  const prefix = isProfileComplete(user) ? '' : RESTRICTED_TOKEN_PREFIX;
+  const token = `${prefix}${generateToken()}`;
   await executor
     .insert(sessions)
     .values({ tokenHash: hashToken(token), userId: user.id, lastUsedAt: now });
@@ -70,6 +80,25 @@ export async function authenticateSession(
 
 export async function deleteSession(executor: Executor, tokenHash: string): Promise<void> {
   await executor.delete(sessions).where(eq(sessions.tokenHash, tokenHash));
+}
+
+export async function deleteUserSessions(transaction: Transaction, user: UserRow): Promise<void> {
+  await transaction.delete(sessions).where(eq(sessions.userId, user.id));
+}
+
+export async function deleteOtherSessions(transaction: Transaction, actor: Actor): Promise<void> {
+  await transaction
+    .delete(sessions)
+    .where(and(eq(sessions.userId, actor.id), ne(sessions.tokenHash, actor.sessionTokenHash)));
+}
+
+/** Locks the actor's account, and throws if the session was revoked since the request began. */
+export async function lockActor(transaction: Transaction, actor: Actor): Promise<UserRow> {
+  const user = await lockUser(transaction, actor.id);
+  if ((await transaction.$count(sessions, eq(sessions.tokenHash, actor.sessionTokenHash))) === 0) {
+    throw new ApiError('invalid_session');
+  }
+  return user;
 }
 
 export const deleteExpiredSessionsJob: RecurringJob = {

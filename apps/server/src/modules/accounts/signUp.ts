@@ -1,6 +1,7 @@
 import type { Session, SignUpRequest } from '@cocuyo/core';
 import { runTransaction } from '../../database/runTransaction';
 import type { Dependencies } from '../../dependencies';
+import { issueEmailCode } from '../emailCodes/issueEmailCode';
 import { hashPassword } from './passwords';
 import { createSession } from './sessions';
 import { insertUser } from './users';
@@ -19,6 +20,11 @@ export async function signUp(
       acceptedTermsAt: now,
       createdAt: now,
     });
+    await issueEmailCode(
+      transaction,
+      { userId: user.id, purpose: 'verify_email', email: user.email },
+      now,
+    );
     return createSession(transaction, user, now);
   });
 }

@@ -21,6 +21,9 @@ export const users = pgTable(
     language: text({ enum: LANGUAGES }).notNull(),
     biometricEnabled: boolean().notNull().default(false),
     acceptedTermsAt: createTimestampColumn(),
+    /** Set while a deletion request is pending. */
+    erasureDueAt: createTimestampColumn(),
+    erasedAt: createTimestampColumn(),
     createdAt: createTimestampColumn().notNull(),
   },
   (table) => [
@@ -28,6 +31,12 @@ export const users = pgTable(
     index('users_staff_venue_index')
       .on(table.staffVenueId, table.id)
       .where(sql`${table.staffVenueId} is not null`),
+    index('users_erasure_due_index')
+      .on(table.erasureDueAt)
+      .where(sql`${table.erasureDueAt} is not null`),
+    index('users_erased_index')
+      .on(table.id)
+      .where(sql`${table.erasedAt} is not null`),
     check(
       'users_staff_have_a_venue',
       sql`(${table.role} in ('staff', 'manager')) = (${table.staffVenueId} is not null)`,

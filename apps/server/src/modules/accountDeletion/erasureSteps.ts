@@ -1,0 +1,20 @@
+import type { Transaction } from '../../database/runTransaction';
+import { deleteUserSessions } from '../accounts/sessions';
+import type { UserRow } from '../accounts/tables';
+import { deleteEmailCodes } from '../emailCodes/issueEmailCode';
+import { deleteIdempotencyKeys } from '../idempotency/deleteIdempotencyKeys';
+import { unlinkIdentities } from '../identities/unlinkIdentities';
+import { eraseOutgoingMail } from '../mail/enqueueMail';
+
+/** Removes one module's personal data. The user's wallet is locked and `user` is still intact. */
+type ErasureStep = (transaction: Transaction, user: UserRow, now: Date) => Promise<void>;
+
+/** Every module that stores personal data has a step here. They run in one transaction. */
+export const ERASURE_STEPS: ErasureStep[] = [
+  deleteEmailCodes,
+  deleteIdempotencyKeys,
+  unlinkIdentities,
+  deleteUserSessions,
+  // Last, because an earlier step can enqueue mail that names the user.
+  eraseOutgoingMail,
+];
