@@ -313,7 +313,13 @@ CREATE TABLE "venues" (
 	"tax_id" text NOT NULL,
 	"commission_basis_points" integer NOT NULL,
 	"status" text DEFAULT 'active' NOT NULL,
-	"created_at" timestamp (3) with time zone NOT NULL
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"normalized_name" text GENERATED ALWAYS AS (normalize_search_text(name)) STORED,
+	"normalized_city" text GENERATED ALWAYS AS (normalize_search_text(city)) STORED,
+	"normalized_neighborhood" text GENERATED ALWAYS AS (normalize_search_text(neighborhood)) STORED,
+	"normalized_address" text GENERATED ALWAYS AS (normalize_address(address)) STORED,
+	"position" "cube" GENERATED ALWAYS AS (to_earth_position(lat, lng)) STORED,
+	"open_minutes" "int4multirange" GENERATED ALWAYS AS (to_open_minutes(hours)) STORED
 );
 --> statement-breakpoint
 CREATE TABLE "voucher_scans" (
@@ -396,6 +402,8 @@ CREATE INDEX "card_payments_poll_index" ON "card_payments" USING btree ("next_po
 CREATE UNIQUE INDEX "email_codes_user_purpose_index" ON "email_codes" USING btree ("user_id","purpose");--> statement-breakpoint
 CREATE INDEX "events_venue_index" ON "events" USING btree ("venue_id","ends_at");--> statement-breakpoint
 CREATE INDEX "events_ends_at_index" ON "events" USING btree ("ends_at");--> statement-breakpoint
+CREATE INDEX "events_start_index" ON "events" USING btree ("starts_at","id");--> statement-breakpoint
+CREATE INDEX "events_duration_index" ON "events" USING btree (("ends_at" - "starts_at"));--> statement-breakpoint
 CREATE INDEX "ticket_types_event_index" ON "ticket_types" USING btree ("event_id");--> statement-breakpoint
 CREATE INDEX "gifts_sender_index" ON "gifts" USING btree ("from_user_id","id");--> statement-breakpoint
 CREATE INDEX "gifts_recipient_index" ON "gifts" USING btree ("to_user_id");--> statement-breakpoint
@@ -425,6 +433,13 @@ CREATE INDEX "venue_payments_venue_index" ON "venue_payments" USING btree ("venu
 CREATE INDEX "venue_payments_date_index" ON "venue_payments" USING btree ("venue_id","business_date","id");--> statement-breakpoint
 CREATE UNIQUE INDEX "venue_payments_bill_index" ON "venue_payments" USING btree ("bill_id");--> statement-breakpoint
 CREATE INDEX "venues_name_index" ON "venues" USING btree ("name","id");--> statement-breakpoint
+CREATE INDEX "venues_normalized_name_index" ON "venues" USING btree ("normalized_name","id");--> statement-breakpoint
+CREATE INDEX "venues_city_index" ON "venues" USING btree ("normalized_city","normalized_name","id");--> statement-breakpoint
+CREATE INDEX "venues_neighborhood_index" ON "venues" USING btree ("normalized_neighborhood");--> statement-breakpoint
+CREATE INDEX "venues_area_index" ON "venues" USING btree ("city","neighborhood","lat","lng") WHERE "venues"."status" = 'active';--> statement-breakpoint
+CREATE INDEX "venues_name_trigram_index" ON "venues" USING gin ("normalized_name" gin_trgm_ops);--> statement-breakpoint
+CREATE INDEX "venues_address_trigram_index" ON "venues" USING gin ("normalized_address" gin_trgm_ops);--> statement-breakpoint
+CREATE INDEX "venues_position_index" ON "venues" USING gist ("position");--> statement-breakpoint
 CREATE INDEX "venues_tax_id_index" ON "venues" USING btree ("tax_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "voucher_scans_code_index" ON "voucher_scans" USING btree ("voucher_id","time_step");--> statement-breakpoint
 CREATE UNIQUE INDEX "vouchers_owner_venue_index" ON "vouchers" USING btree ("owner_id","venue_id");
