@@ -5,6 +5,7 @@ export * from './common';
 export * from './door';
 export * from './errors';
 export * from './events';
+export * from './explore';
 export * from './gifts';
 export * from './notifications';
 export * from './purchases';

@@ -7,6 +7,7 @@ import { credentialRoutes } from './credentials/routes';
 import { doorRoutes } from './door/routes';
 import { eventManagementRoutes } from './eventManagement/routes';
 import { eventRoutes } from './events/routes';
+import { geocodingRoutes } from './geocoding/routes';
 import { healthRoutes } from './health/routes';
 import { identityRoutes } from './identities/routes';
 import { photoManagementRoutes } from './photos/managementRoutes';
@@ -30,6 +31,7 @@ export const ROUTE_PLUGINS: RoutePlugin[] = [
   doorRoutes,
   eventManagementRoutes,
   eventRoutes,
+  geocodingRoutes,
   healthRoutes,
   identityRoutes,
   photoManagementRoutes,

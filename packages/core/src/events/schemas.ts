@@ -2,7 +2,6 @@ import { z } from 'zod';
 import {
   createTextSchema,
   idSchema,
-  pageQuerySchema,
   timestampInputSchema,
   timestampSchema,
 } from '../common/schemas';
@@ -46,9 +45,6 @@ export const venueEventSchema = z.object({
   ticketTypes: z.array(ticketTypeSchema),
 });
 export type VenueEvent = z.infer<typeof venueEventSchema>;
-
-export const eventListQuerySchema = pageQuerySchema.extend({ venueId: idSchema.optional() });
-export type EventListQuery = z.infer<typeof eventListQuerySchema>;
 
 export const createEventRequestSchema = z
   .object({

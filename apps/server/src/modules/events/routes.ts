@@ -4,6 +4,7 @@ import {
   createTicketTypeRequestSchema,
   eventListQuerySchema,
   idParamsSchema,
+  listedEventSchema,
   ticketTypeSchema,
   venueEventSchema,
 } from '@cocuyo/core';
@@ -11,7 +12,8 @@ import type { RoutePlugin } from '../../dependencies';
 import { MANAGEMENT_ROLES } from '../../plugins/accessControl';
 import { createEvent } from './createEvent';
 import { createTicketType } from './createTicketType';
-import { getEvent, listEvents } from './eventQueries';
+import { getEvent } from './eventQueries';
+import { listEvents } from './listEvents';
 
 export const eventRoutes: RoutePlugin = async (server, { dependencies }) => {
   const { database, clock } = dependencies;
@@ -23,7 +25,7 @@ export const eventRoutes: RoutePlugin = async (server, { dependencies }) => {
       schema: {
         summary: 'List the events that have not ended, earliest first',
         querystring: eventListQuerySchema,
-        response: { 200: createPageSchema(venueEventSchema) },
+        response: { 200: createPageSchema(listedEventSchema) },
       },
     },
     (request) => listEvents(database, request.query, clock.getNow()),

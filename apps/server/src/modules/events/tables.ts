@@ -22,6 +22,8 @@ export const events = pgTable(
   (table) => [
     index('events_venue_index').on(table.venueId, table.endsAt),
     index('events_ends_at_index').on(table.endsAt),
+    index('events_start_index').on(table.startsAt, table.id),
+    index('events_duration_index').on(sql`(${table.endsAt} - ${table.startsAt})`),
     check('events_end_after_start', sql`${table.endsAt} > ${table.startsAt}`),
   ],
 );

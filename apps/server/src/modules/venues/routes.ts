@@ -2,13 +2,15 @@ import {
   createPageSchema,
   createVenueRequestSchema,
   idParamsSchema,
+  listedVenueSchema,
   managedVenueSchema,
-  pageQuerySchema,
+  venueListQuerySchema,
   venueSchema,
 } from '@cocuyo/core';
 import type { RoutePlugin } from '../../dependencies';
 import { createVenue } from './createVenue';
-import { getVenueRow, listVenues } from './venueQueries';
+import { listVenues } from './listVenues';
+import { getVenueRow } from './venueQueries';
 
 export const venueRoutes: RoutePlugin = async (server, { dependencies }) => {
   server.get(
@@ -16,12 +18,12 @@ export const venueRoutes: RoutePlugin = async (server, { dependencies }) => {
     {
       config: { access: 'authenticated' },
       schema: {
-        summary: 'List the active venues by name',
-        querystring: pageQuerySchema,
-        response: { 200: createPageSchema(venueSchema) },
+        summary: 'List the active venues: nearest first with lat and lng, otherwise by name',
+        querystring: venueListQuerySchema,
+        response: { 200: createPageSchema(listedVenueSchema) },
       },
     },
-    (request) => listVenues(dependencies.database, request.query),
+    (request) => listVenues(dependencies.database, request.query, dependencies.clock.getNow()),
   );
 
   server.get(

@@ -1,6 +1,8 @@
 import { type OpeningHours, VENUE_CATEGORIES, VENUE_STATUSES } from '@cocuyo/core';
+import { sql } from 'drizzle-orm';
 import {
   boolean,
+  customType,
   doublePrecision,
   index,
   integer,
@@ -10,6 +12,9 @@ import {
   uuid,
 } from 'drizzle-orm/pg-core';
 import { createTimestampColumn, generateId } from '../../database/columns';
+
+const cube = customType<{ data: string }>({ dataType: () => 'cube' });
+const int4multirange = customType<{ data: string }>({ dataType: () => 'int4multirange' });
 
 export const venues = pgTable(
   'venues',
@@ -36,9 +41,26 @@ export const venues = pgTable(
     commissionBasisPoints: integer().notNull(),
     status: text({ enum: VENUE_STATUSES }).notNull().default('active'),
     createdAt: createTimestampColumn().notNull(),
+
+    // Derived by the database, for filters and sorting.
+    normalizedName: text().generatedAlwaysAs(sql`normalize_search_text(name)`),
+    normalizedCity: text().generatedAlwaysAs(sql`normalize_search_text(city)`),
+    normalizedNeighborhood: text().generatedAlwaysAs(sql`normalize_search_text(neighborhood)`),
+    normalizedAddress: text().generatedAlwaysAs(sql`normalize_address(address)`),
+    position: cube().generatedAlwaysAs(sql`to_earth_position(lat, lng)`),
+    openMinutes: int4multirange().generatedAlwaysAs(sql`to_open_minutes(hours)`),
   },
   (table) => [
     index('venues_name_index').on(table.name, table.id),
+    index('venues_normalized_name_index').on(table.normalizedName, table.id),
+    index('venues_city_index').on(table.normalizedCity, table.normalizedName, table.id),
+    index('venues_neighborhood_index').on(table.normalizedNeighborhood),
+    index('venues_area_index')
+      .on(table.city, table.neighborhood, table.lat, table.lng)
+      .where(sql`${table.status} = 'active'`),
+    index('venues_name_trigram_index').using('gin', table.normalizedName.op('gin_trgm_ops')),
+    index('venues_address_trigram_index').using('gin', table.normalizedAddress.op('gin_trgm_ops')),
+    index('venues_position_index').using('gist', table.position),
     index('venues_tax_id_index').on(table.taxId),
   ],
 );

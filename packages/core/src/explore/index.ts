@@ -1,0 +1,3 @@
+export * from './eventPeriods';
+export * from './searchText';
+export * from './schemas';
