@@ -5,7 +5,7 @@ const { dependencies } = JSON.parse(await readFile('package.json', 'utf8'));
 
 await rm('dist', { recursive: true, force: true });
 await build({
-  entryPoints: ['src/main.ts', 'src/createAdminCommand.ts'],
+  entryPoints: ['src/main.ts', 'src/auditCommand.ts', 'src/createAdminCommand.ts'],
   outdir: 'dist',
   entryNames: '[name]',
   bundle: true,

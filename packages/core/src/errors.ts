@@ -4,10 +4,12 @@ import { BACK_OFFICE_ERRORS } from './backOffice/errors';
 import { COMMON_ERRORS } from './common/errors';
 import { EVENT_ERRORS } from './events/errors';
 import { GIFT_ERRORS } from './gifts/errors';
+import { PAYMENT_ERRORS } from './payments/errors';
 import { PURCHASE_ERRORS } from './purchases/errors';
 import { RECEIPT_ERRORS } from './receipts/errors';
 import { RESERVATION_ERRORS } from './reservations/errors';
 import { RETURN_ERRORS } from './returns/errors';
+import { VOUCHER_ERRORS } from './vouchers/errors';
 import { WALLET_ERRORS } from './wallet/errors';
 
 /** Every error that the API returns, by code. */
@@ -17,10 +19,12 @@ export const API_ERRORS = {
   ...BACK_OFFICE_ERRORS,
   ...EVENT_ERRORS,
   ...GIFT_ERRORS,
+  ...PAYMENT_ERRORS,
   ...PURCHASE_ERRORS,
   ...RETURN_ERRORS,
   ...RECEIPT_ERRORS,
   ...RESERVATION_ERRORS,
+  ...VOUCHER_ERRORS,
   ...WALLET_ERRORS,
 };
 

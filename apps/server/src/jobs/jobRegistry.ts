@@ -4,6 +4,7 @@ import { expireCardPaymentsJob } from '../modules/cardPayments/expireCardPayment
 import { pollCardPaymentsJob } from '../modules/cardPayments/pollCardPayments';
 import { refundCardPaymentJob } from '../modules/cardPayments/refundCardPayment';
 import { settleCardPaymentJob } from '../modules/cardPayments/settleCardPayment';
+import { lapseCoverCreditJob } from '../modules/coverCredit/lapseCoverCredit';
 import { issueResetCodeJob } from '../modules/credentials/resetPassword';
 import { deleteExpiredEmailCodesJob, sendEmailCodeJob } from '../modules/emailCodes/issueEmailCode';
 import { revokeAppleTokenJob } from '../modules/identities/unlinkIdentities';
@@ -30,5 +31,6 @@ export const RECURRING_JOBS: RecurringJob[] = [
   deleteUndeliveredMailJob,
   enqueueDueErasuresJob,
   expireCardPaymentsJob,
+  lapseCoverCreditJob,
   pollCardPaymentsJob,
 ];

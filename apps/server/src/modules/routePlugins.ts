@@ -2,6 +2,7 @@ import type { RoutePlugin } from '../dependencies';
 import { accountDeletionRoutes } from './accountDeletion/routes';
 import { accountRoutes } from './accounts/routes';
 import { auditLogRoutes } from './auditLog/routes';
+import { billRoutes } from './bills/routes';
 import { cardPaymentRoutes } from './cardPayments/routes';
 import { credentialRoutes } from './credentials/routes';
 import { doorRoutes } from './door/routes';
@@ -19,13 +20,16 @@ import { teamRoutes } from './team/routes';
 import { ticketRoutes } from './tickets/routes';
 import { topUpRoutes } from './topUps/routes';
 import { venueManagementRoutes } from './venueManagement/routes';
+import { venuePaymentRoutes } from './venuePayments/routes';
 import { venueRoutes } from './venues/routes';
+import { voucherRoutes } from './vouchers/routes';
 import { walletRoutes } from './wallets/routes';
 
 export const ROUTE_PLUGINS: RoutePlugin[] = [
   accountDeletionRoutes,
   accountRoutes,
   auditLogRoutes,
+  billRoutes,
   cardPaymentRoutes,
   credentialRoutes,
   doorRoutes,
@@ -43,6 +47,8 @@ export const ROUTE_PLUGINS: RoutePlugin[] = [
   ticketRoutes,
   topUpRoutes,
   venueManagementRoutes,
+  venuePaymentRoutes,
   venueRoutes,
+  voucherRoutes,
   walletRoutes,
 ];

@@ -25,5 +25,8 @@ export const AUDIT_ACTIONS = [
   'venue_api_key_revoked',
   'event_cancelled',
   'event_rescheduled',
+  'payment_verified',
+  'payment_voided',
+  'voucher_redeemed',
 ] as const;
 export type AuditAction = (typeof AUDIT_ACTIONS)[number];

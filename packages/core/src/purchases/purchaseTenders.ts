@@ -1,5 +1,10 @@
 import { ApiError } from '../errors';
-import { calculateCoinLimit, calculateEarnedCoins, convertCoinsToCop } from '../wallet/coins';
+import {
+  assertWithinCoinLimit,
+  calculateCoinLimit,
+  calculateEarnedCoins,
+  convertCoinsToCop,
+} from '../wallet/coins';
 import type { SpendableFunds } from '../wallet/spendableFunds';
 
 /** How an amount is paid. `paidCoins` is a coin count; the other fields are COP. */
@@ -19,10 +24,7 @@ export function resolvePurchaseTenders(
   totalCop: number,
   { paidBalance, paidCoins }: Omit<TenderAmounts, 'paidCard'>,
 ): PurchaseTenders {
-  const coinLimit = calculateCoinLimit(totalCop);
-  if (paidCoins > coinLimit) {
-    throw new ApiError('coin_limit_exceeded', { details: { coinLimit } });
-  }
+  assertWithinCoinLimit(totalCop, paidCoins);
   const paidCard = totalCop - convertCoinsToCop(paidCoins) - paidBalance;
   if (paidCard < 0) {
     throw new ApiError('tenders_exceed_total', { details: { totalCop } });

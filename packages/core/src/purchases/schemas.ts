@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { amountCopSchema, createIntegerSchema, idSchema } from '../common/schemas';
 import { ticketSchema } from '../tickets/schemas';
-import { cardOrderSchema } from './cardOrder';
+import { cardOrderSchema, orderListQuerySchema } from './cardOrder';
 import { MAX_TICKETS_PER_PURCHASE } from './ticketSale';
 
 export const purchaseRequestSchema = z.object({
@@ -21,12 +21,21 @@ export const purchaseSchema = cardOrderSchema.extend({
   paidCoins: z.int(),
   paidCard: z.int(),
   coinsEarned: z.int(),
-  item: z.object({
-    kind: z.literal('tickets'),
-    eventId: idSchema,
-    ticketTypeId: idSchema,
-    quantity: z.int(),
-  }),
+  item: z.discriminatedUnion('kind', [
+    z.object({
+      kind: z.literal('tickets'),
+      eventId: idSchema,
+      ticketTypeId: idSchema,
+      quantity: z.int(),
+    }),
+    z.object({ kind: z.literal('voucher') }),
+  ]),
   tickets: z.array(ticketSchema).describe('The issued tickets that the purchaser still owns'),
 });
 export type Purchase = z.infer<typeof purchaseSchema>;
+export type PurchaseKind = Purchase['item']['kind'];
+
+export const purchaseListQuerySchema = orderListQuerySchema.extend({
+  kind: z.enum(['tickets', 'voucher']).optional(),
+});
+export type PurchaseListQuery = z.infer<typeof purchaseListQuerySchema>;

@@ -1,3 +1,5 @@
+import { ApiError } from '../errors';
+
 export const COIN_VALUE_COP = 10;
 export const COP_PER_EARNED_COIN = 1_000;
 const MAX_COIN_SHARE = 0.5;
@@ -14,4 +16,11 @@ export function convertCoinsToCop(coinCount: number): number {
 /** Returns the most coins that a payment of `totalCop` accepts. */
 export function calculateCoinLimit(totalCop: number): number {
   return Math.floor((totalCop * MAX_COIN_SHARE) / COIN_VALUE_COP);
+}
+
+export function assertWithinCoinLimit(totalCop: number, paidCoins: number): void {
+  const coinLimit = calculateCoinLimit(totalCop);
+  if (paidCoins > coinLimit) {
+    throw new ApiError('coin_limit_exceeded', { details: { coinLimit } });
+  }
 }

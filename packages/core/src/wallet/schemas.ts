@@ -1,6 +1,7 @@
 import { z } from 'zod';
-import { createIntegerSchema, timestampSchema } from '../common/schemas';
+import { createIntegerSchema, idSchema, timestampSchema } from '../common/schemas';
 import { cardOrderSchema, PAYMENT_METHODS } from '../purchases/cardOrder';
+import { LEDGER_ENTRY_TYPES, LEDGER_REF_TYPES } from './ledgerTypes';
 import { MAX_TOP_UP_COP, MIN_TOP_UP_COP } from './limits';
 
 export const walletSchema = z.object({
@@ -25,3 +26,19 @@ export const topUpSchema = cardOrderSchema.extend({
   paymentMethod: z.enum(PAYMENT_METHODS),
 });
 export type TopUp = z.infer<typeof topUpSchema>;
+
+/** One ledger transfer as its user sees it. The entries of one operation share `refId`. */
+export const ledgerEntrySchema = z.object({
+  id: z.string(),
+  userId: idSchema.nullable(),
+  type: z.enum(LEDGER_ENTRY_TYPES),
+  account: z.enum(['balance', 'coins', 'pending_coins', 'cover_credit', 'voucher', 'card']),
+  amountCop: z.int().describe('Negative when it left the account'),
+  coins: z.int().describe('Negative when they left the account'),
+  venueId: idSchema.nullable(),
+  venueName: z.string().nullable(),
+  refType: z.enum(LEDGER_REF_TYPES),
+  refId: idSchema,
+  createdAt: timestampSchema,
+});
+export type LedgerEntry = z.infer<typeof ledgerEntrySchema>;

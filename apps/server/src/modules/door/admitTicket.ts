@@ -1,9 +1,10 @@
 import { eq } from 'drizzle-orm';
 import type { Transaction } from '../../database/runTransaction';
 import { postTransfers } from '../ledger/postTransfers';
+import { grantStamp } from '../stamps/grantStamp';
 import { type TicketRow, tickets } from '../tickets/tables';
 
-/** Marks a locked, admissible ticket as used and grants its cover credit to its owner. */
+/** Marks a locked, admissible ticket as used and grants its owner the cover credit and a stamp. */
 export async function admitTicket(
   transaction: Transaction,
   { id, ownerId, venueId, creditCop }: TicketRow,
@@ -22,4 +23,5 @@ export async function admitTicket(
       },
     ],
   );
+  await grantStamp(transaction, { userId: ownerId, venueId, occurredAt: usedAt });
 }

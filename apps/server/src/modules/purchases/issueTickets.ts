@@ -4,12 +4,12 @@ import { createTenderTransfers } from '../ledger/createTenderTransfers';
 import { postTransfers } from '../ledger/postTransfers';
 import { generateQrSecret } from '../tickets/qrSecrets';
 import { type TicketRow, tickets } from '../tickets/tables';
-import type { PurchaseRow } from './tables';
+import type { PurchaseRow, TicketItem } from './tables';
 
 /** Posts the tenders of `purchase` and inserts its tickets. The caller then takes the capacity. */
 export async function issueTickets(
   transaction: Transaction,
-  purchase: PurchaseRow,
+  purchase: PurchaseRow & { item: TicketItem },
   now: Date,
 ): Promise<TicketRow[]> {
   const { id: purchaseId, userId, venueId } = purchase;

@@ -3,9 +3,11 @@ import { eq } from 'drizzle-orm';
 import { requireRow } from '../../database/requireRow';
 import type { CardOrderHandler } from '../cardPayments/cardOrderHandlers';
 import { changeCapacity } from '../events/changeCapacity';
+import { getPayableVenue } from '../venuePayments/getPayableVenue';
 import { getWallet } from '../wallets/walletQueries';
-import { failPendingPurchase, releasePurchaseHolds } from './failPendingPurchase';
 import { issueTickets } from './issueTickets';
+import { loadVoucher } from './loadVoucher';
+import { createCapacityRelease, failPendingPurchase, releaseFunds } from './purchaseHolds';
 import { purchases } from './tables';
 import { getOpenTicketOffer } from './ticketOffer';
 
@@ -16,18 +18,24 @@ export const purchaseOrderHandler: CardOrderHandler = {
     const purchase = requireRow(
       await transaction.select().from(purchases).where(eq(purchases.id, purchaseId)),
     );
-    const { ticketTypeId, quantity } = purchase.item;
-    const releasedCapacity =
-      purchase.status === 'pending' ? await releasePurchaseHolds(transaction, purchase) : [];
-
-    await getOpenTicketOffer(transaction, ticketTypeId, now);
+    const { item } = purchase;
+    const isPending = purchase.status === 'pending';
+    if (isPending) {
+      await releaseFunds(transaction, purchase);
+    }
     const wallet = await getWallet(transaction, purchase.userId);
     assertSufficientFunds(getSpendableFunds(wallet), purchase);
 
-    await issueTickets(transaction, purchase, now);
+    if (item.kind === 'voucher') {
+      await getPayableVenue(transaction, purchase.venueId);
+      await loadVoucher(transaction, purchase, now);
+      return;
+    }
+    await getOpenTicketOffer(transaction, item.ticketTypeId, now);
+    await issueTickets(transaction, { ...purchase, item }, now);
     await changeCapacity(transaction, [
-      ...releasedCapacity,
-      { ticketTypeId, counter: 'sold', quantity },
+      ...(isPending ? createCapacityRelease(purchase) : []),
+      { ticketTypeId: item.ticketTypeId, counter: 'sold', quantity: item.quantity },
     ]);
   },
 
@@ -35,7 +43,7 @@ export const purchaseOrderHandler: CardOrderHandler = {
     const condition = eq(purchases.id, purchaseId);
     const purchase = await failPendingPurchase(transaction, condition, failureCode);
     if (purchase) {
-      await changeCapacity(transaction, await releasePurchaseHolds(transaction, purchase));
+      await changeCapacity(transaction, createCapacityRelease(purchase));
     }
   },
 };

@@ -1,11 +1,12 @@
 import {
   MAX_TICKETS_PER_PURCHASE,
-  type OrderListQuery,
   type Page,
   type Purchase,
+  type PurchaseKind,
+  type PurchaseListQuery,
   type Ticket,
 } from '@cocuyo/core';
-import { and, desc, eq, inArray, type SQL } from 'drizzle-orm';
+import { and, desc, eq, inArray, type SQL, sql } from 'drizzle-orm';
 import type { Executor } from '../../database/connectDatabase';
 import { createPage, isBeforeIdCursor } from '../../database/pagination';
 import { requireRow } from '../../database/requireRow';
@@ -14,6 +15,10 @@ import { toCardOrder } from '../cardPayments/toCardOrder';
 import { tickets } from '../tickets/tables';
 import { findTickets } from '../tickets/ticketQueries';
 import { type PurchaseRow, purchases } from './tables';
+
+export function matchPurchaseKind(kind: PurchaseKind): SQL {
+  return sql`${purchases.item} ->> 'kind' = ${kind}`;
+}
 
 export function toPurchase(
   row: PurchaseRow,
@@ -66,11 +71,12 @@ export async function getPurchase(
 export async function listPurchases(
   executor: Executor,
   userId: string,
-  { status, cursor, limit }: OrderListQuery,
+  { status, kind, cursor, limit }: PurchaseListQuery,
   now: Date,
 ): Promise<Page<Purchase>> {
   const condition = and(
     status && eq(purchases.status, status),
+    kind && matchPurchaseKind(kind),
     isBeforeIdCursor(purchases.id, cursor),
   );
   const items = await findPurchases(executor, { userId, condition, limit: limit + 1 }, now);

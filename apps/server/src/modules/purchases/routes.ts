@@ -1,15 +1,17 @@
 import {
   createPageSchema,
   idParamsSchema,
-  orderListQuerySchema,
+  purchaseListQuerySchema,
   purchaseRequestSchema,
   purchaseSchema,
+  voucherPurchaseRequestSchema,
 } from '@cocuyo/core';
 import type { RoutePlugin } from '../../dependencies';
 import { cancelCardOrder } from '../cardPayments/failCardOrder';
 import { idempotencyHeadersSchema } from '../idempotency/runIdempotently';
 import { getPurchase, listPurchases } from './purchaseQueries';
 import { purchaseTickets } from './purchaseTickets';
+import { purchaseVoucher } from './purchaseVoucher';
 
 export const purchaseRoutes: RoutePlugin = async (server, { dependencies }) => {
   const { database, clock } = dependencies;
@@ -28,13 +30,27 @@ export const purchaseRoutes: RoutePlugin = async (server, { dependencies }) => {
     async (request, reply) => reply.status(201).send(await purchaseTickets(dependencies, request)),
   );
 
+  server.post(
+    '/voucher-purchases',
+    {
+      config: { access: 'authenticated' },
+      schema: {
+        summary: "Buy a venue's voucher with balance and coins; a card pays the rest",
+        headers: idempotencyHeadersSchema,
+        body: voucherPurchaseRequestSchema,
+        response: { 201: purchaseSchema },
+      },
+    },
+    async (request, reply) => reply.status(201).send(await purchaseVoucher(dependencies, request)),
+  );
+
   server.get(
     '/purchases',
     {
       config: { access: 'authenticated' },
       schema: {
         summary: "List the user's purchases, newest first",
-        querystring: orderListQuerySchema,
+        querystring: purchaseListQuerySchema,
         response: { 200: createPageSchema(purchaseSchema) },
       },
     },

@@ -19,6 +19,11 @@ export interface TicketItem {
   };
 }
 
+/** A voucher purchase adds its `totalCop` to the buyer's voucher for its `venueId`. */
+interface VoucherItem {
+  kind: 'voucher';
+}
+
 export const purchases = pgTable(
   'purchases',
   {
@@ -27,7 +32,7 @@ export const purchases = pgTable(
       .notNull()
       .references(() => users.id),
     venueId: uuid().notNull(),
-    item: jsonb().$type<TicketItem>().notNull(),
+    item: jsonb().$type<TicketItem | VoucherItem>().notNull(),
     totalCop: integer().notNull(),
     paidBalance: integer().notNull(),
     paidCoins: integer().notNull(),

@@ -44,6 +44,9 @@ export const tickets = pgTable(
     index('tickets_owner_index').on(table.ownerId, table.id),
     index('tickets_event_index').on(table.eventId),
     index('tickets_purchase_index').on(table.purchaseId),
+    index('tickets_credit_index')
+      .on(table.eventId)
+      .where(sql`${table.creditRemainingCop} > 0`),
     check(
       'tickets_credit_within_grant',
       sql`${table.creditRemainingCop} between 0 and ${table.creditCop}`,

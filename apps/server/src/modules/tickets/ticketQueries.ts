@@ -1,5 +1,6 @@
 import {
   getEffectiveTicketStatus,
+  getUsableCreditCop,
   getReturnTerms,
   type Page,
   type Ticket,
@@ -34,6 +35,7 @@ export function toTicket(row: TicketRow, details: PassDetails, now: Date): Ticke
     status,
     qrSecret: status === 'active' ? row.qrSecret : undefined,
     usedAt: row.usedAt?.toISOString() ?? null,
+    creditRemainingCop: getUsableCreditCop({ ...row, event }, now),
     ticketTypeName: ticketType.name,
     event: {
       title: event.title,

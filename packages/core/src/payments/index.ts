@@ -1,0 +1,5 @@
+export * from './coverCredit';
+export * from './limits';
+export * from './schemas';
+export * from './venueCode';
+export * from './venueTenders';
