@@ -7,19 +7,30 @@ import { settleCardPaymentJob } from '../modules/cardPayments/settleCardPayment'
 import { lapseCoverCreditJob } from '../modules/coverCredit/lapseCoverCredit';
 import { issueResetCodeJob } from '../modules/credentials/resetPassword';
 import { deleteExpiredEmailCodesJob, sendEmailCodeJob } from '../modules/emailCodes/issueEmailCode';
+import { notifyTicketHoldersJob } from '../modules/eventChanges/notifyTicketHolders';
+import {
+  refundCancelledEventJob,
+  resumeCancellationsJob,
+} from '../modules/eventChanges/refundCancelledEvent';
+import { deliverGiftJob } from '../modules/gifts/deliverGift';
+import { expireGiftsJob } from '../modules/gifts/expireGifts';
 import { revokeAppleTokenJob } from '../modules/identities/unlinkIdentities';
 import { deleteUndeliveredMailJob, sendMailJob } from '../modules/mail/enqueueMail';
+import { deleteOldNotificationsJob } from '../modules/notifications/inbox';
 import { deleteEndedRateLimitWindowsJob } from '../modules/rateLimits/consumeRateLimit';
 import { declineOverdueReservationsJob } from '../modules/reservations/declineOverdueReservations';
 import type { Job, RecurringJob } from './job';
 
 export const QUEUED_JOBS: Job<unknown>[] = [
+  deliverGiftJob,
   eraseAccountJob,
   issueResetCodeJob,
+  notifyTicketHoldersJob,
+  refundCancelledEventJob,
+  refundCardPaymentJob,
   revokeAppleTokenJob,
   sendEmailCodeJob,
   sendMailJob,
-  refundCardPaymentJob,
   settleCardPaymentJob,
 ];
 
@@ -28,9 +39,12 @@ export const RECURRING_JOBS: RecurringJob[] = [
   deleteEndedRateLimitWindowsJob,
   deleteExpiredEmailCodesJob,
   deleteExpiredSessionsJob,
+  deleteOldNotificationsJob,
   deleteUndeliveredMailJob,
   enqueueDueErasuresJob,
   expireCardPaymentsJob,
+  expireGiftsJob,
   lapseCoverCreditJob,
   pollCardPaymentsJob,
+  resumeCancellationsJob,
 ];

@@ -6,15 +6,19 @@ import { billRoutes } from './bills/routes';
 import { cardPaymentRoutes } from './cardPayments/routes';
 import { credentialRoutes } from './credentials/routes';
 import { doorRoutes } from './door/routes';
+import { eventChangeRoutes } from './eventChanges/routes';
 import { eventManagementRoutes } from './eventManagement/routes';
 import { eventRoutes } from './events/routes';
 import { geocodingRoutes } from './geocoding/routes';
+import { giftRoutes } from './gifts/routes';
 import { healthRoutes } from './health/routes';
 import { identityRoutes } from './identities/routes';
+import { notificationRoutes } from './notifications/routes';
 import { photoManagementRoutes } from './photos/managementRoutes';
 import { photoRoutes } from './photos/routes';
 import { purchaseRoutes } from './purchases/routes';
 import { reservationRoutes } from './reservations/routes';
+import { returnRoutes } from './returns/routes';
 import { settlementRoutes } from './settlement/routes';
 import { teamRoutes } from './team/routes';
 import { ticketRoutes } from './tickets/routes';
@@ -33,15 +37,19 @@ export const ROUTE_PLUGINS: RoutePlugin[] = [
   cardPaymentRoutes,
   credentialRoutes,
   doorRoutes,
+  eventChangeRoutes,
   eventManagementRoutes,
   eventRoutes,
   geocodingRoutes,
+  giftRoutes,
   healthRoutes,
   identityRoutes,
+  notificationRoutes,
   photoManagementRoutes,
   photoRoutes,
   purchaseRoutes,
   reservationRoutes,
+  returnRoutes,
   settlementRoutes,
   teamRoutes,
   ticketRoutes,
