@@ -427,6 +427,7 @@ CREATE INDEX "payouts_venue_index" ON "payouts" USING btree ("venue_id","id");--
 CREATE INDEX "tickets_owner_index" ON "tickets" USING btree ("owner_id","id");--> statement-breakpoint
 CREATE INDEX "tickets_event_index" ON "tickets" USING btree ("event_id");--> statement-breakpoint
 CREATE INDEX "tickets_purchase_index" ON "tickets" USING btree ("purchase_id");--> statement-breakpoint
+CREATE INDEX "tickets_credit_index" ON "tickets" USING btree ("event_id") WHERE "tickets"."credit_remaining_cop" > 0;--> statement-breakpoint
 CREATE INDEX "top_ups_user_index" ON "top_ups" USING btree ("user_id","id");--> statement-breakpoint
 CREATE INDEX "venue_payments_user_index" ON "venue_payments" USING btree ("user_id","id");--> statement-breakpoint
 CREATE INDEX "venue_payments_venue_index" ON "venue_payments" USING btree ("venue_id","id");--> statement-breakpoint
