@@ -1,13 +1,12 @@
-import { createLogger } from '../adapters/logger';
-import { databaseConfigSchema, parseEnvironment } from '../config';
-import { connectDatabase } from '../database/connectDatabase';
-import { auditLedger } from '../modules/ledger/auditLedger';
-import { exitOnStartupError } from '../startupError';
+import { createLogger } from './adapters/logger';
+import { readDatabaseUrl } from './config';
+import { connectDatabase } from './database/connectDatabase';
+import { auditLedger } from './modules/ledger/auditLedger';
+import { exitOnStartupError } from './startupError';
 
 /** Prints every difference that `auditLedger` finds, and exits with status 1 if there is one. */
 async function runAudit(): Promise<void> {
-  const config = parseEnvironment(databaseConfigSchema, process.env);
-  const database = await connectDatabase(config.DATABASE_URL, createLogger('warn'));
+  const database = await connectDatabase(readDatabaseUrl(process.env), createLogger('warn'));
   const differences = await auditLedger(database).finally(() => database.$client.end());
 
   if (differences.length === 0) {

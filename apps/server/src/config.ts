@@ -19,9 +19,6 @@ const configSchema = z.object({
 });
 export type Config = z.infer<typeof configSchema>;
 
-/** The configuration of the operator commands. */
-export const databaseConfigSchema = configSchema.pick({ DATABASE_URL: true });
-
 /** Parses `environment` with `schema`. An empty variable counts as unset. */
 export function parseEnvironment<Output>(
   schema: z.ZodType<Output>,

@@ -44,7 +44,7 @@ async function createTicketPurchase(
   const tenders = resolvePurchaseTenders(body.expectedTotalCop, body);
   assertSufficientFunds(getSpendableFunds(wallet, replaced), tenders);
 
-  const item = createTicketItem(offer.ticketType, quantity);
+  const item = createTicketItem(offer, quantity);
   const purchase = await insertPurchase(transaction, {
     ...tenders,
     id: purchaseId,
