@@ -62,4 +62,5 @@ export const RECEIPT_ERRORS = {
     message: 'The venue found that this invoice is not yours. Ask the venue about it.',
   },
   claim_already_settled: { statusCode: 409, message: 'This claim was already settled' },
+  invalid_api_key: { statusCode: 401, message: 'The API key is missing, unknown or revoked' },
 } satisfies ErrorDefinitions;
