@@ -148,6 +148,27 @@ CREATE TABLE "identities" (
 	CONSTRAINT "identities_provider_subject_pk" PRIMARY KEY("provider","subject")
 );
 --> statement-breakpoint
+CREATE TABLE "venue_invoices" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"venue_id" uuid NOT NULL,
+	"document_type" text NOT NULL,
+	"cufe" text NOT NULL,
+	"credited_cufe" text,
+	"invoice_number" text NOT NULL,
+	"issued_at" timestamp (3) with time zone NOT NULL,
+	"business_date" date NOT NULL,
+	"issuer_tax_id" text NOT NULL,
+	"buyer_id" text NOT NULL,
+	"currency" text NOT NULL,
+	"total_cop" integer NOT NULL,
+	"breakdown" jsonb NOT NULL,
+	"tax_status" text NOT NULL,
+	"is_test_environment" boolean NOT NULL,
+	"uploader_id" uuid NOT NULL,
+	"uploaded_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "venue_invoices_cufe_unique" UNIQUE("cufe")
+);
+--> statement-breakpoint
 CREATE TABLE "ledger_transfers" (
 	"id" bigint PRIMARY KEY GENERATED ALWAYS AS IDENTITY (sequence name "ledger_transfers_id_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
 	"type" text NOT NULL,
@@ -211,6 +232,27 @@ CREATE TABLE "rate_limit_windows" (
 	"ends_at" timestamp (3) with time zone NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "receipts" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"user_id" uuid NOT NULL,
+	"venue_id" uuid NOT NULL,
+	"cufe" text NOT NULL,
+	"invoice_number" text,
+	"issuer_tax_id" text NOT NULL,
+	"buyer_id" text,
+	"issued_at" timestamp (3) with time zone NOT NULL,
+	"has_issue_time" boolean NOT NULL,
+	"business_date" date NOT NULL,
+	"total_cop" integer NOT NULL,
+	"claim_status" text NOT NULL,
+	"claimed_by_scan" boolean NOT NULL,
+	"claimed_at" timestamp (3) with time zone NOT NULL,
+	"rejection_code" text,
+	"rejected_at" timestamp (3) with time zone,
+	"coins_awarded" integer DEFAULT 0 NOT NULL,
+	"funding_venue_id" uuid
+);
+--> statement-breakpoint
 CREATE TABLE "reservations" (
 	"id" uuid PRIMARY KEY NOT NULL,
 	"user_id" uuid NOT NULL,
@@ -267,6 +309,18 @@ CREATE TABLE "top_ups" (
 	"status" text DEFAULT 'pending' NOT NULL,
 	"failure_code" text,
 	"created_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "venue_api_keys" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"venue_id" uuid NOT NULL,
+	"name" text NOT NULL,
+	"key_hash" text NOT NULL,
+	"key_suffix" text NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"last_used_at" timestamp (3) with time zone,
+	"revoked_at" timestamp (3) with time zone,
+	CONSTRAINT "venue_api_keys_keyHash_unique" UNIQUE("key_hash")
 );
 --> statement-breakpoint
 CREATE TABLE "venue_payments" (
@@ -372,11 +426,14 @@ ALTER TABLE "ticket_types" ADD CONSTRAINT "ticket_types_event_id_events_id_fk" F
 ALTER TABLE "gifts" ADD CONSTRAINT "gifts_from_user_id_users_id_fk" FOREIGN KEY ("from_user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "gifts" ADD CONSTRAINT "gifts_to_user_id_users_id_fk" FOREIGN KEY ("to_user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "identities" ADD CONSTRAINT "identities_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "venue_invoices" ADD CONSTRAINT "venue_invoices_venue_id_venues_id_fk" FOREIGN KEY ("venue_id") REFERENCES "public"."venues"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "outgoing_mails" ADD CONSTRAINT "outgoing_mails_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "notifications" ADD CONSTRAINT "notifications_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "notifications" ADD CONSTRAINT "notifications_actor_id_users_id_fk" FOREIGN KEY ("actor_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "photos" ADD CONSTRAINT "photos_venue_id_venues_id_fk" FOREIGN KEY ("venue_id") REFERENCES "public"."venues"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "purchases" ADD CONSTRAINT "purchases_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "receipts" ADD CONSTRAINT "receipts_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "receipts" ADD CONSTRAINT "receipts_venue_id_venues_id_fk" FOREIGN KEY ("venue_id") REFERENCES "public"."venues"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "reservations" ADD CONSTRAINT "reservations_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "reservations" ADD CONSTRAINT "reservations_venue_id_venues_id_fk" FOREIGN KEY ("venue_id") REFERENCES "public"."venues"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "past_commission_rates" ADD CONSTRAINT "past_commission_rates_venue_id_venues_id_fk" FOREIGN KEY ("venue_id") REFERENCES "public"."venues"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -385,6 +442,7 @@ ALTER TABLE "tickets" ADD CONSTRAINT "tickets_ticket_type_id_ticket_types_id_fk"
 ALTER TABLE "tickets" ADD CONSTRAINT "tickets_owner_id_users_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "tickets" ADD CONSTRAINT "tickets_purchase_id_purchases_id_fk" FOREIGN KEY ("purchase_id") REFERENCES "public"."purchases"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "top_ups" ADD CONSTRAINT "top_ups_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "venue_api_keys" ADD CONSTRAINT "venue_api_keys_venue_id_venues_id_fk" FOREIGN KEY ("venue_id") REFERENCES "public"."venues"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "venue_payments" ADD CONSTRAINT "venue_payments_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "venue_payments" ADD CONSTRAINT "venue_payments_venue_id_venues_id_fk" FOREIGN KEY ("venue_id") REFERENCES "public"."venues"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "venue_payments" ADD CONSTRAINT "venue_payments_bill_id_bills_id_fk" FOREIGN KEY ("bill_id") REFERENCES "public"."bills"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -411,6 +469,8 @@ CREATE INDEX "gifts_contact_index" ON "gifts" USING btree ("to_contact");--> sta
 CREATE INDEX "gifts_pending_index" ON "gifts" USING btree ("expires_at") WHERE "gifts"."status" = 'sent';--> statement-breakpoint
 CREATE UNIQUE INDEX "gifts_pending_ticket_index" ON "gifts" USING btree ("item_id") WHERE "gifts"."status" = 'sent' and "gifts"."item_type" = 'ticket';--> statement-breakpoint
 CREATE INDEX "identities_user_index" ON "identities" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "venue_invoices_buyer_index" ON "venue_invoices" USING btree ("business_date","buyer_id");--> statement-breakpoint
+CREATE INDEX "venue_invoices_credited_cufe_index" ON "venue_invoices" USING btree ("credited_cufe");--> statement-breakpoint
 CREATE INDEX "ledger_transfers_user_index" ON "ledger_transfers" USING btree ("user_id","id");--> statement-breakpoint
 CREATE INDEX "ledger_transfers_venue_index" ON "ledger_transfers" USING btree ("venue_id","created_at");--> statement-breakpoint
 CREATE INDEX "notifications_user_index" ON "notifications" USING btree ("user_id","id");--> statement-breakpoint
@@ -419,6 +479,12 @@ CREATE UNIQUE INDEX "notifications_deduplication_index" ON "notifications" USING
 CREATE INDEX "photos_venue_index" ON "photos" USING btree ("venue_id");--> statement-breakpoint
 CREATE INDEX "purchases_user_index" ON "purchases" USING btree ("user_id","id");--> statement-breakpoint
 CREATE UNIQUE INDEX "purchases_one_pending_index" ON "purchases" USING btree ("user_id",("item" ->> 'kind')) WHERE "purchases"."status" = 'pending';--> statement-breakpoint
+CREATE UNIQUE INDEX "receipts_held_cufe_index" ON "receipts" USING btree ("cufe") WHERE "receipts"."claim_status" <> 'rejected';--> statement-breakpoint
+CREATE INDEX "receipts_rejected_cufe_index" ON "receipts" USING btree ("cufe") WHERE "receipts"."claim_status" = 'rejected';--> statement-breakpoint
+CREATE INDEX "receipts_user_index" ON "receipts" USING btree ("user_id","issued_at","id");--> statement-breakpoint
+CREATE INDEX "receipts_venue_index" ON "receipts" USING btree ("venue_id","claim_status","id");--> statement-breakpoint
+CREATE INDEX "receipts_status_index" ON "receipts" USING btree ("claim_status","id");--> statement-breakpoint
+CREATE INDEX "receipts_business_date_index" ON "receipts" USING btree ("business_date","user_id");--> statement-breakpoint
 CREATE INDEX "reservations_user_index" ON "reservations" USING btree ("user_id","date_time","id");--> statement-breakpoint
 CREATE INDEX "reservations_venue_index" ON "reservations" USING btree ("venue_id","date_time","id");--> statement-breakpoint
 CREATE INDEX "reservations_pending_index" ON "reservations" USING btree ("date_time") WHERE "reservations"."status" = 'pending';--> statement-breakpoint
@@ -429,6 +495,7 @@ CREATE INDEX "tickets_event_index" ON "tickets" USING btree ("event_id");--> sta
 CREATE INDEX "tickets_purchase_index" ON "tickets" USING btree ("purchase_id");--> statement-breakpoint
 CREATE INDEX "tickets_credit_index" ON "tickets" USING btree ("event_id") WHERE "tickets"."credit_remaining_cop" > 0;--> statement-breakpoint
 CREATE INDEX "top_ups_user_index" ON "top_ups" USING btree ("user_id","id");--> statement-breakpoint
+CREATE INDEX "venue_api_keys_venue_index" ON "venue_api_keys" USING btree ("venue_id","id");--> statement-breakpoint
 CREATE INDEX "venue_payments_user_index" ON "venue_payments" USING btree ("user_id","id");--> statement-breakpoint
 CREATE INDEX "venue_payments_venue_index" ON "venue_payments" USING btree ("venue_id","id");--> statement-breakpoint
 CREATE INDEX "venue_payments_date_index" ON "venue_payments" USING btree ("venue_id","business_date","id");--> statement-breakpoint
