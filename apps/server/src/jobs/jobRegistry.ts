@@ -18,6 +18,7 @@ import { revokeAppleTokenJob } from '../modules/identities/unlinkIdentities';
 import { deleteUndeliveredMailJob, sendMailJob } from '../modules/mail/enqueueMail';
 import { deleteOldNotificationsJob } from '../modules/notifications/inbox';
 import { deleteEndedRateLimitWindowsJob } from '../modules/rateLimits/consumeRateLimit';
+import { settleRecentVisitsJob } from '../modules/receipts/settleRecentVisits';
 import { declineOverdueReservationsJob } from '../modules/reservations/declineOverdueReservations';
 import type { Job, RecurringJob } from './job';
 
@@ -47,4 +48,5 @@ export const RECURRING_JOBS: RecurringJob[] = [
   lapseCoverCreditJob,
   pollCardPaymentsJob,
   resumeCancellationsJob,
+  settleRecentVisitsJob,
 ];

@@ -13,16 +13,19 @@ import { geocodingRoutes } from './geocoding/routes';
 import { giftRoutes } from './gifts/routes';
 import { healthRoutes } from './health/routes';
 import { identityRoutes } from './identities/routes';
+import { invoiceRoutes } from './invoices/routes';
 import { notificationRoutes } from './notifications/routes';
 import { photoManagementRoutes } from './photos/managementRoutes';
 import { photoRoutes } from './photos/routes';
 import { purchaseRoutes } from './purchases/routes';
+import { receiptRoutes } from './receipts/routes';
 import { reservationRoutes } from './reservations/routes';
 import { returnRoutes } from './returns/routes';
 import { settlementRoutes } from './settlement/routes';
 import { teamRoutes } from './team/routes';
 import { ticketRoutes } from './tickets/routes';
 import { topUpRoutes } from './topUps/routes';
+import { venueApiKeyRoutes } from './venueApiKeys/routes';
 import { venueManagementRoutes } from './venueManagement/routes';
 import { venuePaymentRoutes } from './venuePayments/routes';
 import { venueRoutes } from './venues/routes';
@@ -44,16 +47,19 @@ export const ROUTE_PLUGINS: RoutePlugin[] = [
   giftRoutes,
   healthRoutes,
   identityRoutes,
+  invoiceRoutes,
   notificationRoutes,
   photoManagementRoutes,
   photoRoutes,
   purchaseRoutes,
+  receiptRoutes,
   reservationRoutes,
   returnRoutes,
   settlementRoutes,
   teamRoutes,
   ticketRoutes,
   topUpRoutes,
+  venueApiKeyRoutes,
   venueManagementRoutes,
   venuePaymentRoutes,
   venueRoutes,

@@ -2,20 +2,27 @@ import { ApiError, type Role } from '@cocuyo/core';
 import type { FastifyInstance } from 'fastify';
 import type { Dependencies } from '../dependencies';
 import { type Actor, authenticateSession, isRestrictedToken } from '../modules/accounts/sessions';
+import {
+  type AuthenticatedVenueApiKey,
+  authenticateVenueApiKey,
+} from '../modules/venueApiKeys/authenticateVenueApiKey';
 
 /**
  * Who may call a route: anyone, a signed-in user, or the listed roles. A user who has not given an
  * ID, phone and consent can only read `authenticated` routes; `any_session` has no such condition.
+ * `venueApiKey` admits a point-of-sale system's key and no session; no other access admits a key.
  */
-export type Access = 'public' | 'any_session' | 'authenticated' | readonly Role[];
+export type Access = 'public' | 'any_session' | 'authenticated' | 'venueApiKey' | readonly Role[];
 
 declare module 'fastify' {
   interface FastifyContextConfig {
     access?: Access;
   }
   interface FastifyRequest {
-    /** The signed-in user. It is not set on public routes. */
+    /** The signed-in user. It is not set on `public` and `venueApiKey` routes. */
     actor: Actor;
+    /** Set only on `venueApiKey` routes. */
+    venueApiKey: AuthenticatedVenueApiKey;
   }
 }
 
@@ -25,6 +32,7 @@ export const MANAGEMENT_ROLES = ['manager', 'admin'] as const;
 /** Enforces each route's `config.access`. A route that declares none is denied to everyone. */
 export function registerAccessControl(server: FastifyInstance, dependencies: Dependencies): void {
   server.decorateRequest('actor');
+  server.decorateRequest('venueApiKey');
 
   // preParsing precedes reading the body, so an anonymous upload is refused without being read.
   server.addHook('preParsing', async (request) => {
@@ -33,6 +41,10 @@ export function registerAccessControl(server: FastifyInstance, dependencies: Dep
       return;
     }
     const token = /^Bearer (\S+)$/i.exec(request.headers.authorization ?? '')?.[1];
+    if (access === 'venueApiKey') {
+      request.venueApiKey = await authenticateVenueApiKey(dependencies, token ?? '');
+      return;
+    }
     if (!token) {
       throw new ApiError('invalid_session');
     }

@@ -8,12 +8,18 @@ export function registerOpenApi(server: FastifyInstance): void {
   void server.register(swagger, {
     openapi: {
       info: { title: 'Cocuyo API', version: '1' },
-      components: { securitySchemes: { session: { type: 'http', scheme: 'bearer' } } },
+      components: {
+        securitySchemes: {
+          session: { type: 'http', scheme: 'bearer' },
+          venueApiKey: { type: 'http', scheme: 'bearer' },
+        },
+      },
     },
     transform(document) {
       const access = document.route.config?.access;
+      const securityScheme = access === 'venueApiKey' ? 'venueApiKey' : 'session';
       const schema = {
-        security: access === 'public' ? [] : [{ session: [] }],
+        security: access === 'public' ? [] : [{ [securityScheme]: [] }],
         description: `Access: ${access}`,
         ...document.schema,
         response: { ...(document.schema?.response ?? {}), '4xx': errorResponseSchema },

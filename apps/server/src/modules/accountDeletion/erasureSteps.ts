@@ -5,6 +5,7 @@ import { deleteEmailCodes } from '../emailCodes/issueEmailCode';
 import { deleteIdempotencyKeys } from '../idempotency/deleteIdempotencyKeys';
 import { unlinkIdentities } from '../identities/unlinkIdentities';
 import { eraseOutgoingMail } from '../mail/enqueueMail';
+import { eraseReceiptBuyerIds } from '../receipts/eraseReceiptBuyerIds';
 
 /** Removes one module's personal data. The user's wallet is locked and `user` is still intact. */
 type ErasureStep = (transaction: Transaction, user: UserRow, now: Date) => Promise<void>;
@@ -15,6 +16,7 @@ export const ERASURE_STEPS: ErasureStep[] = [
   deleteIdempotencyKeys,
   unlinkIdentities,
   deleteUserSessions,
+  eraseReceiptBuyerIds,
   // Last, because an earlier step can enqueue mail that names the user.
   eraseOutgoingMail,
 ];

@@ -3,6 +3,7 @@ import type { Transaction } from '../../database/runTransaction';
 import { type CoverCredit, createCreditTransfers } from '../coverCredit/coverCredits';
 import { createTenderTransfers } from '../ledger/createTenderTransfers';
 import { postTransfers } from '../ledger/postTransfers';
+import { reconcileReceiptCoins } from '../receipts/reconcileReceiptCoins';
 import { grantStamp, NO_STAMP } from '../stamps/grantStamp';
 import type { VenueRow } from '../venues/tables';
 import type { VoucherRow } from '../vouchers/tables';
@@ -28,6 +29,7 @@ export async function recordVenuePayment(
 ): Promise<VenuePayment> {
   const { id, kind, userId, createdAt } = payment;
   const venueId = venue.id;
+  const businessDate = getBusinessDate(createdAt);
 
   await postTransfers(
     transaction,
@@ -53,10 +55,11 @@ export async function recordVenuePayment(
     ...tenders,
     ...stampResult,
     venueId,
-    businessDate: getBusinessDate(createdAt),
+    businessDate,
     meetsStampMinimum,
     // Staff see a bill or a redemption on their own screen, so it cannot be presented again as new.
     verifiedAt: kind === 'typed_amount' ? null : createdAt,
   });
+  await reconcileReceiptCoins(transaction, { userId, venueId, businessDate }, createdAt);
   return getVenuePaymentById(transaction, id);
 }

@@ -9,6 +9,7 @@ import { lapseCoverCredit } from '../coverCredit/lapseCoverCredit';
 import { type IdempotentRequest, runIdempotently } from '../idempotency/runIdempotently';
 import { postTransfers } from '../ledger/postTransfers';
 import { ledgerTransfers } from '../ledger/tables';
+import { reconcileReceiptCoins } from '../receipts/reconcileReceiptCoins';
 import { revokeStamp } from '../stamps/revokeStamp';
 import { lockWallet } from '../wallets/walletQueries';
 import { type VenuePaymentRow, venuePayments } from './tables';
@@ -74,6 +75,7 @@ export function voidPayment(
       await reverseTransfers(transaction, payment, now);
       await lapseCoverCredit(transaction, userId, now);
       await revokeStamp(transaction, { userId, venueId, occurredAt: payment.createdAt }, now);
+      await reconcileReceiptCoins(transaction, payment, now);
       await recordAuditEntry(transaction, {
         actorId: request.actor.id,
         action: 'payment_voided',
