@@ -12,7 +12,6 @@ export interface DevConfig {
   ports: { api: number; cardProcessor: number };
 }
 
-/** The fakes listen on the ports that follow `PORT`. */
 export function readDevConfig(environment: NodeJS.ProcessEnv): DevConfig {
   const { HOST, PORT } = parseEnvironment(devEnvironmentSchema, environment);
   return { host: HOST, ports: { api: PORT, cardProcessor: PORT + 1 } };

@@ -26,6 +26,7 @@ async function startDevServer(): Promise<void> {
   const cardProcessor = new FakeCardProcessor();
   const gatewayConfig = await cardProcessor.start({ host, port: ports.cardProcessor });
   const identityProvider = new FakeIdentityProvider(systemClock);
+  const inbox = new SmtpInbox(printMail);
   const publicUrl = `http://127.0.0.1:${ports.api}`;
   const legalPageUrl = `${publicUrl}/dev/legal`;
 
@@ -33,7 +34,7 @@ async function startDevServer(): Promise<void> {
     database,
     logger,
     clock: systemClock,
-    mailer: createSmtpMailer(await new SmtpInbox(printMail).start(), logger),
+    mailer: createSmtpMailer(await inbox.start(), logger),
     identityProviders: await identityProvider.start(),
     paymentGateway: createHttpPaymentGateway(gatewayConfig),
     settings: { publicUrl, dataPolicyUrl: legalPageUrl, termsUrl: legalPageUrl },
@@ -42,6 +43,9 @@ async function startDevServer(): Promise<void> {
   await seedDatabase(dependencies, cardProcessor);
   const server = buildDevServer(dependencies);
   registerDevAccountRoutes(server, identityProvider);
+  server.addHook('onClose', async () => {
+    await Promise.all([cardProcessor.stop(), identityProvider.stop(), inbox.stop()]);
+  });
   await startServer(dependencies, { host, port: ports.api }, server);
   console.log(`API ready at http://localhost:${ports.api}`);
 }
