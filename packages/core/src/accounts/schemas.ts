@@ -6,6 +6,7 @@ import {
   idSchema,
   timestampSchema,
 } from '../common/schemas';
+import { claimCodeSchema } from '../gifts/schemas';
 import { parseEmail, parsePhone } from './contact';
 import { ID_TYPES, type IdType, parseIdNumber } from './idNumber';
 import { MAX_NAME_LENGTH, MAX_PASSWORD_LENGTH, MIN_PASSWORD_LENGTH } from './limits';
@@ -64,6 +65,7 @@ export const signUpRequestSchema = profileFieldsSchema
     email: emailSchema,
     password: passwordSchema,
     language: z.enum(LANGUAGES).default(DEFAULT_LANGUAGE),
+    giftClaimCode: claimCodeSchema.optional(),
   })
   .transform(transformIdNumber);
 export type SignUpRequest = z.infer<typeof signUpRequestSchema>;

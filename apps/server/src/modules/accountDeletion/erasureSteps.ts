@@ -2,9 +2,11 @@ import type { Transaction } from '../../database/runTransaction';
 import { deleteUserSessions } from '../accounts/sessions';
 import type { UserRow } from '../accounts/tables';
 import { deleteEmailCodes } from '../emailCodes/issueEmailCode';
+import { eraseGifts } from '../gifts/eraseGifts';
 import { deleteIdempotencyKeys } from '../idempotency/deleteIdempotencyKeys';
 import { unlinkIdentities } from '../identities/unlinkIdentities';
 import { eraseOutgoingMail } from '../mail/enqueueMail';
+import { eraseNotifications } from '../notifications/inbox';
 import { eraseReceiptBuyerIds } from '../receipts/eraseReceiptBuyerIds';
 
 /** Removes one module's personal data. The user's wallet is locked and `user` is still intact. */
@@ -17,6 +19,8 @@ export const ERASURE_STEPS: ErasureStep[] = [
   unlinkIdentities,
   deleteUserSessions,
   eraseReceiptBuyerIds,
+  eraseGifts,
+  eraseNotifications,
   // Last, because an earlier step can enqueue mail that names the user.
   eraseOutgoingMail,
 ];

@@ -3,6 +3,7 @@ import { runTransaction } from '../../database/runTransaction';
 import type { Dependencies } from '../../dependencies';
 import { getUserRow, lockUser, toUser } from '../accounts/users';
 import { checkEmailCode, consumeEmailCode } from '../emailCodes/checkEmailCode';
+import { claimWaitingGifts } from '../gifts/claimGiftsAtSignUp';
 import { markEmailVerified } from './markEmailVerified';
 
 export async function verifyEmail(
@@ -17,9 +18,12 @@ export async function verifyEmail(
   }
   const emailCode = await checkEmailCode(dependencies, user, 'verify_email', code);
 
-  return runTransaction(database, async (transaction) => {
+  const verifiedUser = await runTransaction(database, async (transaction) => {
     const lockedUser = await lockUser(transaction, userId);
     await consumeEmailCode(transaction, emailCode);
-    return toUser(await markEmailVerified(transaction, lockedUser, clock.getNow()));
+    return markEmailVerified(transaction, lockedUser, clock.getNow());
   });
+  // Ahead of the job that does the same, so that the app's next request lists the gifts.
+  await claimWaitingGifts(dependencies, { userId });
+  return toUser(verifiedUser);
 }

@@ -5,7 +5,7 @@ import type { Executor } from '../../database/connectDatabase';
 export type AuditDifference = {
   /** A ledger account kind, or the name of a hold or a count. */
   figure: string;
-  /** The user, ticket, voucher, event, purchase or ticket type that has the figure. */
+  /** The user, ticket, voucher, gift, event, purchase or ticket type that has the figure. */
   id: string;
   stored: number;
   expected: number;
@@ -19,6 +19,8 @@ const STORED_FIGURES = sql`
   union all select 'event_sales', event_id, price_cop from tickets where status <> 'returned'
   union all select 'voucher_purchased', id, purchased_cop from vouchers
   union all select 'voucher_reward', id, reward_cop from vouchers
+  union all select 'gift_purchased', id, purchased_cop from gifts where status = 'sent'
+  union all select 'gift_reward', id, reward_cop from gifts where status = 'sent'
   union all select 'held_balance', user_id, held_balance_cop from wallets
   union all select 'held_coins', user_id, held_coins from wallets
   union all select 'pending_top_ups', user_id, pending_top_up_cop from wallets
@@ -35,7 +37,7 @@ const LEDGER_FIGURES = sql`
   ) as movements
   where figure in (
     'balance', 'coins', 'pending_coins', 'cover_credit', 'event_sales',
-    'voucher_purchased', 'voucher_reward', 'voucher_order'
+    'voucher_purchased', 'voucher_reward', 'voucher_order', 'gift_purchased', 'gift_reward'
   )`;
 
 const ORDER_FIGURES = sql`

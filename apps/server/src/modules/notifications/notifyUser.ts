@@ -23,6 +23,9 @@ export async function notifyUser(
 ): Promise<void> {
   const { userId, content, createdAt } = notification;
   const user = await getUserRow(transaction, userId);
+  if (user.erasedAt) {
+    return;
+  }
   const { rowCount } = await transaction
     .insert(notifications)
     .values(notification)

@@ -11,6 +11,7 @@ import { runTransaction } from '../../database/runTransaction';
 import type { Dependencies } from '../../dependencies';
 import type { Actor } from '../accounts/sessions';
 import { assertManagesVenue } from '../accounts/venueAccess';
+import { notifyReservationDecision } from './notifyReservationDecision';
 import { getReservation } from './reservationQueries';
 import { type ReservationRow, reservations } from './tables';
 
@@ -57,6 +58,7 @@ export function changeReservationStatus(
     if (getEffectiveReservationStatus(reservation, now) !== targetStatus) {
       assertValidTransition(reservation, targetStatus, now);
       await transaction.update(reservations).set({ status: targetStatus }).where(isThisReservation);
+      await notifyReservationDecision(transaction, { ...reservation, status: targetStatus }, now);
     }
     return getReservation(transaction, reservationId, now);
   });
