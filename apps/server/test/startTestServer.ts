@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { setTimeout } from 'node:timers/promises';
 import { runOnce } from 'graphile-worker';
 import { FakeCardProcessor } from '../../../dev/server/cardProcessor/FakeCardProcessor';
 import {
@@ -16,6 +17,14 @@ import { RECURRING_JOBS } from '../src/jobs/jobRegistry';
 import { createRunnerOptions } from '../src/jobs/jobRunner';
 import { TestClock } from './TestClock';
 import { TestMailer } from './TestMailer';
+
+/** `runOnce` resolves before it has recorded the result of its last job. */
+async function waitForJobsToUnlock(database) {
+  const lockedJobsQuery = 'select from graphile_worker.jobs where locked_at is not null';
+  while ((await database.$client.query(lockedJobsQuery)).rowCount > 0) {
+    await setTimeout(5);
+  }
+}
 
 /**
  * Starts the real server on a new database and a free loopback port, with the stand-ins of dev/.
@@ -71,6 +80,7 @@ export async function startTestServer({ clock = new TestClock() } = {}) {
         await job.run(dependencies);
       }
       await runOnce(createRunnerOptions(dependencies));
+      await waitForJobsToUnlock(database);
     },
 
     /** Makes the jobs that are waiting for a retry due now. */
