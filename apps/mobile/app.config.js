@@ -2,6 +2,12 @@ const path = require('node:path');
 
 const BACKGROUND_COLOR = '#121212';
 
+// Notifee ships its Android library as a local Maven repository, wherever npm installs it.
+const NOTIFEE_MAVEN_REPOSITORY = path.join(
+  path.dirname(require.resolve('@notifee/react-native/package.json')),
+  'android/libs',
+);
+
 // Absolute, because dev/mobile extends this configuration from another directory.
 function resolveImage(fileName) {
   return path.join(__dirname, 'assets/images', fileName);
@@ -41,6 +47,7 @@ module.exports = {
   },
   plugins: [
     ['expo-router', { sitemap: false }],
+    ['expo-build-properties', { android: { extraMavenRepos: [NOTIFEE_MAVEN_REPOSITORY] } }],
     ['expo-localization', { supportedLocales: ['es', 'en'] }],
     ['expo-secure-store', { configureAndroidBackup: false }],
     [

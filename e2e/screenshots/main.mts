@@ -58,6 +58,8 @@ async function runScenario(
   await context.addInitScript(
     `localStorage.setItem('apiBaseUrl', ${JSON.stringify(addresses.apiUrl)})`,
   );
+  // Disconnects Fast Refresh, so that an edit during the run does not reload the page.
+  await context.routeWebSocket(/\/(hot|message)\b/, () => undefined);
   const page = await context.newPage();
   page.on('pageerror', (error) => console.error(`${label}: ${error.message}`));
   const phone = new PreviewPhone(page, variant, addresses);

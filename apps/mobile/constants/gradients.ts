@@ -1,8 +1,8 @@
 export type Gradient = readonly [string, string];
 
-export const BRAND_GRADIENT: Gradient = ['#A8430A', '#4A1A12'];
+export const BRAND_GRADIENT: Gradient = ['#C8440B', '#6E1233'];
 
-// Every stop keeps a contrast of 4.5 with white text, including under the sheen.
+// Every stop keeps a contrast of 4.5 with white text. The sheen lies over the darker stop.
 const VENUE_GRADIENTS: readonly Gradient[] = [
   ['#B0174F', '#4A1370'],
   ['#5B32C4', '#16256B'],

@@ -13,7 +13,7 @@ const LIGHT_COLORS = {
   accentFill: '#FF7B50',
   onAccent: '#24140A',
   accent: '#B8431A',
-  accentTint: '#FDEDE5',
+  accentTint: '#FFE6D9',
   success: '#1B6B3A',
   successTint: '#DFF0E3',
   error: '#B3261E',
@@ -21,6 +21,7 @@ const LIGHT_COLORS = {
   /** Content on a pass, a photo or the camera. */
   onMedia: '#FFFFFF',
   mediaScrim: 'rgba(0, 0, 0, 0.4)',
+  mediaControl: 'rgba(58, 52, 55, 0.75)',
 };
 
 export type Colors = typeof LIGHT_COLORS;
@@ -45,6 +46,7 @@ const DARK_COLORS: Colors = {
   errorTint: '#3A1B1B',
   onMedia: '#FFFFFF',
   mediaScrim: 'rgba(0, 0, 0, 0.4)',
+  mediaControl: 'rgba(58, 52, 55, 0.75)',
 };
 
 export const COLORS: Record<ColorScheme, Colors> = { light: LIGHT_COLORS, dark: DARK_COLORS };

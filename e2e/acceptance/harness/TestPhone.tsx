@@ -22,6 +22,7 @@ export class TestPhone {
   private renderResult;
 
   async start(server) {
+    this.clockSkewMs = 0;
     this.network = new TestNetwork(server);
     await this.network.start();
     const clock = { getTimeMs: () => server.timeMs + this.clockSkewMs };

@@ -10,9 +10,8 @@ export function setUpAcceptanceTest() {
 
   beforeAll(() => server.start());
   beforeEach(async () => {
-    await server.setTime(START_TIME);
-    phone.clockSkewMs = 0;
     await phone.start(server);
+    await server.setTime(START_TIME);
   });
   afterEach(() => phone.stop());
   afterAll(() => server.stop());

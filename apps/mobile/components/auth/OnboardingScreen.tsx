@@ -1,9 +1,9 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { SPACING } from '../../constants/theme';
 import { useTranslation } from '../../hooks';
-import { Button, Column, Group, Illustration, ListRow, ScrollScreen, Text } from '../ui';
+import { Button, Column, Illustration, ListRow, ScrollScreen, Text } from '../ui';
 import { BrandMark } from './BrandMark';
 
 export function OnboardingScreen(): ReactNode {
@@ -27,16 +27,17 @@ export function OnboardingScreen(): ReactNode {
         <Text variant="title" role="heading" align="center">
           {t('auth.onboarding.title')}
         </Text>
+        <View style={styles.benefits}>
+          <ListRow icon="ticket-confirmation-outline" title={t('auth.onboarding.cover')} />
+          <ListRow icon="qrcode-scan" title={t('auth.onboarding.offline')} />
+          <ListRow icon="star-four-points-outline" title={t('auth.onboarding.coins')} />
+        </View>
       </Column>
-      <Group>
-        <ListRow icon="ticket-confirmation-outline" title={t('auth.onboarding.cover')} />
-        <ListRow icon="qrcode-scan" title={t('auth.onboarding.offline')} />
-        <ListRow icon="star-four-points-outline" title={t('auth.onboarding.coins')} />
-      </Group>
     </ScrollScreen>
   );
 }
 
 const styles = StyleSheet.create({
+  benefits: { alignSelf: 'stretch' },
   hero: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', paddingTop: SPACING.medium },
 });

@@ -5,17 +5,20 @@ import { useTheme } from '../../hooks';
 import { Icon, type IconName } from '../typography/Icon';
 import { Touchable } from './Touchable';
 
-const VARIANTS = {
+type IconButtonVariant = 'secondary' | 'primary' | 'plain' | 'onMedia';
+
+const VARIANTS: Record<IconButtonVariant, { foreground: ColorName; background?: ColorName }> = {
   secondary: { foreground: 'icon', background: 'secondaryFill' },
   primary: { foreground: 'onAccent', background: 'accentFill' },
-  onMedia: { foreground: 'onMedia', background: 'mediaScrim' },
-} satisfies Record<string, { foreground: ColorName; background: ColorName }>;
+  plain: { foreground: 'icon' },
+  onMedia: { foreground: 'onMedia', background: 'mediaControl' },
+};
 
 interface IconButtonProps {
   icon: IconName;
   accessibilityLabel: string;
   onPress: () => void;
-  variant?: keyof typeof VARIANTS;
+  variant?: IconButtonVariant;
   isDisabled?: boolean;
 }
 
@@ -33,7 +36,7 @@ export function IconButton({
       aria-label={accessibilityLabel}
       disabled={isDisabled}
       onPress={() => onPress()}
-      style={[styles.button, { backgroundColor: colors[background] }]}
+      style={[styles.button, background && { backgroundColor: colors[background] }]}
     >
       <Icon name={icon} color={foreground} />
     </Touchable>

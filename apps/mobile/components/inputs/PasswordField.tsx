@@ -18,6 +18,7 @@ export function PasswordField(props: PasswordFieldProps): ReactNode {
       secureTextEntry={!isVisible}
       trailing={
         <IconButton
+          variant="plain"
           icon={isVisible ? 'eye-off-outline' : 'eye-outline'}
           accessibilityLabel={t(isVisible ? 'common.hidePassword' : 'common.showPassword')}
           onPress={() => setIsVisible(!isVisible)}

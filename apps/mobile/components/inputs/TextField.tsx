@@ -1,6 +1,6 @@
 import { useField, useFormikContext } from 'formik';
 import { type ReactNode, useRef, useState } from 'react';
-import { Pressable, StyleSheet, TextInput, type TextInputProps } from 'react-native';
+import { Pressable, StyleSheet, TextInput, type TextInputProps, View } from 'react-native';
 import { KeyboardController } from 'react-native-keyboard-controller';
 import { FONTS, SPACING, TYPOGRAPHY } from '../../constants/theme';
 import { useTheme } from '../../hooks';
@@ -34,6 +34,7 @@ export function TextField({
   const [{ value }, , { setValue, setTouched }] = useField<string>(name);
   const [isFocused, setIsFocused] = useState(false);
   const inputRef = useRef<TextInput>(null);
+  const isLabelRaised = isFocused || Boolean(value) || Boolean(inputProps.placeholder);
 
   function handleBlur(): void {
     setIsFocused(false);
@@ -54,25 +55,36 @@ export function TextField({
     >
       <Icon name={icon} color={isFocused ? 'accent' : 'icon'} />
       <Fill>
-        <Text aria-hidden variant="caption" color={isFocused ? 'accent' : 'secondaryText'}>
-          {label}
-        </Text>
-        <TextInput
-          ref={inputRef}
-          aria-label={label}
-          value={value}
-          onChangeText={(text) => setValue(text)}
-          onFocus={() => setIsFocused(true)}
-          onBlur={handleBlur}
-          onSubmitEditing={handleReturnKey}
-          returnKeyType={returnKeyType}
-          submitBehavior={returnKeyType === 'next' ? 'submit' : 'blurAndSubmit'}
-          maxFontSizeMultiplier={MAX_FONT_SCALE}
-          placeholderTextColor={colors.secondaryText}
-          selectionColor={colors.accentFill}
-          style={[fieldStyles.input, { color: colors.text }]}
-          {...inputProps}
-        />
+        <View style={fieldStyles.inputArea}>
+          <View
+            aria-hidden
+            style={!isLabelRaised && [StyleSheet.absoluteFill, fieldStyles.restingLabel]}
+          >
+            <Text
+              variant={isLabelRaised ? 'caption' : 'body'}
+              color={isFocused ? 'accent' : 'secondaryText'}
+              numberOfLines={1}
+            >
+              {label}
+            </Text>
+          </View>
+          <TextInput
+            ref={inputRef}
+            aria-label={label}
+            value={value}
+            onChangeText={(text) => setValue(text)}
+            onFocus={() => setIsFocused(true)}
+            onBlur={handleBlur}
+            onSubmitEditing={handleReturnKey}
+            returnKeyType={returnKeyType}
+            submitBehavior={returnKeyType === 'next' ? 'submit' : 'blurAndSubmit'}
+            maxFontSizeMultiplier={MAX_FONT_SCALE}
+            placeholderTextColor={colors.secondaryText}
+            selectionColor={colors.accentFill}
+            style={[fieldStyles.input, { color: colors.text }]}
+            {...inputProps}
+          />
+        </View>
         <FieldError name={name} />
       </Fill>
       {trailing}
@@ -89,6 +101,11 @@ export const fieldStyles = StyleSheet.create({
     paddingHorizontal: SPACING.panelHorizontal,
     paddingVertical: SPACING.small,
   },
+  inputArea: {
+    justifyContent: 'center',
+    minHeight: TYPOGRAPHY.caption.lineHeight + TYPOGRAPHY.body.lineHeight,
+  },
+  restingLabel: { justifyContent: 'center', pointerEvents: 'none' },
   input: {
     fontFamily: FONTS.regular,
     fontSize: TYPOGRAPHY.body.fontSize,

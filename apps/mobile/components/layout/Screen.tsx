@@ -1,10 +1,11 @@
 import { BottomTabBarHeightContext } from 'expo-router/js-tabs';
 import { type PropsWithChildren, type ReactNode, use } from 'react';
 import { StyleSheet, type ViewStyle } from 'react-native';
-import type { SharedValue } from 'react-native-reanimated';
+import Animated, { interpolate, type SharedValue, useAnimatedStyle } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { SPACING } from '../../constants/theme';
 import { useTheme } from '../../hooks';
+import { Divider } from '../cards/Panel';
 import { Column, Fill } from './Flex';
 import { ScrollOffsetContext } from './headers';
 
@@ -52,9 +53,16 @@ export function Screen({
 }: PropsWithChildren<ScreenProps & { scrollOffset?: SharedValue<number> }>): ReactNode {
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
+  const dividerStyle = useAnimatedStyle(() => ({
+    opacity: interpolate(scrollOffset?.get() ?? 0, [0, SPACING.medium], [0, 1], 'clamp'),
+  }));
+
   return (
     <Fill style={{ backgroundColor: colors.background, paddingTop: insets.top }}>
       <ScrollOffsetContext value={scrollOffset ?? null}>{header}</ScrollOffsetContext>
+      <Animated.View style={dividerStyle}>
+        <Divider />
+      </Animated.View>
       <Fill>{children}</Fill>
       {footer ? <ScreenFooter>{footer}</ScreenFooter> : null}
     </Fill>

@@ -3,5 +3,5 @@ export const home = {
   greeting: 'Hi, %{name}',
   nextTicket: 'Your next ticket',
   noTicketTitle: 'No plans yet',
-  noTicketMessage: 'Find a place and buy the cover before you go.',
+  noTicketMessage: 'Buy the cover before you go out.',
 };

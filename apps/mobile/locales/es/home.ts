@@ -6,5 +6,5 @@ export const home: Translation<typeof en.home> = {
   greeting: 'Hola, %{name}',
   nextTicket: 'Tu próxima boleta',
   noTicketTitle: 'Aún no tienes plan',
-  noTicketMessage: 'Busca un sitio y compra el cover antes de salir.',
+  noTicketMessage: 'Compra el cover antes de salir.',
 };

@@ -2,7 +2,7 @@ import type { ErrorResponse } from '@cocuyo/core';
 import axios, { AxiosError, type AxiosResponse, isAxiosError } from 'axios';
 import type { RequestError } from './requestError';
 
-export const REQUEST_TIMEOUT_MS = 15_000;
+const REQUEST_TIMEOUT_MS = 15_000;
 
 export interface ApiRequest {
   url: string;
@@ -35,10 +35,10 @@ function parseResponse({ status, headers, data }: AxiosResponse): ApiResponse {
   return { serverTimeMs, data };
 }
 
-export function createApiClient(baseURL: string): ApiClient {
+export function createApiClient(baseURL: string, timeoutMs = REQUEST_TIMEOUT_MS): ApiClient {
   const client = axios.create({
     baseURL,
-    timeout: REQUEST_TIMEOUT_MS,
+    timeout: timeoutMs,
     transitional: { clarifyTimeoutError: true },
     validateStatus: () => true,
   });

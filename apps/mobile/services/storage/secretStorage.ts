@@ -32,7 +32,9 @@ async function writeIndex(store: SecureStore, keys: string[]): Promise<void> {
     const chunk = keys.slice(offset, offset + KEYS_PER_INDEX_CHUNK).join(',');
     await store.setItem(INDEX_KEY_PREFIX + offset, chunk);
   }
-  await store.deleteItem(INDEX_KEY_PREFIX + offset);
+  for (; await store.getItem(INDEX_KEY_PREFIX + offset); offset += KEYS_PER_INDEX_CHUNK) {
+    await store.deleteItem(INDEX_KEY_PREFIX + offset);
+  }
 }
 
 export function createSecretStorage(store: SecureStore): SecretStorage {
