@@ -51,3 +51,10 @@ CREATE FUNCTION to_open_minutes(hours jsonb) RETURNS int4multirange
     FROM jsonb_to_recordset(hours) AS shift (day integer, open time, close time),
       generate_series(-1, 1) AS week
   );
+--> statement-breakpoint
+
+-- Removes plural and gender endings, in Spanish and English alike. PostgreSQL's Spanish stemmer
+-- would give 'perro' and 'perrear' one stem. 'indie' keeps its ending, unlike 'india'.
+CREATE FUNCTION stem_search_text(content text) RETURNS text
+  LANGUAGE sql IMMUTABLE PARALLEL SAFE
+  RETURN regexp_replace(normalize_search_text(content), '(?<=[a-z]{4})([ao]s?|(?<!i)es?|s)\M', '', 'g');

@@ -264,6 +264,20 @@ CREATE TABLE "reservations" (
 	"created_at" timestamp (3) with time zone NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "search_entries" (
+	"venue_id" uuid NOT NULL,
+	"source" text NOT NULL,
+	"content" text NOT NULL,
+	"vector" "tsvector" GENERATED ALWAYS AS (to_tsvector('simple', stem_search_text(content))) STORED,
+	"event_id" uuid,
+	"starts_at" timestamp (3) with time zone,
+	"ends_at" timestamp (3) with time zone
+);
+--> statement-breakpoint
+CREATE TABLE "search_words" (
+	"word" text PRIMARY KEY NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "past_commission_rates" (
 	"id" bigint PRIMARY KEY GENERATED ALWAYS AS IDENTITY (sequence name "past_commission_rates_id_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
 	"venue_id" uuid NOT NULL,
@@ -436,6 +450,8 @@ ALTER TABLE "receipts" ADD CONSTRAINT "receipts_user_id_users_id_fk" FOREIGN KEY
 ALTER TABLE "receipts" ADD CONSTRAINT "receipts_venue_id_venues_id_fk" FOREIGN KEY ("venue_id") REFERENCES "public"."venues"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "reservations" ADD CONSTRAINT "reservations_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "reservations" ADD CONSTRAINT "reservations_venue_id_venues_id_fk" FOREIGN KEY ("venue_id") REFERENCES "public"."venues"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "search_entries" ADD CONSTRAINT "search_entries_venue_id_venues_id_fk" FOREIGN KEY ("venue_id") REFERENCES "public"."venues"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "search_entries" ADD CONSTRAINT "search_entries_event_id_events_id_fk" FOREIGN KEY ("event_id") REFERENCES "public"."events"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "past_commission_rates" ADD CONSTRAINT "past_commission_rates_venue_id_venues_id_fk" FOREIGN KEY ("venue_id") REFERENCES "public"."venues"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "payouts" ADD CONSTRAINT "payouts_venue_id_venues_id_fk" FOREIGN KEY ("venue_id") REFERENCES "public"."venues"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "tickets" ADD CONSTRAINT "tickets_ticket_type_id_ticket_types_id_fk" FOREIGN KEY ("ticket_type_id") REFERENCES "public"."ticket_types"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -488,6 +504,10 @@ CREATE INDEX "receipts_business_date_index" ON "receipts" USING btree ("business
 CREATE INDEX "reservations_user_index" ON "reservations" USING btree ("user_id","date_time","id");--> statement-breakpoint
 CREATE INDEX "reservations_venue_index" ON "reservations" USING btree ("venue_id","date_time","id");--> statement-breakpoint
 CREATE INDEX "reservations_pending_index" ON "reservations" USING btree ("date_time") WHERE "reservations"."status" = 'pending';--> statement-breakpoint
+CREATE INDEX "search_entries_vector_index" ON "search_entries" USING gin ("vector") WITH (fastupdate=false);--> statement-breakpoint
+CREATE INDEX "search_entries_venue_index" ON "search_entries" USING btree ("venue_id");--> statement-breakpoint
+CREATE INDEX "search_entries_event_index" ON "search_entries" USING btree ("event_id");--> statement-breakpoint
+CREATE INDEX "search_words_trigram_index" ON "search_words" USING gist ("word" gist_trgm_ops);--> statement-breakpoint
 CREATE INDEX "past_commission_rates_venue_index" ON "past_commission_rates" USING btree ("venue_id","ended_at","id");--> statement-breakpoint
 CREATE INDEX "payouts_venue_index" ON "payouts" USING btree ("venue_id","id");--> statement-breakpoint
 CREATE INDEX "tickets_owner_index" ON "tickets" USING btree ("owner_id","id");--> statement-breakpoint
