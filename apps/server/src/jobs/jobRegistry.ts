@@ -20,6 +20,7 @@ import { deleteOldNotificationsJob } from '../modules/notifications/inbox';
 import { deleteEndedRateLimitWindowsJob } from '../modules/rateLimits/consumeRateLimit';
 import { settleRecentVisitsJob } from '../modules/receipts/settleRecentVisits';
 import { declineOverdueReservationsJob } from '../modules/reservations/declineOverdueReservations';
+import { deleteEndedSearchEntriesJob } from '../modules/search/deleteEndedSearchEntries';
 import type { Job, RecurringJob } from './job';
 
 export const QUEUED_JOBS: Job<unknown>[] = [
@@ -37,6 +38,7 @@ export const QUEUED_JOBS: Job<unknown>[] = [
 
 export const RECURRING_JOBS: RecurringJob[] = [
   declineOverdueReservationsJob,
+  deleteEndedSearchEntriesJob,
   deleteEndedRateLimitWindowsJob,
   deleteExpiredEmailCodesJob,
   deleteExpiredSessionsJob,

@@ -23,6 +23,7 @@ import { reservationRoutes } from './reservations/routes';
 import { returnRoutes } from './returns/routes';
 import { settlementRoutes } from './settlement/routes';
 import { teamRoutes } from './team/routes';
+import { searchRoutes } from './search/routes';
 import { ticketRoutes } from './tickets/routes';
 import { topUpRoutes } from './topUps/routes';
 import { venueApiKeyRoutes } from './venueApiKeys/routes';
@@ -57,6 +58,7 @@ export const ROUTE_PLUGINS: RoutePlugin[] = [
   returnRoutes,
   settlementRoutes,
   teamRoutes,
+  searchRoutes,
   ticketRoutes,
   topUpRoutes,
   venueApiKeyRoutes,

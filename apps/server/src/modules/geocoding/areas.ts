@@ -1,5 +1,5 @@
 import { type GeocodeResult, splitSearchWords } from '@cocuyo/core';
-import { and, avg, count, desc, eq, inArray, type SQL } from 'drizzle-orm';
+import { and, avg, count, desc, eq, like, or, type SQL } from 'drizzle-orm';
 import type { Executor } from '../../database/connectDatabase';
 import { venues } from '../venues/tables';
 
@@ -52,17 +52,21 @@ export async function listAreas(executor: Executor): Promise<Area[]> {
   ];
 }
 
-/** Returns the indexes in `words` of the first mention of `areaName`, or none. */
+/** Returns the indexes in `words` of the first mention of `areaName`, with its optional words. */
 function findMentionIndexes(words: string[], areaName: string): number[] {
   const nameWords = splitSearchWords(areaName).filter((word) => !OPTIONAL_WORDS.has(word));
-  const candidates = words
+  const requiredWords = words
     .map((word, index) => ({ word, index }))
     .filter(({ word }) => !OPTIONAL_WORDS.has(word));
-  const start = candidates.findIndex((_candidate, position) =>
-    nameWords.every((nameWord, offset) => candidates[position + offset]?.word === nameWord),
+  const start = requiredWords.findIndex((_requiredWord, position) =>
+    nameWords.every((nameWord, offset) => requiredWords[position + offset]?.word === nameWord),
   );
-  const mention = start === -1 ? [] : candidates.slice(start, start + nameWords.length);
-  return mention.map(({ index }) => index);
+  const lastWord = requiredWords[start + nameWords.length - 1];
+  if (start === -1 || !lastWord) {
+    return [];
+  }
+  const precedingIndex = requiredWords[start - 1]?.index ?? -1;
+  return [...words.keys()].slice(precedingIndex + 1, lastWord.index + 1);
 }
 
 /** Finds the `areas` that `words` name. "Chapinero Alto" does not also name Chapinero. */
@@ -88,12 +92,15 @@ export function extractAreas(
   };
 }
 
-/** The condition on `venues`: in any of the cities, and in any of the neighbourhoods, of `areas`. */
+/**
+ * The condition on `venues`: in one of the cities, and in one of the neighbourhoods, of `areas`.
+ * An area includes those that extend its name, as Chapinero includes Chapinero Alto.
+ */
 export function isInAreas(areas: Pick<Area, 'type' | 'name'>[]): SQL | undefined {
   const columns = { city: venues.normalizedCity, neighborhood: venues.normalizedNeighborhood };
   const conditions = Object.entries(columns).map(([type, column]) => {
-    const names = areas.filter((area) => area.type === type).map((area) => area.name);
-    return names.length > 0 ? inArray(column, names.map(normalizeName)) : undefined;
+    const names = areas.filter((area) => area.type === type).map(({ name }) => normalizeName(name));
+    return or(...names.map((name) => or(eq(column, name), like(column, `${name} %`))));
   });
   return and(...conditions);
 }

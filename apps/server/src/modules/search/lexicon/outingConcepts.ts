@@ -1,0 +1,63 @@
+import type { Concept } from './concept';
+
+export const ATMOSPHERE_CONCEPTS: Concept[] = [
+  { synonyms: 'rooftop, roof top, azotea', related: 'terraza' },
+  { synonyms: 'terraza, terrace', related: 'rooftop, aire libre, patio' },
+  {
+    synonyms: 'aire libre, outdoor, outside, open air',
+    related: 'terraza, patio, jardín, rooftop',
+  },
+  { synonyms: 'jardín, garden', related: 'patio' },
+  { synonyms: 'vista, view, mirador, panorámico, skyline', related: 'rooftop' },
+  { synonyms: 'atardecer, sunset, puesta de sol', related: 'rooftop' },
+  { synonyms: 'piscina, pool, swimming pool' },
+  { synonyms: 'playa, beach' },
+  { synonyms: 'chimenea, fireplace' },
+  {
+    synonyms: 'romántico, romantic, cita, date, pareja, couple, aniversario, anniversary',
+    related: 'íntimo, velas',
+  },
+  { synonyms: 'novio, girlfriend, boyfriend, esposo, wife, husband', related: 'romántico' },
+  {
+    synonyms: 'tranquilo, tranqui, quiet, calm, chill, relajado, relaxed, conversar, charlar, talk',
+    related: 'íntimo, lounge',
+  },
+  { synonyms: 'íntimo, intimate, acogedor, cozy, cosy', related: 'tranquilo' },
+  { synonyms: 'económico, barato, cheap, budget, affordable, no muy caro, not expensive' },
+  { synonyms: 'gratis, sin cover, no cover, entrada libre, free entry', related: 'económico' },
+  {
+    synonyms: 'elegante, fancy, upscale, lujo, luxury, exclusivo, fine dining',
+    related: 'de autor',
+  },
+  { synonyms: 'familiar, familia, family, niño, kids, children, hijo' },
+  { synonyms: 'amigos, friends, parche, parchar, parcero, grupo, group' },
+  { synonyms: 'cumpleaños, cumple, birthday, celebrar, celebrate, celebración, celebration' },
+  { synonyms: 'vip, palco, bottle service' },
+  { synonyms: 'lgbt, lgbtq, lgbti, lgbtiq, gay, queer, lesbian, lesbiana', related: 'drag' },
+  { synonyms: 'pet friendly, pet, pets, mascota, perro, dog, dogs' },
+  { synonyms: 'fútbol, football, soccer, partido, deporte, sports', related: 'pantalla' },
+  {
+    synonyms:
+      'hasta tarde, abierto hasta tarde, late, open late, after, after party, remate, rematar, amanecer, madrugada',
+  },
+  { synonyms: 'after office, after work, happy hour, hora feliz, 2x1', related: 'coctel, cerveza' },
+  { synonyms: 'bohemio, bohemian, artsy' },
+  { synonyms: 'underground, clandestino, speakeasy' },
+  { synonyms: 'bodega, warehouse' },
+  { synonyms: 'juegos de mesa, board games' },
+  { synonyms: 'billar, billiards, pool table' },
+];
+
+/** These are not enough for a match when the question also has a more specific concept. */
+export const GENERIC_CONCEPTS: Concept[] = [
+  {
+    synonyms: 'rumba, rumbear, rumbeadero, fiesta, farra, parranda, party, partying, nightlife',
+    related: 'bailar, club',
+  },
+  { synonyms: 'bailar, baile, bailadero, azotar baldosa, dance, dancing', related: 'rumba, club' },
+  { synonyms: 'comida, comer, cocina, hambre, food, eat, cuisine, hungry', related: 'restaurant' },
+  { synonyms: 'cena, cenar, dinner, dine', related: 'restaurant' },
+  { synonyms: 'almuerzo, almorzar, lunch', related: 'restaurant' },
+  { synonyms: 'trago, tomar, beber, copa, drink, drinking', related: 'bar, coctel, cerveza' },
+  { synonyms: 'música, music', related: 'dj' },
+];

@@ -1,0 +1,33 @@
+import { splitSearchWords } from '@cocuyo/core';
+import fc from 'fast-check';
+import { expect, it } from 'vitest';
+import { parseQuestion } from './parseQuestion';
+
+function parseText(text) {
+  return parseQuestion(splitSearchWords(text));
+}
+
+it.each([
+  ['¿Dónde hay SALSA cerca de mí?', ['salsa'], ['nearby']],
+  ['bares abiertos', [], ['bar', 'open_now']],
+  ['live music tonight, please', ['live music'], ['tonight']],
+  ['open air restaurants', ['open air'], ['restaurant']],
+  ['pizza sin gluten', ['pizza', 'sin gluten'], []],
+  ['no sé dónde bailar esta noche', ['bailar'], ['tonight']],
+])('reads "%s" as keywords %j and filters %j', (text, expectedPhrases, expectedFilters) => {
+  const { keywords, filters } = parseText(text);
+
+  expect(keywords.map((keyword) => keyword.phrase)).toEqual(expectedPhrases);
+  expect([...filters]).toEqual(expectedFilters);
+});
+
+it('gives keywords of only letters, digits and spaces for any text', () => {
+  fc.assert(
+    fc.property(fc.string({ unit: 'grapheme-composite' }), (text) => {
+      const phrases = parseText(text).keywords.map((keyword) => keyword.phrase);
+
+      expect(phrases.join(' ')).toMatch(/^[a-z0-9 ]*$/);
+    }),
+    { seed: 4 },
+  );
+});
