@@ -1,8 +1,8 @@
 import { DAY_MS } from '@cocuyo/core';
+import { auditLedger } from '@cocuyo/server/modules/ledger/auditLedger';
 import { beforeEach, describe, expect, it } from 'vitest';
 import { createApiClient } from '../../../apps/server/test/createApiClient';
 import { getTickets, postScan } from '../../../apps/server/test/fixtures/tickets';
-import { findWalletsOutOfBalance } from '../../../apps/server/test/fixtures/wallets';
 import { setUpTestServer } from '../../../apps/server/test/setUpTestServer';
 import accounts from '../../accounts.json';
 import { seedDatabase } from './seedDatabase';
@@ -45,8 +45,8 @@ describe('seedDatabase', () => {
     expect(await countRows()).toEqual(expectedCounts);
   });
 
-  it('leaves every wallet equal to the sum of its ledger rows', async () => {
-    expect(await findWalletsOutOfBalance(testContext)).toEqual([]);
+  it('passes the ledger audit', async () => {
+    expect(await auditLedger(testContext.database)).toEqual([]);
   });
 
   it('gives each of 30 venues at least two photos', async () => {

@@ -11,6 +11,7 @@ import {
   seedGuestBalance,
   seedSoldOutEvent,
 } from './seedOrders';
+import { seedGuestVouchers, seedTonightsPayments } from './seedPayments';
 import { seedLogins, seedOtherGuests } from './seedUsers';
 import { seedVenuePhotos } from './seedVenuePhotos';
 import { seedVenues } from './seedVenues';
@@ -20,6 +21,8 @@ type SeedStep = (context: SeedContext) => Promise<void>;
 /** The sample data of each feature. Steps run in order on every start, so each is idempotent. */
 const SEED_STEPS: SeedStep[] = [
   seedVenuePhotos,
+  seedGuestVouchers,
+  seedTonightsPayments,
   seedGuestBalance,
   seedCurrentEventTickets,
   seedGroupTickets,

@@ -7,8 +7,9 @@ import {
   insertTicketType,
   insertVenue,
 } from '../../../test/fixtures/venues';
-import { findWalletsOutOfBalance, getTransfers, getWallet } from '../../../test/fixtures/wallets';
+import { getTransfers, getWallet } from '../../../test/fixtures/wallets';
 import { setUpTestServer } from '../../../test/setUpTestServer';
+import { auditLedger } from '../ledger/auditLedger';
 
 const testContext = setUpTestServer();
 
@@ -142,7 +143,7 @@ describe('with simultaneous buyers', () => {
     expect(responses.filter(({ status }) => status === 201)).toHaveLength(50);
     expect(responses.filter(({ body }) => body.code === 'sold_out')).toHaveLength(150);
     expect(await getTicketType(guests[0], ticketType)).toMatchObject({ sold: 50 });
-    expect(await findWalletsOutOfBalance(testContext)).toEqual([]);
+    expect(await auditLedger(testContext.database)).toEqual([]);
   });
 
   it('gives the last 2 tickets to one of 20 balance and card buyers, and charges no other', async () => {

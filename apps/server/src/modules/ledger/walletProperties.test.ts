@@ -1,0 +1,110 @@
+import { DAY_MS } from '@cocuyo/core';
+import fc from 'fast-check';
+import { expect, it } from 'vitest';
+import { insertStaffedVenue } from '../../../test/fixtures/payments';
+import { createTestUser } from '../../../test/fixtures/users';
+import { insertEvent, insertTicketType } from '../../../test/fixtures/venues';
+import { setUpTestServer } from '../../../test/setUpTestServer';
+import { WALLET_OPERATIONS } from '../../../test/walletOperations';
+import { auditLedger } from './auditLedger';
+
+const testContext = setUpTestServer();
+
+const OPERATION_NAMES = Object.keys(WALLET_OPERATIONS);
+const TEST_TIMEOUT_MS = 240_000;
+
+const stepArbitrary = fc.record({
+  operationName: fc.constantFrom(...OPERATION_NAMES),
+  guestIndex: fc.nat(1),
+  venueIndex: fc.nat(1),
+  amountCop: fc.integer({ min: 10_000, max: 90_000 }),
+  index: fc.nat(11),
+});
+
+async function insertVenueWithTickets() {
+  const venue = await insertStaffedVenue(testContext, { stampGoal: 2, stampRewardCop: 25_000 });
+  const shortEvent = await insertEvent(testContext, { venueId: venue.id });
+  const longEvent = await insertEvent(testContext, {
+    venueId: venue.id,
+    endsAt: testContext.clock.getTimeAfter(2 * DAY_MS),
+  });
+  const futureEvent = await insertEvent(testContext, {
+    venueId: venue.id,
+    startsAt: testContext.clock.getTimeAfter(5 * DAY_MS),
+  });
+  const ticketTypes = [
+    await insertTicketType(testContext, { event: shortEvent, capacity: 4 }),
+    await insertTicketType(testContext, { event: longEvent }),
+    await insertTicketType(testContext, { event: futureEvent, priceCop: 33_500 }),
+  ];
+  return { ...venue, ticketTypes };
+}
+
+async function createScenario() {
+  return {
+    venues: [await insertVenueWithTickets(), await insertVenueWithTickets()],
+    guests: [
+      await createTestUser(testContext, { balanceCop: 600_000, coins: 3_000 }),
+      await createTestUser(testContext, { balanceCop: 200_000 }),
+    ],
+  };
+}
+
+/** Runs one step, which may be refused but must not fail, and returns whether it succeeded. */
+async function runStep({ guests, venues }, { operationName, guestIndex, venueIndex, ...values }) {
+  const response = await WALLET_OPERATIONS[operationName]({
+    testContext,
+    guest: guests[guestIndex],
+    otherGuest: guests[1 - guestIndex],
+    venue: venues[venueIndex],
+    ...values,
+  });
+  expect(response?.status ?? 0, operationName).toBeLessThan(500);
+  return response?.status < 300;
+}
+
+it(
+  'passes the audit after any sequence of operations',
+  async () => {
+    const succeededNames = new Set();
+
+    await fc.assert(
+      fc.asyncProperty(fc.array(stepArbitrary, { minLength: 40, maxLength: 60 }), async (steps) => {
+        const scenario = await createScenario();
+        for (const step of steps) {
+          if (await runStep(scenario, step)) {
+            succeededNames.add(step.operationName);
+          }
+          expect(await auditLedger(testContext.database)).toEqual([]);
+        }
+      }),
+      { seed: 5, numRuns: 10, unbiased: true, endOnFailure: true },
+    );
+
+    // An operation that is always refused would make the property vacuous.
+    expect([...succeededNames].sort()).toEqual(OPERATION_NAMES.toSorted());
+  },
+  TEST_TIMEOUT_MS,
+);
+
+it(
+  'passes the audit, with no deadlock, when operations run eight at a time',
+  async () => {
+    const batchArbitrary = fc.array(stepArbitrary, { minLength: 8, maxLength: 8 });
+
+    await fc.assert(
+      fc.asyncProperty(
+        fc.array(batchArbitrary, { minLength: 6, maxLength: 6 }),
+        async (batches) => {
+          const scenario = await createScenario();
+          for (const steps of batches) {
+            await Promise.all(steps.map((step) => runStep(scenario, step)));
+            expect(await auditLedger(testContext.database)).toEqual([]);
+          }
+        },
+      ),
+      { seed: 6, numRuns: 5, unbiased: true, endOnFailure: true },
+    );
+  },
+  TEST_TIMEOUT_MS,
+);
