@@ -1,6 +1,7 @@
 import type { RoutePlugin } from '../dependencies';
 import { accountDeletionRoutes } from './accountDeletion/routes';
 import { accountRoutes } from './accounts/routes';
+import { adminRoutes } from './admin/routes';
 import { auditLogRoutes } from './auditLog/routes';
 import { billRoutes } from './bills/routes';
 import { cardPaymentRoutes } from './cardPayments/routes';
@@ -36,6 +37,7 @@ import { walletRoutes } from './wallets/routes';
 export const ROUTE_PLUGINS: RoutePlugin[] = [
   accountDeletionRoutes,
   accountRoutes,
+  adminRoutes,
   auditLogRoutes,
   billRoutes,
   cardPaymentRoutes,

@@ -32,7 +32,11 @@ export const userSearchQuerySchema = pageQuerySchema.extend({
 });
 export type UserSearchQuery = z.infer<typeof userSearchQuerySchema>;
 
-export const userDetailsSchema = userSchema.extend({ wallet: walletSchema, vouchersCop: z.int() });
+export const userDetailsSchema = userSchema.extend({
+  isErased: z.boolean(),
+  wallet: walletSchema,
+  vouchersCop: z.int(),
+});
 export type UserDetails = z.infer<typeof userDetailsSchema>;
 
 export const correctIdRequestSchema = z

@@ -21,7 +21,7 @@ const ENGLISH_LABELS = {
 export const STATEMENT_LABELS: Record<Language, typeof ENGLISH_LABELS> = {
   en: ENGLISH_LABELS,
   es: {
-    venue: 'Local',
+    venue: 'Sitio',
     from: 'Desde',
     to: 'Hasta',
     openingOwedCop: 'Saldo inicial',

@@ -28,6 +28,7 @@ export const users = pgTable(
   },
   (table) => [
     index('users_id_number_index').on(table.idNumber),
+    index('users_phone_index').on(table.phone),
     index('users_staff_venue_index')
       .on(table.staffVenueId, table.id)
       .where(sql`${table.staffVenueId} is not null`),

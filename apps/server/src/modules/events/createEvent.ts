@@ -1,8 +1,7 @@
 import { ApiError, type CreateEventRequest, hasEventEnded, type VenueEvent } from '@cocuyo/core';
-import { generateId } from '../../database/columns';
 import type { Dependencies } from '../../dependencies';
-import type { Actor } from '../accounts/sessions';
 import { assertManagesVenue } from '../accounts/venueAccess';
+import { type IdempotentRequest, runIdempotently } from '../idempotency/runIdempotently';
 import { getVenueRow } from '../venues/venueQueries';
 import { getEvent } from './eventQueries';
 import { events } from './tables';
@@ -16,22 +15,26 @@ export function assertFutureEndTime(request: { endsAt: string }, now: Date): voi
   }
 }
 
-export async function createEvent(
+export function createEvent(
   { database, clock }: Dependencies,
-  actor: Actor,
-  request: CreateEventRequest,
+  request: IdempotentRequest<CreateEventRequest>,
 ): Promise<VenueEvent> {
-  assertManagesVenue(actor, request.venueId);
-  const venue = await getVenueRow(database, request.venueId);
-  assertFutureEndTime(request, clock.getNow());
+  const { actor, body } = request;
+  assertManagesVenue(actor, body.venueId);
 
-  const id = generateId();
-  await database.insert(events).values({
-    ...request,
-    id,
-    venueId: venue.id,
-    startsAt: new Date(request.startsAt),
-    endsAt: new Date(request.endsAt),
+  return runIdempotently(database, request, {
+    async execute(transaction, id) {
+      const venue = await getVenueRow(transaction, body.venueId);
+      assertFutureEndTime(body, clock.getNow());
+      await transaction.insert(events).values({
+        ...body,
+        id,
+        venueId: venue.id,
+        startsAt: new Date(body.startsAt),
+        endsAt: new Date(body.endsAt),
+      });
+      return getEvent(transaction, id);
+    },
+    replay: getEvent,
   });
-  return getEvent(database, id);
 }

@@ -10,6 +10,7 @@ import {
 } from '@cocuyo/core';
 import type { RoutePlugin } from '../../dependencies';
 import { MANAGEMENT_ROLES } from '../../plugins/accessControl';
+import { idempotencyHeadersSchema } from '../idempotency/runIdempotently';
 import { createEvent } from './createEvent';
 import { createTicketType } from './createTicketType';
 import { getEvent } from './eventQueries';
@@ -50,12 +51,12 @@ export const eventRoutes: RoutePlugin = async (server, { dependencies }) => {
       config: { access: MANAGEMENT_ROLES },
       schema: {
         summary: 'Create an event',
+        headers: idempotencyHeadersSchema,
         body: createEventRequestSchema,
         response: { 201: venueEventSchema },
       },
     },
-    async ({ actor, body }, reply) =>
-      reply.status(201).send(await createEvent(dependencies, actor, body)),
+    async (request, reply) => reply.status(201).send(await createEvent(dependencies, request)),
   );
 
   server.post(
@@ -65,11 +66,12 @@ export const eventRoutes: RoutePlugin = async (server, { dependencies }) => {
       schema: {
         summary: 'Put a ticket type on sale',
         params: idParamsSchema,
+        headers: idempotencyHeadersSchema,
         body: createTicketTypeRequestSchema,
         response: { 201: ticketTypeSchema },
       },
     },
-    async ({ actor, params, body }, reply) =>
-      reply.status(201).send(await createTicketType(dependencies, actor, params.id, body)),
+    async (request, reply) =>
+      reply.status(201).send(await createTicketType(dependencies, request, request.params.id)),
   );
 };

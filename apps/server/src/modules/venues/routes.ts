@@ -8,6 +8,7 @@ import {
   venueSchema,
 } from '@cocuyo/core';
 import type { RoutePlugin } from '../../dependencies';
+import { idempotencyHeadersSchema } from '../idempotency/runIdempotently';
 import { createVenue } from './createVenue';
 import { listVenues } from './listVenues';
 import { getVenueRow } from './venueQueries';
@@ -41,11 +42,11 @@ export const venueRoutes: RoutePlugin = async (server, { dependencies }) => {
       config: { access: ['admin'] },
       schema: {
         summary: 'Create a venue',
+        headers: idempotencyHeadersSchema,
         body: createVenueRequestSchema,
         response: { 201: managedVenueSchema },
       },
     },
-    async (request, reply) =>
-      reply.status(201).send(await createVenue(dependencies, request.actor, request.body)),
+    async (request, reply) => reply.status(201).send(await createVenue(dependencies, request)),
   );
 };
