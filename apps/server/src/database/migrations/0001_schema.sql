@@ -467,6 +467,7 @@ ALTER TABLE "vouchers" ADD CONSTRAINT "vouchers_owner_id_users_id_fk" FOREIGN KE
 ALTER TABLE "wallets" ADD CONSTRAINT "wallets_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "sessions_user_index" ON "sessions" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "users_id_number_index" ON "users" USING btree ("id_number");--> statement-breakpoint
+CREATE INDEX "users_phone_index" ON "users" USING btree ("phone");--> statement-breakpoint
 CREATE INDEX "users_staff_venue_index" ON "users" USING btree ("staff_venue_id","id") WHERE "users"."staff_venue_id" is not null;--> statement-breakpoint
 CREATE INDEX "users_erasure_due_index" ON "users" USING btree ("erasure_due_at") WHERE "users"."erasure_due_at" is not null;--> statement-breakpoint
 CREATE INDEX "users_erased_index" ON "users" USING btree ("id") WHERE "users"."erased_at" is not null;--> statement-breakpoint
