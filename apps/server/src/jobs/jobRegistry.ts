@@ -12,6 +12,7 @@ import {
   refundCancelledEventJob,
   resumeCancellationsJob,
 } from '../modules/eventChanges/refundCancelledEvent';
+import { claimWaitingGiftsJob } from '../modules/gifts/claimGiftsAtSignUp';
 import { deliverGiftJob } from '../modules/gifts/deliverGift';
 import { expireGiftsJob } from '../modules/gifts/expireGifts';
 import { revokeAppleTokenJob } from '../modules/identities/unlinkIdentities';
@@ -24,6 +25,7 @@ import { deleteEndedSearchEntriesJob } from '../modules/search/deleteEndedSearch
 import type { Job, RecurringJob } from './job';
 
 export const QUEUED_JOBS: Job<unknown>[] = [
+  claimWaitingGiftsJob,
   deliverGiftJob,
   eraseAccountJob,
   issueResetCodeJob,
