@@ -8,6 +8,7 @@ const COMMANDS = [
   { name: 'api', command: 'tsx watch --clear-screen=false dev/server/main.ts' },
   { name: 'phone', command: 'npm start -w dev/mobile' },
   { name: 'preview', command: 'npm start -w dev/preview' },
+  { name: 'backoffice', command: 'npm run dev -w apps/backoffice' },
 ];
 
 function printSection(title: string, rows: [label: string, value: string][]): void {
@@ -23,6 +24,7 @@ async function launchDevProcesses(): Promise<void> {
   printSection('Addresses', [
     ['Browser preview', 'http://localhost:8082'],
     ['Metro for a phone', 'http://localhost:8081'],
+    ['Back office', 'http://localhost:5173/backoffice/'],
     ['API', `http://localhost:${ports.api}`],
   ]);
   printSection(

@@ -12,6 +12,7 @@ import {
   seedSoldOutEvent,
 } from './seedOrders';
 import { seedGuestVouchers, seedTonightsPayments } from './seedPayments';
+import { seedSalesHistory } from './seedSalesHistory';
 import { seedLogins, seedOtherGuests } from './seedUsers';
 import { seedVenuePhotos } from './seedVenuePhotos';
 import { seedVenues } from './seedVenues';
@@ -21,6 +22,7 @@ type SeedStep = (context: SeedContext) => Promise<void>;
 /** The sample data of each feature. Steps run in order on every start, so each is idempotent. */
 const SEED_STEPS: SeedStep[] = [
   seedVenuePhotos,
+  seedSalesHistory,
   seedGuestVouchers,
   seedTonightsPayments,
   seedGuestBalance,

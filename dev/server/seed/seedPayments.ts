@@ -12,13 +12,13 @@ const SECOND_VENUE_NAME = 'Mango Biche Club';
 const THIRD_VENUE_NAME = 'Brasa y Cubio';
 const TONIGHT_TOTALS_COP = [46_000, 128_500, 18_000];
 
-function shiftClock(context: SeedContext, dayCount: number): SeedContext {
+export function shiftClock(context: SeedContext, dayCount: number): SeedContext {
   const time = new Date(context.dependencies.clock.getNow().getTime() + dayCount * DAY_MS);
   return { ...context, dependencies: { ...context.dependencies, clock: { getNow: () => time } } };
 }
 
 /** Tops up exactly `totalCop` and pays it at the venue, once for each `payer` and `key`. */
-async function topUpAndPay(
+export async function topUpAndPay(
   context: SeedContext,
   payer: Actor,
   key: string,

@@ -1,0 +1,59 @@
+import { addBusinessDates, getBusinessDate, periodSchema } from '@cocuyo/core';
+import { ActionIcon, Button, Group, TextInput } from '@mantine/core';
+import { IconChevronLeft, IconChevronRight } from '@tabler/icons-react';
+import { type ReactNode, useState } from 'react';
+import { useTranslator } from '../locales/useTranslator';
+
+interface NightPickerProps {
+  businessDate: string;
+  onChange: (businessDate: string) => void;
+}
+
+export function NightPicker({ businessDate, onChange }: NightPickerProps): ReactNode {
+  const { t } = useTranslator();
+  // While a year is being typed, the field holds dates such as 0002-01-08.
+  const [incompleteDate, setIncompleteDate] = useState<string | null>(null);
+
+  function changeDate(date: string): void {
+    const isValid = periodSchema.shape.from.safeParse(date).success;
+    setIncompleteDate(isValid ? null : date);
+    if (isValid) {
+      onChange(date);
+    }
+  }
+
+  return (
+    <Group gap={6} wrap="nowrap" maw={420}>
+      <ActionIcon
+        variant="default"
+        size={44}
+        radius="xl"
+        aria-label={t('period.previousNight')}
+        onClick={() => onChange(addBusinessDates(businessDate, -1))}
+      >
+        <IconChevronLeft />
+      </ActionIcon>
+      <TextInput
+        type="date"
+        flex={1}
+        miw={0}
+        aria-label={t('period.night')}
+        value={incompleteDate ?? businessDate}
+        onChange={({ target }) => changeDate(target.value)}
+        onBlur={() => setIncompleteDate(null)}
+      />
+      <ActionIcon
+        variant="default"
+        size={44}
+        radius="xl"
+        aria-label={t('period.nextNight')}
+        onClick={() => onChange(addBusinessDates(businessDate, 1))}
+      >
+        <IconChevronRight />
+      </ActionIcon>
+      <Button variant="default" px="sm" onClick={() => onChange(getBusinessDate(new Date()))}>
+        {t('period.tonight')}
+      </Button>
+    </Group>
+  );
+}

@@ -1,0 +1,76 @@
+import {
+  addBusinessDates,
+  getBusinessDate,
+  MAX_PERIOD_DAYS,
+  type Period,
+  periodSchema,
+} from '@cocuyo/core';
+import { Group, Input, NativeSelect, TextInput } from '@mantine/core';
+import { type ReactNode, useState } from 'react';
+import { useTranslator } from '../locales/useTranslator';
+
+const PRESETS = ['lastWeek', 'lastFourWeeks', 'thisMonth', 'previousMonth'] as const;
+
+export function getPresetPeriod(preset: (typeof PRESETS)[number]): Period {
+  const tonight = getBusinessDate(new Date());
+  const monthStart = `${tonight.slice(0, 7)}-01`;
+  const previousMonthEnd = addBusinessDates(monthStart, -1);
+  return {
+    lastWeek: { from: addBusinessDates(tonight, -6), to: tonight },
+    lastFourWeeks: { from: addBusinessDates(tonight, -27), to: tonight },
+    thisMonth: { from: monthStart, to: tonight },
+    previousMonth: { from: `${previousMonthEnd.slice(0, 7)}-01`, to: previousMonthEnd },
+  }[preset];
+}
+
+interface PeriodPickerProps {
+  initialPeriod: Period;
+  /** Called only with a valid period. */
+  onChange: (period: Period) => void;
+}
+
+export function PeriodPicker({ initialPeriod, onChange }: PeriodPickerProps): ReactNode {
+  const { t } = useTranslator();
+  const [draft, setDraft] = useState(initialPeriod);
+  const presets = PRESETS.map((value) => ({ value, period: getPresetPeriod(value) }));
+  const selected = presets.find(
+    ({ period }) => period.from === draft.from && period.to === draft.to,
+  );
+
+  function changeDraft(period: Period): void {
+    setDraft(period);
+    if (periodSchema.safeParse(period).success) {
+      onChange(period);
+    }
+  }
+
+  return (
+    <div>
+      <Group gap="xs">
+        <NativeSelect
+          label={t('period.label')}
+          value={selected?.value ?? 'custom'}
+          data={[
+            ...PRESETS.map((value) => ({ value, label: t(`period.${value}`) })),
+            { value: 'custom', label: t('period.custom'), disabled: true },
+          ]}
+          onChange={({ target }) => changeDraft(presets[target.selectedIndex]?.period ?? draft)}
+        />
+        {(['from', 'to'] as const).map((bound) => (
+          <TextInput
+            key={bound}
+            type="date"
+            label={t(`period.${bound}`)}
+            value={draft[bound]}
+            onChange={({ target }) => changeDraft({ ...draft, [bound]: target.value })}
+          />
+        ))}
+      </Group>
+      {!periodSchema.safeParse(draft).success && (
+        <Input.Error mt={6} role="alert">
+          {t('period.invalid', { limit: MAX_PERIOD_DAYS })}
+        </Input.Error>
+      )}
+    </div>
+  );
+}

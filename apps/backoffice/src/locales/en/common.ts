@@ -1,0 +1,112 @@
+export const common = {
+  actions: 'Actions',
+  amount: 'Amount',
+  date: 'Date',
+  details: 'Details',
+  email: 'Email',
+  name: 'Name',
+  status: 'Status',
+  total: 'Total',
+  venue: 'Venue',
+  close: 'Close',
+  confirm: 'Confirm',
+  done: 'Done',
+  edit: 'Edit',
+  goBack: 'Go back',
+  goHome: 'Go to the start',
+  reject: 'Reject',
+  remove: 'Remove',
+  retry: 'Retry',
+  save: 'Save changes',
+  showMore: 'Show more',
+  saved: 'Changes saved',
+  unsavedChanges: 'You have unsaved changes',
+  discardTitle: 'Leave without saving your changes?',
+  discard: 'Discard changes',
+  keepEditing: 'Keep editing',
+  bogotaTime: 'Bogotá time',
+  coins: { one: '%{amount} coin', other: '%{amount} coins' },
+  fraction: '%{part} of %{total}',
+  erasedAccount: 'Deleted account',
+  uploading: 'Uploading file %{fileNumber} of %{fileCount}',
+  fileTooLarge: 'The file is larger than %{megabytes} MB.',
+  loading: 'Loading',
+  loadFailed: 'This could not be loaded',
+  networkError: 'Cocuyo did not answer. Check your connection and try again.',
+  staleData: 'What you see may be out of date.',
+  reloadHint: 'Load the page again to continue.',
+  notFoundTitle: 'This page does not exist',
+  notFound: 'Check the address, or go to the start.',
+};
+
+export const roles = { guest: 'Guest', staff: 'Staff', manager: 'Manager', admin: 'Admin' };
+
+export const navigation = {
+  menu: 'Menu',
+  sales: 'Sales',
+  events: 'Events',
+  reservations: 'Reservations',
+  payments: 'Payments',
+  invoices: 'Invoices',
+  claims: 'Coin claims',
+  settlement: 'Settlement',
+  profile: 'Venue profile',
+  team: 'Team',
+  apiKeys: 'API keys',
+  auditLog: 'Activity log',
+  contract: 'Contract',
+  network: 'Network',
+  allVenues: 'All venues',
+  venues: 'Venues',
+  users: 'Users',
+  liabilities: 'Liabilities',
+  refunds: 'Failed refunds',
+  unconfirmedClaims: 'Unconfirmed claims',
+};
+
+export const account = {
+  language: 'Language',
+  theme: 'Theme',
+  themes: { auto: 'System', light: 'Light', dark: 'Dark' },
+  signOut: 'Sign out',
+};
+
+export const signIn = {
+  title: 'Back office',
+  description: 'Sign in with the account that you use in the Cocuyo app.',
+  password: 'Password',
+  submit: 'Sign in',
+  forgotPassword: 'Forgot your password?',
+  noAccessTitle: 'For managers only',
+  noAccess:
+    '%{email} does not manage a venue. Ask Cocuyo to appoint you, or sign in with another account.',
+};
+
+export const passwordReset = {
+  title: 'Reset your password',
+  description:
+    'We will email you a code. This also sets a first password for a Google or Apple account.',
+  sendCode: 'Send code',
+  resendCode: 'Send a new code',
+  codeSent: 'If %{email} has an account, a code is on its way.',
+  code: 'Code',
+  newPassword: 'New password',
+  submit: 'Save and sign in',
+  back: 'Back to sign-in',
+};
+
+export const period = {
+  label: 'Period',
+  from: 'From',
+  to: 'To',
+  lastWeek: 'Last 7 nights',
+  lastFourWeeks: 'Last 4 weeks',
+  thisMonth: 'This month',
+  previousMonth: 'Last month',
+  custom: 'Custom',
+  invalid: 'Choose a start and an end that span 1 to %{limit} nights.',
+  night: 'Night',
+  tonight: 'Tonight',
+  previousNight: 'Previous night',
+  nextNight: 'Next night',
+};

@@ -1,0 +1,7 @@
+export * from './admin';
+export * from './common';
+export * from './errors';
+export * from './events';
+export * from './money';
+export * from './receipts';
+export * from './venue';
