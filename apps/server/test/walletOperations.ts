@@ -16,11 +16,8 @@ import {
 } from './fixtures/payments';
 import { getTickets, postPurchase, postScan } from './fixtures/tickets';
 import { getWallet, postTopUp } from './fixtures/wallets';
-
-/** Returns the item that the random `index` selects, or undefined if there are none. */
-export function selectItem(items, index) {
-  return items[index % items.length];
-}
+import { GIFT_AND_RETURN_OPERATIONS } from './giftAndReturnOperations';
+import { selectItem } from './selectItem';
 
 /** Uses all coins. An odd `index` leaves the balance unused, so that a card pays the rest. */
 async function choosePurchaseTenders(guest, totalCop, index) {
@@ -52,6 +49,8 @@ async function completeCardOrder({ testContext, guest, index }, status) {
  * `manager` and `ticketTypes`. It returns its response, or undefined if it had nothing to act on.
  */
 export const WALLET_OPERATIONS = {
+  ...GIFT_AND_RETURN_OPERATIONS,
+
   startTopUp: ({ guest, amountCop }) => postTopUp(guest, amountCop),
   approveCardOrder: (step) => completeCardOrder(step, 'approved'),
   declineCardOrder: (step) => completeCardOrder(step, 'declined'),

@@ -4,6 +4,7 @@ import type { FakeCardProcessor } from '../cardProcessor/FakeCardProcessor';
 import { STAFF_VENUE_NAME } from './catalog';
 import type { SeedContext } from './seedContext';
 import { seedCurrentEvent, seedWeeklyEvents } from './seedEvents';
+import { seedReceivedGift } from './seedGifts';
 import { getVenueId } from './seedIds';
 import {
   seedCurrentEventTickets,
@@ -29,6 +30,7 @@ const SEED_STEPS: SeedStep[] = [
   seedCurrentEventTickets,
   seedGroupTickets,
   seedSoldOutEvent,
+  seedReceivedGift,
 ];
 
 /** Adds whatever sample data is missing, and overwrites nothing that a developer has changed. */

@@ -1,9 +1,13 @@
 import { DAY_MS } from '@cocuyo/core';
 import fc from 'fast-check';
 import { expect, it } from 'vitest';
+import { calculateWalletChange } from '../../../test/calculateWalletChange';
+import { postTicketGift } from '../../../test/fixtures/gifts';
 import { insertStaffedVenue } from '../../../test/fixtures/payments';
+import { postPurchase } from '../../../test/fixtures/tickets';
 import { createTestUser } from '../../../test/fixtures/users';
 import { insertEvent, insertTicketType } from '../../../test/fixtures/venues';
+import { getWallet } from '../../../test/fixtures/wallets';
 import { setUpTestServer } from '../../../test/setUpTestServer';
 import { WALLET_OPERATIONS } from '../../../test/walletOperations';
 import { auditLedger } from './auditLedger';
@@ -11,6 +15,10 @@ import { auditLedger } from './auditLedger';
 const testContext = setUpTestServer();
 
 const OPERATION_NAMES = Object.keys(WALLET_OPERATIONS);
+const INITIAL_FUNDS = [
+  { balanceCop: 600_000, coins: 3_000 },
+  { balanceCop: 200_000, coins: 0 },
+];
 const TEST_TIMEOUT_MS = 240_000;
 
 const stepArbitrary = fc.record({
@@ -40,14 +48,34 @@ async function insertVenueWithTickets() {
   return { ...venue, ticketTypes };
 }
 
+/** Each guest starts with two of the four tickets that the first bought with coins and balance. */
 async function createScenario() {
-  return {
-    venues: [await insertVenueWithTickets(), await insertVenueWithTickets()],
-    guests: [
-      await createTestUser(testContext, { balanceCop: 600_000, coins: 3_000 }),
-      await createTestUser(testContext, { balanceCop: 200_000 }),
-    ],
-  };
+  const venues = [await insertVenueWithTickets(), await insertVenueWithTickets()];
+  const guests = await Promise.all(
+    INITIAL_FUNDS.map((funds) => createTestUser(testContext, funds)),
+  );
+  const [purchaser, friend] = guests;
+  const { body: purchase } = await postPurchase(purchaser, venues[0].ticketTypes.at(-1), {
+    quantity: 4,
+    paidCoins: 1_001,
+    paidBalance: 123_990,
+  });
+  for (const ticket of purchase.tickets.slice(0, 2)) {
+    const { body: gift } = await postTicketGift(purchaser, ticket, friend.email);
+    await friend.post(`/gifts/${gift.id}/accept`);
+  }
+  return { venues, guests };
+}
+
+async function expectInvariants({ guests }) {
+  expect(await auditLedger(testContext.database)).toEqual([]);
+  for (const [index, guest] of guests.entries()) {
+    const change = await calculateWalletChange(testContext, guest);
+    expect(await getWallet(guest)).toMatchObject({
+      balanceCop: INITIAL_FUNDS[index].balanceCop + change.balanceCop,
+      coins: INITIAL_FUNDS[index].coins + change.coins,
+    });
+  }
 }
 
 /** Runs one step, which may be refused but must not fail, and returns whether it succeeded. */
@@ -64,7 +92,7 @@ async function runStep({ guests, venues }, { operationName, guestIndex, venueInd
 }
 
 it(
-  'passes the audit after any sequence of operations',
+  'passes the audit, creates no coins and moves no balance between users, in any sequence',
   async () => {
     const succeededNames = new Set();
 
@@ -75,7 +103,7 @@ it(
           if (await runStep(scenario, step)) {
             succeededNames.add(step.operationName);
           }
-          expect(await auditLedger(testContext.database)).toEqual([]);
+          await expectInvariants(scenario);
         }
       }),
       { seed: 5, numRuns: 10, unbiased: true, endOnFailure: true },
@@ -99,7 +127,7 @@ it(
           const scenario = await createScenario();
           for (const steps of batches) {
             await Promise.all(steps.map((step) => runStep(scenario, step)));
-            expect(await auditLedger(testContext.database)).toEqual([]);
+            await expectInvariants(scenario);
           }
         },
       ),
