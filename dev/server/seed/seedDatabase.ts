@@ -13,6 +13,7 @@ import {
   seedSoldOutEvent,
 } from './seedOrders';
 import { seedGuestVouchers, seedTonightsPayments } from './seedPayments';
+import { seedReservations } from './seedReservations';
 import { seedSalesHistory } from './seedSalesHistory';
 import { seedLogins, seedOtherGuests } from './seedUsers';
 import { seedVenuePhotos } from './seedVenuePhotos';
@@ -24,6 +25,7 @@ type SeedStep = (context: SeedContext) => Promise<void>;
 const SEED_STEPS: SeedStep[] = [
   seedVenuePhotos,
   seedSalesHistory,
+  seedReservations,
   seedGuestVouchers,
   seedTonightsPayments,
   seedGuestBalance,

@@ -8,6 +8,7 @@ import { unlinkIdentities } from '../identities/unlinkIdentities';
 import { eraseOutgoingMail } from '../mail/enqueueMail';
 import { eraseNotifications } from '../notifications/inbox';
 import { eraseReceiptBuyerIds } from '../receipts/eraseReceiptBuyerIds';
+import { eraseReservations } from '../reservations/eraseReservations';
 import { replaceVoucherSecrets } from '../vouchers/replaceVoucherSecrets';
 
 /** Removes one module's personal data. The user's wallet is locked and `user` is still intact. */
@@ -21,6 +22,7 @@ export const ERASURE_STEPS: ErasureStep[] = [
   deleteUserSessions,
   eraseReceiptBuyerIds,
   eraseGifts,
+  eraseReservations,
   eraseNotifications,
   replaceVoucherSecrets,
   // Last, because an earlier step can enqueue mail that names the user.
