@@ -74,3 +74,27 @@ export const ASK_QUESTIONS = [
   ['sunset drinks in Cali', ['Brisa de las Cinco']],
   ['old-school boleros', ['Salón Azucena', 'Viejoteca Los Acetatos', 'Bandoneón de Arrabal']],
 ];
+
+/** The lexicon and the weights are not tuned to these. Replace any question that guides a change. */
+export const HELD_OUT_QUESTIONS = [
+  ['unos coctelitos con vista a la ciudad', ROOFTOPS],
+  ['dónde echar paso con orquesta en Cali', ['Clave y Campana']],
+  ['hamburgesa y pola por la soledad', ['Cervecería El Copetón']],
+  ['a dónde llevo a un gringo a probar comida típica', ['Fogón de Niebla', 'La Arriera Mayor']],
+  ['un toque de bandas alternativas', ['Cervecería Loma Arriba']],
+  ['tinto y algo de comer', ['Huerta Curuba']],
+  ['farra costeña en bogotá', ['Picó La Marea']],
+  ['dónde pasan el clásico de Millonarios', ['Cervecería El Copetón']],
+  ['canelazos', ['El Zaguán Torcido']],
+  ['discotecas que cierren tarde sin reguetón', ['Sótano 2600']],
+  ['taquitos al pastor', ['Maíz Trueno']],
+  ['terraces for a chilled afternoon', ROOFTOPS],
+  ['deep house DJs in Cali', ['Subestación Norte']],
+  ['nice spot to propose', ['Brasa y Cubio', 'Terraza Frailejón', 'Brisa de las Cinco']],
+  ['Argentine tango show', ['Bandoneón de Arrabal']],
+  ['grilled meats in Zona G', ['Brasa y Cubio']],
+  ['gin and tonic by the pool', ['Mirador Guayacán Alto']],
+  ['they play Bad Bunny', REGGAETON],
+  ['vegitarian resturant', ['Huerta Curuba']],
+  ['rock pub within walking distance', ['Cervecería El Copetón'], CHAPINERO],
+];

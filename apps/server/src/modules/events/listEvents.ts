@@ -16,6 +16,16 @@ import { events } from './tables';
 
 const sortKeySchema = z.object({ startsAt: timestampInputSchema, id: idSchema });
 
+/** Any event that started earlier has ended, so this bound lets an index scan skip the history. */
+async function getEarliestListedStart(executor: Executor, now: Date): Promise<Date> {
+  const [longestEvent] = await executor
+    .select({
+      durationMs: sql`1000 * extract(epoch from max(ends_at - starts_at))`.mapWith(Number),
+    })
+    .from(events);
+  return new Date(now.getTime() - (longestEvent?.durationMs ?? 0));
+}
+
 /** Lists the scheduled events of active venues that have not ended, earliest first. */
 export async function listEvents(
   executor: Executor,
@@ -25,9 +35,7 @@ export async function listEvents(
   const { venueId, period, cursor, limit } = query;
   const { name, category, neighborhood, city, lat, lng, photoUrls } = getTableColumns(venues);
   const lastKey = decodeCursor(cursor, sortKeySchema);
-
-  // Any event that started earlier has ended, so the scan of events_start_index skips the history.
-  const earliestStart = sql`${now}::timestamptz - (select max(ends_at - starts_at) from events)`;
+  const earliestStart = await getEarliestListedStart(executor, now);
 
   const rows = await executor
     .select({

@@ -63,7 +63,7 @@ async function findVenuesByName(executor: Executor, text: string): Promise<Ranke
     .limit(MAX_RESULT_COUNT);
   return rows.map((venue) => ({
     venue,
-    match: { source: 'name', content: venue.name, keywordIndex: 0 },
+    match: { source: 'name', content: venue.name, phrase: text },
   }));
 }
 
@@ -91,7 +91,7 @@ export async function answerQuestion(
 
   const items = listedVenues.map((venue) => {
     const match = resultsByVenueId.get(venue.id)?.match;
-    const reason = match ? explainKeywordMatch(match, search) : explainFilterMatch(venue, search);
+    const reason = match ? explainKeywordMatch(match) : explainFilterMatch(venue, search);
     return { venue, ...reason };
   });
   return { items, needsLocation: search.filters.has('nearby') && !search.origin };

@@ -1,13 +1,16 @@
 import { sql } from 'drizzle-orm';
 import type { Executor } from '../../database/connectDatabase';
 import { isTypoOf } from './isTypoOf';
-import { findMeaning, LEXICON_WORDS } from './lexicon/lexicon';
+import { CITY_NICKNAMES } from './lexicon/controlPhrases';
+import { findMeaning, LEXICON_WORDS, stemPhrase } from './lexicon/lexicon';
 import { searchEntries, searchWords } from './tables';
 
 const CANDIDATE_COUNT = 15;
 const MIN_TRIGRAM_SIMILARITY = 0.55;
 const CORRECTABLE_WORD_PATTERN = /^[a-z]{3,30}$/;
-const DIMINUTIVE_PATTERN = /(?<=.{3})c?it([ao]s?)$/;
+
+// The endings of "vinito", "arepería", "dancers", "grilling" and "breweries".
+const SUFFIX_PATTERN = /(?<=.{3})(?:(?:c?it|eri?)([ao])s?|ers?|ing|es|s)$/;
 
 interface Candidate {
   word: string;
@@ -44,9 +47,10 @@ async function findCandidates(
 
 function chooseCorrection(typedWord: string, candidates: Candidate[]): string {
   const knownWords = [...candidates.map(({ word }) => word), ...LEXICON_WORDS];
-  const baseWord = typedWord.replace(DIMINUTIVE_PATTERN, '$1');
+  const baseWord = typedWord.replace(SUFFIX_PATTERN, '$1');
   return (
-    knownWords.find((knownWord) => knownWord === baseWord) ??
+    CITY_NICKNAMES.get(typedWord) ??
+    knownWords.find((knownWord) => stemPhrase(knownWord) === stemPhrase(baseWord)) ??
     knownWords.find((knownWord) => isTypoOf(typedWord, knownWord)) ??
     knownWords.find((knownWord) => isTypoOf(baseWord, knownWord)) ??
     candidates.find(({ similarity }) => similarity >= MIN_TRIGRAM_SIMILARITY)?.word ??
@@ -54,7 +58,7 @@ function chooseCorrection(typedWord: string, candidates: Candidate[]): string {
   );
 }
 
-/** Replaces typos and diminutives ("vinito") among the words that neither lexicon nor venues have. */
+/** Replaces typos and derived forms among the words that neither lexicon nor venues have. */
 export async function correctSpelling(executor: Executor, words: string[]): Promise<string[]> {
   const candidatesByWord = await findCandidates(
     executor,

@@ -1,23 +1,24 @@
 import { type AskResult, type ListedVenue, splitSearchWords } from '@cocuyo/core';
+import { stemPhrase } from './lexicon/lexicon';
 import type { KeywordMatch, VenueSearch } from './rankVenues';
 
 type Reason = Pick<AskResult, 'reason' | 'reasonCode'>;
 
-/** Gives the words of the normalized `phrase` the accents that they have in `text`. */
-function restoreAccents(phrase: string, text: string): string {
-  const textWords = text.toLowerCase().match(/[\p{L}\p{N}]+/gu) ?? [];
+/** Returns the normalized `phrase` as `text` spells it, with its accents and endings. */
+function findSpelling(phrase: string, text: string): string {
+  const textWords = text.match(/[\p{L}\p{N}]+/gu) ?? [];
+  const spellingsByStem = new Map(
+    textWords.map((word) => [stemPhrase(splitSearchWords(word).join(' ')), word]),
+  );
   return phrase
     .split(' ')
-    .map((word) => textWords.find((textWord) => splitSearchWords(textWord)[0] === word) ?? word)
+    .map((word) => spellingsByStem.get(stemPhrase(word)) ?? word)
     .join(' ');
 }
 
-export function explainKeywordMatch(match: KeywordMatch, { keywords }: VenueSearch): Reason {
-  const { source, content, keywordIndex } = match;
-  const keyword = keywords[keywordIndex];
-  // A description is too long for a tag, so the keyword stands for it.
-  const reason =
-    source === 'description' && keyword ? restoreAccents(keyword.phrase, content) : content;
+export function explainKeywordMatch({ source, content, phrase }: KeywordMatch): Reason {
+  // A description is too long for a tag, so only its matching words are shown.
+  const reason = source === 'description' ? findSpelling(phrase, content) : content;
   return { reasonCode: source, reason };
 }
 

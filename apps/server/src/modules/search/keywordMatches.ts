@@ -18,6 +18,7 @@ const SOURCE_WEIGHTS: Record<SearchSource, number> = {
 interface SearchTerm {
   keywordIndex: number;
   phrase: string;
+  relation: keyof typeof PHRASE_WEIGHTS;
   weight: number;
   /** Whether matching this term alone puts a venue in the results. */
   isSufficient: boolean;
@@ -29,13 +30,13 @@ function createSearchTerms(keywords: Keyword[]): SearchTerm[] {
   return keywords.flatMap((keyword, keywordIndex) => {
     const otherSynonyms = keyword.synonyms.filter((phrase) => phrase !== keyword.phrase);
     return [
-      { phrase: keyword.phrase, weight: PHRASE_WEIGHTS.typed },
-      ...otherSynonyms.map((phrase) => ({ phrase, weight: PHRASE_WEIGHTS.synonym })),
-      ...keyword.relatedPhrases.map((phrase) => ({ phrase, weight: PHRASE_WEIGHTS.related })),
-    ].map(({ phrase, weight }) => ({
+      { phrase: keyword.phrase, relation: 'typed' as const },
+      ...otherSynonyms.map((phrase) => ({ phrase, relation: 'synonym' as const })),
+      ...keyword.relatedPhrases.map((phrase) => ({ phrase, relation: 'related' as const })),
+    ].map((term) => ({
+      ...term,
       keywordIndex,
-      phrase,
-      weight: weight * KEYWORD_WEIGHTS[keyword.type],
+      weight: PHRASE_WEIGHTS[term.relation] * KEYWORD_WEIGHTS[keyword.type],
       isSufficient: keyword.type !== 'generic' || !hasSpecificKeyword,
     }));
   });
@@ -43,9 +44,14 @@ function createSearchTerms(keywords: Keyword[]): SearchTerm[] {
 
 /**
  * A subquery with one row for each matching venue: `score` sums the best match of each keyword, and
- * `source`, `content` and `keyword_index` describe the best match of all.
+ * `source`, `content` and `phrase` describe the best match of all. A related phrase in a
+ * description is too weak to count.
  */
-export function selectKeywordMatches({ keywords, filters }: ParsedQuestion, now: Date): SQL {
+export function selectKeywordMatches(
+  { keywords, filters }: ParsedQuestion,
+  venueCondition: SQL | undefined,
+  now: Date,
+): SQL {
   const { venueId, source, content, vector, startsAt, endsAt } = searchEntries;
   const isCurrentEntry = or(
     isNull(endsAt),
@@ -60,26 +66,29 @@ export function selectKeywordMatches({ keywords, filters }: ParsedQuestion, now:
 
   return sql`
     with terms as materialized (
-      select term.*, phraseto_tsquery('simple', stem_search_text(phrase)) as query
+      select term.*, row_number() over () as term_index,
+        phraseto_tsquery('simple', stem_search_text(phrase)) as query
       from jsonb_to_recordset(${JSON.stringify(createSearchTerms(keywords))})
-        as term ("keywordIndex" integer, phrase text, weight real, "isSufficient" boolean)
+        as term ("keywordIndex" integer, phrase text, relation text, weight real, "isSufficient" boolean)
     ),
     best_matches as (
       select distinct on (${venueId}, "keywordIndex")
-        ${venueId}, ${source}, ${content}, "keywordIndex" as keyword_index, "isSufficient",
+        ${venueId}, ${source}, ${content}, phrase, "keywordIndex", "isSufficient",
         weight * case ${source} ${sql.join(sourceWeightCases)} end as weight
       from terms
       join ${searchEntries} on ${vector} @@ query
-      where ${isCurrentEntry}
-      order by ${venueId}, "keywordIndex", weight desc, length(${content})
+      join ${venues} on ${venues.id} = ${venueId}
+      where ${venueCondition} and ${isCurrentEntry}
+        and not (relation = 'related' and ${source} = 'description')
+      order by ${venueId}, "keywordIndex", weight desc, term_index
     )
     select distinct on (venue_id)
-      venue_id, source, content, keyword_index,
+      venue_id, source, content, phrase,
       sum(weight) over venue as score,
       bool_or("isSufficient") over venue as is_sufficient
     from best_matches
     window venue as (partition by venue_id)
-    order by venue_id, weight desc, keyword_index`;
+    order by venue_id, weight desc, "keywordIndex"`;
 }
 
 /** The condition on `venues`: neither the name nor a tag has any of `phrases`. */

@@ -33,7 +33,7 @@ export interface VenueSearch extends ParsedQuestion {
 export interface KeywordMatch {
   source: SearchSource;
   content: string;
-  keywordIndex: number;
+  phrase: string;
 }
 
 export interface RankedVenue {
@@ -79,11 +79,12 @@ export function rankVenues(
   search: VenueSearch,
   now: Date,
 ): Promise<RankedVenue[]> {
+  const venueCondition = matchesSearchFilters(search, now);
   if (search.keywords.length === 0) {
     return executor
       .select({ venue: venues })
       .from(venues)
-      .where(matchesSearchFilters(search, now))
+      .where(venueCondition)
       .orderBy(...createSortOrder(search, sql`0`, now))
       .limit(MAX_RESULT_COUNT);
   }
@@ -94,15 +95,14 @@ export function rankVenues(
       match: {
         source: sql<SearchSource>`matches.source`,
         content: sql<string>`matches.content`,
-        keywordIndex: sql<number>`matches.keyword_index`,
+        phrase: sql<string>`matches.phrase`,
       },
     })
     .from(venues)
     .innerJoin(
-      sql`(${selectKeywordMatches(search, now)}) as matches`,
+      sql`(${selectKeywordMatches(search, venueCondition, now)}) as matches`,
       sql`matches.venue_id = ${venues.id} and matches.is_sufficient`,
     )
-    .where(matchesSearchFilters(search, now))
     .orderBy(...createSortOrder(search, sql`matches.score`, now))
     .limit(MAX_RESULT_COUNT);
 }

@@ -10,6 +10,13 @@ export const FILTER_PHRASES = {
 };
 export type FilterName = keyof typeof FILTER_PHRASES;
 
+export const CITY_NICKNAMES = new Map([
+  ['medallo', 'medellin'],
+  ['quilla', 'barranquilla'],
+  ['curramba', 'barranquilla'],
+  ['villavo', 'villavicencio'],
+]);
+
 /** Each of these excludes the keyword that follows it. */
 export const NEGATION_PHRASES = `no, not, without, except, anything but, sin, nada de, no quiero,
   que no sea, que no pongan, excepto, ni`;
@@ -18,7 +25,7 @@ export const NEGATION_PHRASES = `no, not, without, except, anything but, sin, na
 export const FILLER_PHRASES = 'por favor, me gusta, de verdad, fin de semana, night out';
 
 export const FILLER_WORDS = `
-  a about all also am an and any anything anywhere are area around at atmosphere be best but by can
+  a about all also am an and any anything anywhere are area around at atmosphere be before best but by can
   city could cool d do does don feel few find first for friendly from fun get give go going good
   grab great hang has have having hello here hey hi how i if in into is it its just kind know let
   like listen little ll look looking love m maybe me more most much my need nice night of on one or

@@ -51,7 +51,7 @@ export function splitPhrases(phraseList = ''): string[] {
 }
 
 /** Removes plural and gender endings, as the SQL function stem_search_text does. */
-function stemPhrase(phrase: string): string {
+export function stemPhrase(phrase: string): string {
   return phrase.replace(/(?<=[a-z]{4})([ao]s?|(?<!i)es?|s)\b/g, '');
 }
 

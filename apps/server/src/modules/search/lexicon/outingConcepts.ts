@@ -58,6 +58,9 @@ export const GENERIC_CONCEPTS: Concept[] = [
   { synonyms: 'comida, comer, cocina, hambre, food, eat, cuisine, hungry', related: 'restaurant' },
   { synonyms: 'cena, cenar, dinner, dine', related: 'restaurant' },
   { synonyms: 'almuerzo, almorzar, lunch', related: 'restaurant' },
-  { synonyms: 'trago, tomar, beber, copa, drink, drinking', related: 'bar, coctel, cerveza' },
+  {
+    synonyms: 'trago, tomar, beber, bebida, copa, drink, drinking',
+    related: 'bar, coctel, cerveza',
+  },
   { synonyms: 'música, music', related: 'dj' },
 ];
