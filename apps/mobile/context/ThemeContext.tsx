@@ -8,9 +8,9 @@ import {
   useMemo,
 } from 'react';
 import { useColorScheme } from 'react-native';
+// Paper's Babel plugin cannot resolve the MD3 themes: importing one bundles the whole library.
 import {
-  MD3DarkTheme,
-  MD3LightTheme,
+  DefaultTheme as PaperDefaultTheme,
   ThemeProvider as PaperThemeProvider,
 } from 'react-native-paper';
 import { COLORS, type Colors, type ColorScheme } from '../constants/theme';
@@ -22,10 +22,7 @@ interface Theme {
   colors: Colors;
 }
 
-const LIBRARY_THEMES = {
-  light: { navigation: DefaultTheme, paper: MD3LightTheme },
-  dark: { navigation: DarkTheme, paper: MD3DarkTheme },
-};
+const NAVIGATION_THEMES = { light: DefaultTheme, dark: DarkTheme };
 
 const ThemeContext = createContext<Theme>({ colorScheme: 'light', colors: COLORS.light });
 
@@ -43,12 +40,21 @@ export function ThemeProvider({ children }: PropsWithChildren): ReactNode {
 
   const themes = useMemo(() => {
     const colors = COLORS[colorScheme];
-    const { navigation, paper } = LIBRARY_THEMES[colorScheme];
+    const navigation = NAVIGATION_THEMES[colorScheme];
     const overrides = { primary: colors.accent, background: colors.background };
     return {
       app: { colorScheme, colors },
       navigation: { ...navigation, colors: { ...navigation.colors, ...overrides } },
-      paper: { ...paper, colors: { ...paper.colors, ...overrides, surface: colors.surface } },
+      paper: {
+        ...PaperDefaultTheme,
+        dark: colorScheme === 'dark',
+        colors: {
+          ...PaperDefaultTheme.colors,
+          ...overrides,
+          surface: colors.surface,
+          onSurface: colors.text,
+        },
+      },
     };
   }, [colorScheme]);
 

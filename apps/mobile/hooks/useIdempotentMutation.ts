@@ -5,7 +5,7 @@ import { hasErrorCode, isClientError } from '../services/api/requestError';
 import type { IdempotentRequest } from '../store/api';
 import { useAppStorage, useCurrentUser } from '../store/hooks';
 
-// Shorter than the server's retention of idempotency keys, after which a retry would run again.
+// After this long, the same request is a new intention rather than a retry.
 const MAX_RETRY_AGE_MS = 12 * HOUR_MS;
 
 interface Attempt<Body> {
