@@ -3,7 +3,7 @@ import fc from 'fast-check';
 import { expect, it } from 'vitest';
 import { calculateWalletChange } from '../../../test/calculateWalletChange';
 import { postTicketGift } from '../../../test/fixtures/gifts';
-import { insertStaffedVenue } from '../../../test/fixtures/payments';
+import { insertStaffedVenue, postVoucherPurchase } from '../../../test/fixtures/payments';
 import { postPurchase } from '../../../test/fixtures/tickets';
 import { createTestUser } from '../../../test/fixtures/users';
 import { insertEvent, insertTicketType } from '../../../test/fixtures/venues';
@@ -48,7 +48,7 @@ async function insertVenueWithTickets() {
   return { ...venue, ticketTypes };
 }
 
-/** Each guest starts with two of the four tickets that the first bought with coins and balance. */
+/** Each guest starts with a voucher, and with two of the four tickets that the first one bought. */
 async function createScenario() {
   const venues = [await insertVenueWithTickets(), await insertVenueWithTickets()];
   const guests = await Promise.all(
@@ -64,6 +64,8 @@ async function createScenario() {
     const { body: gift } = await postTicketGift(purchaser, ticket, friend.email);
     await friend.post(`/gifts/${gift.id}/accept`);
   }
+  await postVoucherPurchase(purchaser, venues[0], 60_000);
+  await postVoucherPurchase(friend, venues[1], 60_000);
   return { venues, guests };
 }
 
