@@ -18,7 +18,7 @@ interface SeedUser {
   staffVenueId?: string;
 }
 
-const LOGIN_PROFILES = {
+export const LOGIN_PROFILES = {
   guest: { name: 'Valentina Rojas', phone: '+573005550101', idNumber: '1020304050' },
   staff: { name: 'Andrés Mejía', phone: '+573005550102', idNumber: '1020304051' },
   manager: { name: 'Paula Niño', phone: '+573005550103', idNumber: '1020304052' },
