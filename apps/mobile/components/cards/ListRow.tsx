@@ -79,6 +79,7 @@ export function SwitchRow({ isOn, onChange, isDisabled, ...rowProps }: SwitchRow
           onValueChange={onChange}
           disabled={isDisabled}
           color={colors.accentFill}
+          style={isDisabled && rowStyles.disabledSwitch}
         />
       }
     />
@@ -94,5 +95,6 @@ export const rowStyles = StyleSheet.create({
     paddingHorizontal: SPACING.panelHorizontal,
     paddingVertical: 10,
   },
+  disabledSwitch: { opacity: 0.45 },
   value: { maxWidth: '50%' },
 });

@@ -8,8 +8,9 @@ import {
 import { type ReactNode, useState } from 'react';
 import { type IdempotentMutation, useTranslation } from '../../hooks';
 import { PayButton } from '../orders/PayButton';
-import { DetailHeader, Group, ListRow, Notice, ScrollScreen, Stepper, Text } from '../ui';
+import { DetailHeader, Group, ListRow, Notice, ScrollScreen, Stepper } from '../ui';
 import { EventHeader } from '../venues/EventHeader';
+import { ReturnTermsNote } from './ReturnTermsNote';
 import { TenderSelector } from './TenderSelector';
 import { useTenderSelection } from './useTenderSelection';
 
@@ -82,11 +83,7 @@ export function CheckoutForm({
         />
       )}
       {totalCop > 0 && <TenderSelector selection={selection} />}
-      <Text variant="secondary" color="secondaryText" align="center">
-        {ticketType.returnable
-          ? t('checkout.returnable', { hours: ticketType.returnDeadlineHours })
-          : t('checkout.notReturnable')}
-      </Text>
+      <ReturnTermsNote event={event} ticketType={ticketType} />
     </ScrollScreen>
   );
 }

@@ -9,8 +9,13 @@ import {
 import { CardOrderScreen } from '../orders/CardOrderScreen';
 import { SuccessScreen } from '../orders/SuccessScreen';
 
-function reopenCheckout({ item: { eventId, ticketTypeId, quantity } }: PurchaseSummary): void {
-  router.replace({ pathname: '/checkout', params: { eventId, ticketTypeId, quantity } });
+function reopenCheckout({ item, venueId }: PurchaseSummary): void {
+  if (item.kind === 'tickets') {
+    const { eventId, ticketTypeId, quantity } = item;
+    router.replace({ pathname: '/checkout', params: { eventId, ticketTypeId, quantity } });
+  } else {
+    router.replace(`/venues/${venueId}`);
+  }
 }
 
 export function PurchaseScreen(): ReactNode {
@@ -27,7 +32,11 @@ export function PurchaseScreen(): ReactNode {
       renderPaid={({ item, coinsEarned }) => (
         <SuccessScreen
           title={t('checkout.paidTitle')}
-          message={t('checkout.paidMessage', { count: item.quantity })}
+          message={
+            item.kind === 'tickets'
+              ? t('checkout.paidMessage', { count: item.quantity })
+              : t('orders.paidMessage')
+          }
           coinsEarned={coinsEarned}
           action={{
             label: t('checkout.viewTickets'),

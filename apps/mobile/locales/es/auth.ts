@@ -3,9 +3,9 @@ import type { Translation } from '../types';
 
 export const auth: Translation<typeof en.auth> = {
   onboarding: {
-    title: 'Tu noche, en un solo pase',
+    title: 'Tu noche empieza aquí',
     cover: 'Compra el cover antes de salir',
-    offline: 'Entra con tu QR, incluso sin señal',
+    offline: 'Entra con tu QR, aun sin señal',
     coins: 'Gana monedas en todos los sitios de la red',
   },
   signIn: 'Ingresar',
