@@ -1,7 +1,7 @@
 /**
  * Derives, without the ledger, how much the guest's own payments have changed their wallet. Gifts
  * and ticket ownership play no part, so a wallet that matches has received no other user's balance,
- * and holds no coins beyond those earned on money that is still paid.
+ * and holds no coins beyond those earned on money that is still paid and on their receipts.
  */
 export async function calculateWalletChange({ database }, guest) {
   const { rows } = await database.$client.query(
@@ -16,10 +16,13 @@ export async function calculateWalletChange({ database }, guest) {
     ), card_charges as (
       select coalesce(sum(amount_cop), 0) as total_cop from card_payments
         where user_id = $1 and status = 'fulfilled'
+    ), receipt_coins as (
+      select coalesce(sum(coins_awarded), 0) as total from receipts
+        where user_id = $1 and claim_status <> 'rejected'
     )
     select
       ((select total_cop from card_charges) - coalesce(sum(paid_cop), 0))::integer as "balanceCop",
-      coalesce(sum(paid_cop / 1000 - paid_coins), 0)::integer as coins
+      ((select total from receipt_coins) + coalesce(sum(paid_cop / 1000 - paid_coins), 0))::integer as coins
     from standing_payments`,
     [guest.id],
   );

@@ -17,6 +17,7 @@ import {
 import { getTickets, postPurchase, postScan } from './fixtures/tickets';
 import { getWallet, postTopUp } from './fixtures/wallets';
 import { GIFT_AND_RETURN_OPERATIONS } from './giftAndReturnOperations';
+import { RECEIPT_OPERATIONS } from './receiptOperations';
 import { selectItem } from './selectItem';
 
 /** Uses all coins. An odd `index` leaves the balance unused, so that a card pays the rest. */
@@ -50,6 +51,7 @@ async function completeCardOrder({ testContext, guest, index }, status) {
  */
 export const WALLET_OPERATIONS = {
   ...GIFT_AND_RETURN_OPERATIONS,
+  ...RECEIPT_OPERATIONS,
 
   startTopUp: ({ guest, amountCop }) => postTopUp(guest, amountCop),
   approveCardOrder: (step) => completeCardOrder(step, 'approved'),

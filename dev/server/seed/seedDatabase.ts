@@ -13,6 +13,7 @@ import {
   seedSoldOutEvent,
 } from './seedOrders';
 import { seedGuestVouchers, seedTonightsPayments } from './seedPayments';
+import { seedReceipts } from './seedReceipts';
 import { seedReservations } from './seedReservations';
 import { seedSalesHistory } from './seedSalesHistory';
 import { seedLogins, seedOtherGuests } from './seedUsers';
@@ -33,6 +34,7 @@ const SEED_STEPS: SeedStep[] = [
   seedGroupTickets,
   seedSoldOutEvent,
   seedReceivedGift,
+  seedReceipts,
 ];
 
 /** Adds whatever sample data is missing, and overwrites nothing that a developer has changed. */

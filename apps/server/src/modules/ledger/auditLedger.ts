@@ -5,7 +5,7 @@ import type { Executor } from '../../database/connectDatabase';
 export type AuditDifference = {
   /** A ledger account kind, or the name of a hold or a count. */
   figure: string;
-  /** The user, ticket, voucher, gift, event, purchase or ticket type that has the figure. */
+  /** The user, ticket, voucher, gift, receipt, event, purchase or ticket type with the figure. */
   id: string;
   stored: number;
   expected: number;
@@ -21,6 +21,9 @@ const STORED_FIGURES = sql`
   union all select 'voucher_reward', id, reward_cop from vouchers
   union all select 'gift_purchased', id, purchased_cop from gifts where status = 'sent'
   union all select 'gift_reward', id, reward_cop from gifts where status = 'sent'
+  union all select 'receipt_coins', id, coins_awarded from receipts where claim_status = 'confirmed'
+  union all select 'receipt_pending_coins', id, coins_awarded
+    from receipts where claim_status = 'pending'
   union all select 'held_balance', user_id, held_balance_cop from wallets
   union all select 'held_coins', user_id, held_coins from wallets
   union all select 'pending_top_ups', user_id, pending_top_up_cop from wallets
@@ -39,6 +42,12 @@ const LEDGER_FIGURES = sql`
     'balance', 'coins', 'pending_coins', 'cover_credit', 'event_sales',
     'voucher_purchased', 'voucher_reward', 'voucher_order', 'gift_purchased', 'gift_reward'
   )`;
+
+const RECEIPT_FIGURES = sql`
+  select 'receipt_' || destination_kind, ref_id, amount
+    from ledger_transfers where ref_type = 'receipt' and type = 'claim'
+  union all select 'receipt_' || source_kind, ref_id, -amount
+    from ledger_transfers where ref_type = 'receipt' and type = 'reversal'`;
 
 const ORDER_FIGURES = sql`
   select 'held_balance', user_id, paid_balance from purchases where status = 'pending'
@@ -59,7 +68,9 @@ export async function auditLedger(executor: Executor): Promise<AuditDifference[]
       select figure, id, amount as stored, 0 as expected from (${STORED_FIGURES}) as stored_figures
       union all
       select figure, id, 0, amount
-      from (${LEDGER_FIGURES} union all ${ORDER_FIGURES}) as expected_figures
+      from (
+        ${LEDGER_FIGURES} union all ${RECEIPT_FIGURES} union all ${ORDER_FIGURES}
+      ) as expected_figures
     ) as figures
     group by figure, id
     having sum(stored) <> sum(expected)

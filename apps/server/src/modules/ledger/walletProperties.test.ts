@@ -3,7 +3,8 @@ import fc from 'fast-check';
 import { expect, it } from 'vitest';
 import { calculateWalletChange } from '../../../test/calculateWalletChange';
 import { postTicketGift } from '../../../test/fixtures/gifts';
-import { insertStaffedVenue, postVoucherPurchase } from '../../../test/fixtures/payments';
+import { postVoucherPurchase } from '../../../test/fixtures/payments';
+import { insertIssuerVenue } from '../../../test/fixtures/receipts';
 import { postPurchase } from '../../../test/fixtures/tickets';
 import { createTestUser } from '../../../test/fixtures/users';
 import { insertEvent, insertTicketType } from '../../../test/fixtures/venues';
@@ -30,7 +31,7 @@ const stepArbitrary = fc.record({
 });
 
 async function insertVenueWithTickets() {
-  const venue = await insertStaffedVenue(testContext, { stampGoal: 2, stampRewardCop: 25_000 });
+  const venue = await insertIssuerVenue(testContext, { stampGoal: 2, stampRewardCop: 25_000 });
   const shortEvent = await insertEvent(testContext, { venueId: venue.id });
   const longEvent = await insertEvent(testContext, {
     venueId: venue.id,
