@@ -2,6 +2,7 @@ import { z } from 'zod';
 import { ACCOUNT_ERRORS } from './accounts/errors';
 import { BACK_OFFICE_ERRORS } from './backOffice/errors';
 import { COMMON_ERRORS } from './common/errors';
+import { DOOR_ERRORS } from './door/errors';
 import { EVENT_ERRORS } from './events/errors';
 import { GIFT_ERRORS } from './gifts/errors';
 import { PAYMENT_ERRORS } from './payments/errors';
@@ -17,6 +18,7 @@ export const API_ERRORS = {
   ...COMMON_ERRORS,
   ...ACCOUNT_ERRORS,
   ...BACK_OFFICE_ERRORS,
+  ...DOOR_ERRORS,
   ...EVENT_ERRORS,
   ...GIFT_ERRORS,
   ...PAYMENT_ERRORS,

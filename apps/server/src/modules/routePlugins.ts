@@ -6,6 +6,7 @@ import { auditLogRoutes } from './auditLog/routes';
 import { billRoutes } from './bills/routes';
 import { cardPaymentRoutes } from './cardPayments/routes';
 import { credentialRoutes } from './credentials/routes';
+import { offlineDoorRoutes } from './door/offlineRoutes';
 import { doorRoutes } from './door/routes';
 import { eventChangeRoutes } from './eventChanges/routes';
 import { eventManagementRoutes } from './eventManagement/routes';
@@ -43,6 +44,7 @@ export const ROUTE_PLUGINS: RoutePlugin[] = [
   cardPaymentRoutes,
   credentialRoutes,
   doorRoutes,
+  offlineDoorRoutes,
   eventChangeRoutes,
   eventManagementRoutes,
   eventRoutes,

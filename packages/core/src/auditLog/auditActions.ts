@@ -28,5 +28,7 @@ export const AUDIT_ACTIONS = [
   'payment_verified',
   'payment_voided',
   'voucher_redeemed',
+  'ticket_admitted_manually',
+  'admission_reversed',
 ] as const;
 export type AuditAction = (typeof AUDIT_ACTIONS)[number];

@@ -1,7 +1,8 @@
 import { formatBogotaTime, type Instant } from '../common/bogotaTime';
-import { isTimeStepCurrent } from '../common/rotatingCode';
+import { isTimeStepCurrent, parseRotatingCode } from '../common/rotatingCode';
 import type { EventStatus } from '../events/schemas';
 import { getDoorOpenTime, hasEventEnded, type TicketStatus } from '../tickets/ticketStatus';
+import type { DoorScanResult, DoorTicketSummary } from './schemas';
 
 export const REJECTION_CODES = [
   'malformed_code',
@@ -43,6 +44,16 @@ export interface AdmissionContext {
   now: Date;
 }
 
+export interface ScannedCode {
+  timeStep: number;
+  isSignatureValid: boolean;
+}
+
+/** Every rotation of a ticket's code has the same id. */
+export function getCodeId(payload: string): string {
+  return parseRotatingCode(payload)?.itemId ?? payload;
+}
+
 /** Returns why `ticket` cannot be admitted, whichever way it is presented, or `null` to admit. */
 export function findTicketRejection(
   ticket: AdmissionTicket,
@@ -64,7 +75,7 @@ export function findTicketRejection(
  */
 export function findScanRejection(
   ticket: AdmissionTicket,
-  code: { timeStep: number; isSignatureValid: boolean },
+  code: ScannedCode,
   context: AdmissionContext,
 ): RejectionCode | null {
   if (!code.isSignatureValid) return 'invalid_signature';
@@ -77,4 +88,15 @@ export function findScanRejection(
 export function formatRejectionReason(code: RejectionCode, usedAt: Instant | null): string {
   const reason = REJECTION_REASONS[code];
   return code === 'already_used' && usedAt ? `${reason} at ${formatBogotaTime(usedAt)}` : reason;
+}
+
+/** The result names the holder only for a genuine code, and only to the ticket's own venue. */
+export function createScanResult(
+  code: RejectionCode | null,
+  ticket?: DoorTicketSummary,
+): DoorScanResult {
+  if (code === null) return { result: 'ADMIT', ticket };
+  const reason = formatRejectionReason(code, ticket?.usedAt ?? null);
+  const isTicketHidden = code === 'invalid_signature' || code === 'wrong_venue';
+  return { result: 'REJECT', code, reason, ticket: isTicketHidden ? undefined : ticket };
 }

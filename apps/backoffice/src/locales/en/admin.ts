@@ -141,6 +141,8 @@ export const auditLog = {
     venue_created: 'Venue created',
     venue_reactivated: 'Venue reactivated',
     venue_suspended: 'Venue suspended',
+    ticket_admitted_manually: 'Guest admitted by ID',
+    admission_reversed: 'Admission reversed',
     voucher_redeemed: 'Voucher redeemed',
   },
 };

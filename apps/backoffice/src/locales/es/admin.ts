@@ -147,6 +147,8 @@ export const auditLog: typeof en.auditLog = {
     venue_created: 'Sitio creado',
     venue_reactivated: 'Sitio reactivado',
     venue_suspended: 'Sitio suspendido',
+    ticket_admitted_manually: 'Ingreso con documento',
+    admission_reversed: 'Ingreso reversado',
     voucher_redeemed: 'Bono redimido',
   },
 };

@@ -1,5 +1,6 @@
 export * from './admin';
 export * from './common';
+export * from './door';
 export * from './errors';
 export * from './events';
 export * from './money';

@@ -12,6 +12,7 @@ import { QueryResult } from '../../components/QueryResult';
 import { StatGrid } from '../../components/StatGrid';
 import { useTranslator } from '../../locales/useTranslator';
 import { CancelEventConfirmation } from './CancelEventConfirmation';
+import { DoorConflictsSection } from './DoorConflictsSection';
 import { EditEventForm, RescheduleEventForm } from './eventForms';
 import { EventStatusBadge } from './EventStatusBadge';
 import { isEventEditable } from './isEventEditable';
@@ -87,6 +88,7 @@ function EventDetails({ event }: { event: ManagedEvent }): ReactNode {
         ]}
       />
       <TicketTypesSection event={event} />
+      <DoorConflictsSection eventId={event.id} />
     </Page>
   );
 }

@@ -1,10 +1,11 @@
 import {
+  type AdmissionContext,
   type AdmissionTicket,
-  type DoorScanResult,
-  formatRejectionReason,
-  type RejectionCode,
+  type DoorTicketSummary,
+  findTicketRejection,
+  type GuestTicket,
 } from '@cocuyo/core';
-import { eq, getTableColumns } from 'drizzle-orm';
+import { eq, getTableColumns, sql } from 'drizzle-orm';
 import type { Transaction } from '../../database/runTransaction';
 import { users } from '../accounts/tables';
 import { type EventRow, events, ticketTypes } from '../events/tables';
@@ -13,20 +14,22 @@ import { type TicketRow, tickets } from '../tickets/tables';
 export type DoorTicket = AdmissionTicket &
   TicketRow & { holderName: string; ticketTypeName: string; event: EventRow };
 
+export const doorTicketColumns = {
+  ...getTableColumns(tickets),
+  // A join would drop the row if the ticket changes owner while the statement waits for its lock.
+  holderName: sql<string>`(select name from ${users} holders where holders.id = ${tickets.ownerId})`,
+  ticketTypeName: ticketTypes.name,
+  event: events,
+};
+
 /** Reads a ticket and locks it against another scan, a gift or a return. */
 export async function lockDoorTicket(
   transaction: Transaction,
   ticketId: string,
 ): Promise<DoorTicket | undefined> {
   const [ticket] = await transaction
-    .select({
-      ...getTableColumns(tickets),
-      holderName: users.name,
-      ticketTypeName: ticketTypes.name,
-      event: events,
-    })
+    .select(doorTicketColumns)
     .from(tickets)
-    .innerJoin(users, eq(users.id, tickets.ownerId))
     .innerJoin(ticketTypes, eq(ticketTypes.id, tickets.ticketTypeId))
     .innerJoin(events, eq(events.id, tickets.eventId))
     .where(eq(tickets.id, ticketId))
@@ -34,13 +37,8 @@ export async function lockDoorTicket(
   return ticket;
 }
 
-export interface ScanDecision {
-  rejectionCode: RejectionCode | null;
-  ticket?: DoorTicket;
-}
-
-export function toScanResult({ rejectionCode, ticket }: ScanDecision): DoorScanResult {
-  const ticketSummary = ticket && {
+export function toTicketSummary(ticket: DoorTicket): DoorTicketSummary {
+  return {
     id: ticket.id,
     holderName: ticket.holderName,
     ticketTypeName: ticket.ticketTypeName,
@@ -49,9 +47,8 @@ export function toScanResult({ rejectionCode, ticket }: ScanDecision): DoorScanR
     creditCop: ticket.creditCop,
     usedAt: ticket.usedAt?.toISOString() ?? null,
   };
-  if (rejectionCode === null) {
-    return { result: 'ADMIT', ticket: ticketSummary };
-  }
-  const reason = formatRejectionReason(rejectionCode, ticket?.usedAt ?? null);
-  return { result: 'REJECT', code: rejectionCode, reason, ticket: ticketSummary };
+}
+
+export function toGuestTicket(ticket: DoorTicket, context: AdmissionContext): GuestTicket {
+  return { ...toTicketSummary(ticket), rejectionCode: findTicketRejection(ticket, context) };
 }

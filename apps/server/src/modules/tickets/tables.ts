@@ -42,7 +42,7 @@ export const tickets = pgTable(
   },
   (table) => [
     index('tickets_owner_index').on(table.ownerId, table.id),
-    index('tickets_event_index').on(table.eventId),
+    index('tickets_event_index').on(table.eventId, table.id),
     index('tickets_purchase_index').on(table.purchaseId),
     index('tickets_credit_index')
       .on(table.eventId)

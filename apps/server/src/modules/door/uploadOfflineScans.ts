@@ -1,0 +1,47 @@
+import {
+  ApiError,
+  type OfflineScan,
+  type OfflineScanBatch,
+  type OfflineScanBatchResult,
+  type OfflineScanOutcome,
+} from '@cocuyo/core';
+import { eq } from 'drizzle-orm';
+import type { Dependencies } from '../../dependencies';
+import type { Actor } from '../accounts/sessions';
+import { users } from '../accounts/tables';
+import { applyOfflineScan } from './applyOfflineScan';
+
+/** Applies each scan in a transaction of its own, so that one failure does not affect the others. */
+export async function uploadOfflineScans(
+  { database, clock, logger }: Dependencies,
+  uploader: Actor,
+  { venueId, scans }: OfflineScanBatch,
+): Promise<OfflineScanBatchResult> {
+  if (venueId !== uploader.staffVenueId) {
+    throw new ApiError('forbidden');
+  }
+  const teamMembers = await database
+    .select({ id: users.id })
+    .from(users)
+    .where(eq(users.staffVenueId, venueId));
+
+  async function uploadScan(scan: OfflineScan): Promise<OfflineScanOutcome> {
+    // A phone's queue outlives a session, so it can hold a colleague's scans.
+    const staffId = teamMembers.find(({ id }) => id === scan.staffId)?.id ?? uploader.id;
+    try {
+      return await applyOfflineScan(database, uploader, { ...scan, staffId }, clock.getNow());
+    } catch (error) {
+      if (error instanceof ApiError && error.code === 'idempotency_key_reused') {
+        return 'invalid';
+      }
+      logger.error({ err: error, venueId }, 'Failed to apply an offline scan');
+      return 'failed';
+    }
+  }
+
+  const outcomes: OfflineScanOutcome[] = [];
+  for (const scan of scans) {
+    outcomes.push(scan ? await uploadScan(scan) : 'invalid');
+  }
+  return { outcomes };
+}
