@@ -67,6 +67,19 @@ CREATE TABLE "door_scans" (
 	"scanned_at" timestamp (3) with time zone NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "offline_admissions" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"ticket_id" uuid NOT NULL,
+	"event_id" uuid NOT NULL,
+	"venue_id" uuid NOT NULL,
+	"staff_id" uuid NOT NULL,
+	"uploader_id" uuid NOT NULL,
+	"conflict_reason" text,
+	"other_admission_at" timestamp (3) with time zone,
+	"scanned_at" timestamp (3) with time zone NOT NULL,
+	"uploaded_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "email_codes" (
 	"id" uuid PRIMARY KEY NOT NULL,
 	"user_id" uuid NOT NULL,
@@ -432,6 +445,9 @@ ALTER TABLE "audit_entries" ADD CONSTRAINT "audit_entries_venue_id_venues_id_fk"
 ALTER TABLE "bills" ADD CONSTRAINT "bills_venue_id_venues_id_fk" FOREIGN KEY ("venue_id") REFERENCES "public"."venues"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "bills" ADD CONSTRAINT "bills_staff_id_users_id_fk" FOREIGN KEY ("staff_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "card_payments" ADD CONSTRAINT "card_payments_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "offline_admissions" ADD CONSTRAINT "offline_admissions_ticket_id_tickets_id_fk" FOREIGN KEY ("ticket_id") REFERENCES "public"."tickets"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "offline_admissions" ADD CONSTRAINT "offline_admissions_staff_id_users_id_fk" FOREIGN KEY ("staff_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "offline_admissions" ADD CONSTRAINT "offline_admissions_uploader_id_users_id_fk" FOREIGN KEY ("uploader_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "email_codes" ADD CONSTRAINT "email_codes_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "failed_ticket_refunds" ADD CONSTRAINT "failed_ticket_refunds_ticket_id_tickets_id_fk" FOREIGN KEY ("ticket_id") REFERENCES "public"."tickets"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "pending_cancellations" ADD CONSTRAINT "pending_cancellations_event_id_events_id_fk" FOREIGN KEY ("event_id") REFERENCES "public"."events"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -474,6 +490,8 @@ CREATE INDEX "users_erased_index" ON "users" USING btree ("id") WHERE "users"."e
 CREATE INDEX "audit_entries_venue_index" ON "audit_entries" USING btree ("venue_id","id");--> statement-breakpoint
 CREATE INDEX "card_payments_status_index" ON "card_payments" USING btree ("status","expires_at");--> statement-breakpoint
 CREATE INDEX "card_payments_poll_index" ON "card_payments" USING btree ("next_poll_at") WHERE "card_payments"."next_poll_at" is not null;--> statement-breakpoint
+CREATE INDEX "offline_admissions_event_conflict_index" ON "offline_admissions" USING btree ("event_id","id") WHERE "offline_admissions"."conflict_reason" is not null;--> statement-breakpoint
+CREATE INDEX "offline_admissions_venue_conflict_index" ON "offline_admissions" USING btree ("venue_id","uploaded_at") WHERE "offline_admissions"."conflict_reason" is not null;--> statement-breakpoint
 CREATE UNIQUE INDEX "email_codes_user_purpose_index" ON "email_codes" USING btree ("user_id","purpose");--> statement-breakpoint
 CREATE INDEX "events_venue_index" ON "events" USING btree ("venue_id","ends_at");--> statement-breakpoint
 CREATE INDEX "events_ends_at_index" ON "events" USING btree ("ends_at");--> statement-breakpoint
@@ -512,7 +530,7 @@ CREATE INDEX "search_words_trigram_index" ON "search_words" USING gist ("word" g
 CREATE INDEX "past_commission_rates_venue_index" ON "past_commission_rates" USING btree ("venue_id","ended_at","id");--> statement-breakpoint
 CREATE INDEX "payouts_venue_index" ON "payouts" USING btree ("venue_id","id");--> statement-breakpoint
 CREATE INDEX "tickets_owner_index" ON "tickets" USING btree ("owner_id","id");--> statement-breakpoint
-CREATE INDEX "tickets_event_index" ON "tickets" USING btree ("event_id");--> statement-breakpoint
+CREATE INDEX "tickets_event_index" ON "tickets" USING btree ("event_id","id");--> statement-breakpoint
 CREATE INDEX "tickets_purchase_index" ON "tickets" USING btree ("purchase_id");--> statement-breakpoint
 CREATE INDEX "tickets_credit_index" ON "tickets" USING btree ("event_id") WHERE "tickets"."credit_remaining_cop" > 0;--> statement-breakpoint
 CREATE INDEX "top_ups_user_index" ON "top_ups" USING btree ("user_id","id");--> statement-breakpoint
