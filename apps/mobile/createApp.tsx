@@ -1,12 +1,14 @@
 import type { ComponentType, ReactNode } from 'react';
 import { AppRoot } from './AppRoot';
 import type { Services } from './services/device';
+import { createStore } from './store/createStore';
 
 const routes = require.context('./app', true, /\.tsx?$/);
 
 /** Returns the root component. Each entry point supplies its own `services`. */
 export function createApp(services: Services): ComponentType {
+  const store = createStore(services);
   return function App(): ReactNode {
-    return <AppRoot services={services} routes={routes} />;
+    return <AppRoot services={services} store={store} routes={routes} />;
   };
 }

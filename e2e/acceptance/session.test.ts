@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
-import { screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
+import { BackHandler, Platform } from 'react-native';
 import { fillField, openTab, pressButton, pressControl, setUpAcceptanceTest } from './harness';
 import { createMemoryKeyValueStore } from './harness/fakes/memoryStores';
 
@@ -80,6 +81,19 @@ it('clears the cached tickets and every secret on sign-out', async () => {
 
   await waitFor(() => expect(secureStore.entries.size).toBe(0));
   expect(JSON.stringify([...keyValueStore.entries])).not.toContain(guest.id);
+});
+
+it('closes a sheet on Android back', async () => {
+  await phone.launchAppAs(await fixtures.createTestUser(), '/profile');
+  const addListener = jest.spyOn(BackHandler, 'addEventListener');
+  const replacedPlatform = jest.replaceProperty(Platform, 'OS', 'android');
+  await pressButton('Sign out');
+  replacedPlatform.restore();
+  const [, handleBackPress] = addListener.mock.lastCall;
+
+  act(() => void handleBackPress());
+
+  expect(screen.queryByText('Sign out of this phone?')).not.toBeOnTheScreen();
 });
 
 it('clears the secrets that survive a reinstall', async () => {

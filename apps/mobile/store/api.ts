@@ -22,14 +22,14 @@ export interface IdempotentRequest<Body> {
 
 const baseQuery: BaseQueryFn<ApiRequest, unknown, RequestError> = async (
   request,
-  { dispatch, getState, extra },
+  { dispatch, getState, extra, signal },
 ) => {
   const { apiClient, services } = extra as StoreDependencies;
   const getToken = (): string | null => (getState() as { session: SessionState }).session.token;
 
   const token = getToken();
   const { data, error, serverTimeMs } = await apiClient.sendRequest(request, token);
-  if (getToken() !== token) {
+  if (signal.aborted || getToken() !== token) {
     return { error: { kind: 'discarded' } };
   }
 

@@ -5,6 +5,8 @@ import { getMockContext } from 'expo-router/testing-library';
 import { AppState } from 'react-native';
 import { AppRoot } from '../../../apps/mobile/AppRoot';
 import { createAppStorage } from '../../../apps/mobile/services/storage';
+import { api } from '../../../apps/mobile/store/api';
+import { createStore } from '../../../apps/mobile/store/createStore';
 import { createTestServices } from './createTestServices';
 import { VIEWFINDER_TEST_ID } from './fakes/testCamera';
 import { TestNetwork } from './TestNetwork';
@@ -20,6 +22,7 @@ export class TestPhone {
 
   private appStateListeners = new Set();
   private renderResult;
+  private store;
 
   async start(server) {
     this.clockSkewMs = 0;
@@ -42,8 +45,9 @@ export class TestPhone {
       this.appStateListeners.add(listener);
       return { remove: () => this.appStateListeners.delete(listener) };
     });
+    this.store = createStore(this.services);
     this.renderResult = render(
-      <AppRoot services={this.services} routes={routes} initialUrl={url} />,
+      <AppRoot services={this.services} store={this.store} routes={routes} initialUrl={url} />,
     );
     // Lets the session restore and the fonts load.
     await act(async () => undefined);
@@ -62,6 +66,8 @@ export class TestPhone {
   closeApp() {
     this.renderResult?.unmount();
     this.renderResult = undefined;
+    // Cancels the running queries and the cache timers, as the end of a process would.
+    this.store?.dispatch(api.util.resetApiState());
   }
 
   /** Takes effect at the next launch. */

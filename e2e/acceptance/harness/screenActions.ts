@@ -24,9 +24,10 @@ export async function fillField(label, text) {
   fireEvent.changeText(await screen.findByLabelText(label), text);
 }
 
-export async function toggleSwitch(name) {
-  const control = await screen.findByRole('switch', { name, disabled: false });
-  fireEvent(control, 'valueChange', !control.props.value);
+/** The native switch has its state in `value` on iOS and in `on` on Android. */
+export async function toggleSwitch(label) {
+  const control = await screen.findByLabelText(label);
+  fireEvent(control, 'valueChange', !(control.props.value ?? control.props.on));
 }
 
 /** Rasterizes the first QR code on screen over a black background, and decodes it with jsQR. */

@@ -6,7 +6,7 @@ export type RequestError =
   /** Nothing answered, or something other than our API did, such as a captive portal. */
   | { kind: 'unreachable' }
   | { kind: 'timeout' }
-  /** The session changed while the request was in flight, so its response was discarded. */
+  /** The query was aborted, or the session changed, while the request was in flight. */
   | { kind: 'discarded' };
 
 export function isRequestError(error: unknown): error is RequestError {
