@@ -7,6 +7,7 @@ import { StaffEntries } from '../staff/StaffEntries';
 import { CardSkeleton, LargeTitleHeader, QueryFallback, ScrollScreen } from '../ui';
 import { BalancePass } from '../wallet/BalancePass';
 import { NextTicket } from './NextTicket';
+import { Shortcuts } from './Shortcuts';
 
 export function HomeScreen(): ReactNode {
   const { t } = useTranslation();
@@ -22,6 +23,7 @@ export function HomeScreen(): ReactNode {
       <StaffEntries />
       <PendingPurchases />
       {walletQuery.data && <BalancePass wallet={walletQuery.data} />}
+      <Shortcuts />
       {ticketsQuery.data && <NextTicket tickets={ticketsQuery.data} />}
       {!(walletQuery.data && ticketsQuery.data) && (
         <QueryFallback

@@ -1,3 +1,4 @@
+export * from './ask';
 export * from './auth';
 export * from './checkout';
 export * from './common';
@@ -7,6 +8,7 @@ export * from './home';
 export * from './orders';
 export * from './profile';
 export * from './qr';
+export * from './reservations';
 export * from './scanner';
 export * from './tickets';
 export * from './venues';
