@@ -13,6 +13,15 @@ function resolveImage(fileName) {
   return path.join(__dirname, 'assets/images', fileName);
 }
 
+const { APPLE_TEAM_ID, GOOGLE_IOS_CLIENT_ID, GOOGLE_WEB_CLIENT_ID } = process.env;
+
+// Google returns to the app on iOS through the reversed client id. Android needs no plugin.
+function createGoogleSignInPlugins() {
+  if (!GOOGLE_IOS_CLIENT_ID) return [];
+  const iosUrlScheme = GOOGLE_IOS_CLIENT_ID.split('.').reverse().join('.');
+  return [['@react-native-google-signin/google-signin', { iosUrlScheme }]];
+}
+
 /** @type {import('expo/config').ExpoConfig} */
 module.exports = {
   name: 'Cocuyo',
@@ -26,6 +35,8 @@ module.exports = {
   locales: { es: { ios: require('./locales/es/infoPlist.json') } },
   ios: {
     bundleIdentifier: 'co.cocuyo.app',
+    appleTeamId: APPLE_TEAM_ID,
+    usesAppleSignIn: Boolean(APPLE_TEAM_ID),
     config: { usesNonExemptEncryption: false },
     infoPlist: { CFBundleAllowMixedLocalizations: true },
   },
@@ -49,6 +60,14 @@ module.exports = {
     ['expo-router', { sitemap: false }],
     ['expo-build-properties', { android: { extraMavenRepos: [NOTIFEE_MAVEN_REPOSITORY] } }],
     ['expo-localization', { supportedLocales: ['es', 'en'] }],
+    'expo-apple-authentication',
+    ...createGoogleSignInPlugins(),
+    [
+      'expo-local-authentication',
+      {
+        faceIDPermission: 'Cocuyo uses Face ID so that only you can open your tickets and balance.',
+      },
+    ],
     ['expo-secure-store', { configureAndroidBackup: false }],
     [
       'expo-camera',
@@ -67,5 +86,8 @@ module.exports = {
       },
     ],
   ],
-  extra: { apiBaseUrl: process.env.API_BASE_URL },
+  extra: {
+    apiBaseUrl: process.env.API_BASE_URL,
+    googleSignIn: { webClientId: GOOGLE_WEB_CLIENT_ID, iosClientId: GOOGLE_IOS_CLIENT_ID },
+  },
 };

@@ -2,6 +2,7 @@ import { createApp } from '@cocuyo/mobile/createApp';
 import { createDeviceServices, getConfiguredApiBaseUrl } from '@cocuyo/mobile/services/device';
 import { registerRootComponent } from 'expo';
 import Constants from 'expo-constants';
+import { createFakeIdentityProviders } from './fakeIdentityProviders';
 
 const DEV_API_PORT = 3000;
 
@@ -9,4 +10,10 @@ const DEV_API_PORT = 3000;
 const metroHostname = new URL(`http://${Constants.expoConfig?.hostUri ?? 'localhost'}`).hostname;
 const apiBaseUrl = getConfiguredApiBaseUrl() ?? `http://${metroHostname}:${DEV_API_PORT}`;
 
-registerRootComponent(createApp(createDeviceServices(apiBaseUrl)));
+registerRootComponent(
+  createApp({
+    ...createDeviceServices(apiBaseUrl),
+    // The dev server trusts only its own signing keys.
+    identityProviders: createFakeIdentityProviders(apiBaseUrl),
+  }),
+);

@@ -3,6 +3,8 @@ import { clock } from '@cocuyo/mobile/services/device/clock';
 import { crypto } from '@cocuyo/mobile/services/device/crypto';
 import { localization } from '@cocuyo/mobile/services/device/localization';
 import Constants from 'expo-constants';
+import { createFakeIdentityProviders } from '../mobile/fakeIdentityProviders';
+import { fakeBiometrics } from './fakes/fakeBiometrics';
 import { fakeBrowser } from './fakes/fakeBrowser';
 import { fakeCamera } from './fakes/fakeCamera';
 import { fakeDisplay } from './fakes/fakeDisplay';
@@ -11,18 +13,22 @@ import { fakeKeyValueStore, fakeSecureStore } from './fakes/fakeStores';
 
 const DEFAULT_API_BASE_URL = `http://${location.hostname}:3000`;
 
+// The local storage entry lets one running preview serve browsers that use different APIs.
+const apiBaseUrl =
+  localStorage.getItem('apiBaseUrl') ??
+  Constants.expoConfig?.extra?.apiBaseUrl ??
+  DEFAULT_API_BASE_URL;
+
 export const previewServices: Services = {
-  // The local storage entry lets one running preview serve browsers that use different APIs.
-  apiBaseUrl:
-    localStorage.getItem('apiBaseUrl') ??
-    Constants.expoConfig?.extra?.apiBaseUrl ??
-    DEFAULT_API_BASE_URL,
+  apiBaseUrl,
+  biometrics: fakeBiometrics,
   browser: fakeBrowser,
   camera: fakeCamera,
   clock,
   crypto,
   display: fakeDisplay,
   haptics: { playResult: () => undefined, playSelection: () => undefined },
+  identityProviders: createFakeIdentityProviders(apiBaseUrl),
   keyValueStore: fakeKeyValueStore,
   localization,
   network: fakeNetwork,

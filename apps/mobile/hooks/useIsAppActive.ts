@@ -1,6 +1,8 @@
 import { useIsFocused } from 'expo-router';
 import { useSyncExternalStore } from 'react';
 import { AppState } from 'react-native';
+import { selectIsLocked } from '../store/appLockSlice';
+import { useAppSelector } from '../store/hooks';
 
 export function subscribeToAppState(listener: () => void): () => void {
   const subscription = AppState.addEventListener('change', listener);
@@ -16,8 +18,9 @@ export function useIsAppActive(): boolean {
   return useSyncExternalStore(subscribeToAppState, isAppActive);
 }
 
-/** Whether the calling screen is focused and the app is in the foreground. */
+/** Whether the calling screen is focused and the app is in the foreground and unlocked. */
 export function useIsScreenVisible(): boolean {
   const isFocused = useIsFocused();
-  return useIsAppActive() && isFocused;
+  const isLocked = useAppSelector(selectIsLocked);
+  return useIsAppActive() && isFocused && !isLocked;
 }

@@ -8,7 +8,9 @@ import {
   type UnknownAction,
 } from '@reduxjs/toolkit';
 import type { Services } from '../services/device';
+import { accountLinkSlice } from './accountLinkSlice';
 import { api } from './api';
+import { appLockSlice } from './appLockSlice';
 import { clockSlice } from './clockSlice';
 import { connectivitySlice } from './connectivitySlice';
 import { persistInstallationState, restoreInstallationState } from './installationState';
@@ -19,7 +21,9 @@ import { clearSessionData } from './sessionThunks';
 import { createStoreDependencies, type StoreDependencies } from './storeDependencies';
 
 const rootReducer = combineSlices(
+  accountLinkSlice,
   api,
+  appLockSlice,
   clockSlice,
   connectivitySlice,
   preferencesSlice,

@@ -1,19 +1,23 @@
 import type { Language } from '@cocuyo/core';
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import type { ColorScheme } from '../constants/theme';
-import { sessionStarted } from './sessionSlice';
+import { sessionEnded, sessionStarted } from './sessionSlice';
 
-/** Settings of the installation. They are kept across sign-out. */
+/** Settings of the installation. All but `isLockEnabled` are kept across sign-out. */
 export interface Preferences {
   language: Language | 'system';
   theme: ColorScheme | 'system';
   hasCompletedOnboarding: boolean;
+  isLockEnabled: boolean;
+  hasDeclinedLock: boolean;
 }
 
 const initialState: Preferences = {
   language: 'system',
   theme: 'system',
   hasCompletedOnboarding: false,
+  isLockEnabled: false,
+  hasDeclinedLock: false,
 };
 
 export const preferencesSlice = createSlice({
@@ -28,6 +32,9 @@ export const preferencesSlice = createSlice({
   extraReducers(builder) {
     builder.addCase(sessionStarted, (state) => {
       state.hasCompletedOnboarding = true;
+    });
+    builder.addCase(sessionEnded, (state) => {
+      state.isLockEnabled = false;
     });
   },
 });

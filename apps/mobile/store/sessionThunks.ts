@@ -1,5 +1,6 @@
 import type { Session, User } from '@cocuyo/core';
 import { api } from './api';
+import { offerLock } from './appLockThunks';
 import type { AppThunk } from './createStore';
 import { restoreOfflineQueries } from './offlineQueries';
 import { sessionEnded, sessionStarted } from './sessionSlice';
@@ -10,6 +11,7 @@ const SESSION_NAMESPACE = 'session';
 export function startSession(session: Session): AppThunk<Promise<void>> {
   return async (dispatch, _getState, { storage }) => {
     await storage.secrets.write(SESSION_NAMESPACE, { token: session.token });
+    await dispatch(offerLock(session.user));
     dispatch(sessionStarted(session));
   };
 }

@@ -6,4 +6,8 @@ export const fakeBrowser: Browser = {
       throw new Error(`The browser blocked the popup for ${checkoutUrl}`);
     }
   },
+
+  async openPage(url) {
+    window.open(url, '_blank', 'noopener');
+  },
 };

@@ -1,6 +1,7 @@
 import { createHash, randomUUID } from 'node:crypto';
 import { createMemoryKeyValueStore, createMemorySecureStore } from './fakes/memoryStores';
 import { createTestCamera } from './fakes/testCamera';
+import { createTestIdentityProvider } from './fakes/testIdentityProvider';
 
 export const testCrypto = {
   createUuid: randomUUID,
@@ -25,12 +26,23 @@ function createTestDisplay() {
 export function createTestServices({ network, clock }) {
   return {
     apiBaseUrl: network.url,
-    browser: { openPaymentPage: jest.fn().mockResolvedValue(undefined) },
+    biometrics: {
+      getKind: jest.fn().mockResolvedValue(null),
+      confirmOwner: jest.fn().mockResolvedValue(false),
+    },
+    browser: {
+      openPage: jest.fn().mockResolvedValue(undefined),
+      openPaymentPage: jest.fn().mockResolvedValue(undefined),
+    },
     camera: createTestCamera(),
     clock,
     crypto: testCrypto,
     display: createTestDisplay(),
     haptics: { playResult: jest.fn(), playSelection: jest.fn() },
+    identityProviders: {
+      apple: createTestIdentityProvider('Continue with Apple'),
+      google: createTestIdentityProvider('Continue with Google'),
+    },
     keyValueStore: createMemoryKeyValueStore(),
     localization: { languageCode: 'en' },
     network,

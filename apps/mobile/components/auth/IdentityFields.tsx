@@ -4,6 +4,7 @@ import type { ReactNode } from 'react';
 import type { KeyboardTypeOptions } from 'react-native';
 import { useTranslation } from '../../hooks';
 import { Column, Group, SelectField, Text, TextField } from '../ui';
+import { PhoneField } from './accountFields';
 
 const ID_KEYBOARD_TYPES: Record<IdType, KeyboardTypeOptions> = {
   CC: 'number-pad',
@@ -21,13 +22,7 @@ export function IdentityFields(): ReactNode {
   return (
     <Column gap="small">
       <Group>
-        <TextField
-          name="phone"
-          label={t('auth.fields.phone')}
-          icon="cellphone"
-          inputMode="tel"
-          autoComplete="tel"
-        />
+        <PhoneField />
         <SelectField
           name="idType"
           label={t('auth.fields.idType')}

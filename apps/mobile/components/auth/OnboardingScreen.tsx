@@ -4,12 +4,13 @@ import { StyleSheet, View } from 'react-native';
 import { SPACING } from '../../constants/theme';
 import { useTranslation } from '../../hooks';
 import { Button, Column, Illustration, ListRow, ScrollScreen, Text } from '../ui';
-import { BrandMark } from './BrandMark';
+import { PublicHeader } from './PublicHeader';
 
 export function OnboardingScreen(): ReactNode {
   const { t } = useTranslation();
   return (
     <ScrollScreen
+      header={<PublicHeader />}
       footer={
         <>
           <Button label={t('auth.signUpTitle')} onPress={() => router.push('/sign-up')} />
@@ -22,7 +23,6 @@ export function OnboardingScreen(): ReactNode {
       }
     >
       <Column style={styles.hero}>
-        <BrandMark />
         <Illustration icon="qrcode" />
         <Text variant="title" role="heading" align="center">
           {t('auth.onboarding.title')}

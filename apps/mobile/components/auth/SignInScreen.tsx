@@ -1,5 +1,6 @@
 import type { LoginRequest } from '@cocuyo/core';
 import { router } from 'expo-router';
+import { useField } from 'formik';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { object } from 'yup';
@@ -16,10 +17,12 @@ import {
   Group,
   Notice,
   PasswordField,
+  Row,
   SubmitButton,
   Text,
 } from '../ui';
-import { BrandMark } from './BrandMark';
+import { ProviderButtons } from './ProviderButtons';
+import { PublicHeader } from './PublicHeader';
 import { createAccountRules } from './validation';
 
 const INITIAL_VALUES: LoginRequest = { email: '', password: '' };
@@ -41,9 +44,8 @@ export function SignInScreen(): ReactNode {
       validationSchema={object({ email: rules.email, password: rules.currentPassword })}
       onSubmit={handleSubmit}
     >
-      <FormScreen footer={<SubmitButton label={t('auth.signIn')} />}>
+      <FormScreen header={<PublicHeader />} footer={<SubmitButton label={t('auth.signIn')} />}>
         <Column gap="large" style={styles.content}>
-          <BrandMark />
           <Column gap="tiny">
             <Text variant="title" role="heading">
               {t('auth.signInTitle')}
@@ -51,9 +53,10 @@ export function SignInScreen(): ReactNode {
             <Text color="secondaryText">{t('auth.signInSubtitle')}</Text>
           </Column>
           {hasSessionExpired && <Notice tone="accent" message={t('auth.sessionExpired')} />}
-          <Column>
+          <Column gap="cardGap">
+            <ProviderButtons />
             <Group>
-              <EmailField name="email" label={t('auth.fields.email')} />
+              <EmailField name="email" label={t('auth.fields.email')} textContentType="username" />
               <PasswordField
                 name="password"
                 label={t('auth.fields.password')}
@@ -61,11 +64,7 @@ export function SignInScreen(): ReactNode {
                 returnKeyType="go"
               />
             </Group>
-            <Button
-              variant="text"
-              label={t('auth.signUpTitle')}
-              onPress={() => router.push('/sign-up')}
-            />
+            <AccountLinks />
           </Column>
         </Column>
       </FormScreen>
@@ -73,6 +72,28 @@ export function SignInScreen(): ReactNode {
   );
 }
 
+function AccountLinks(): ReactNode {
+  const { t } = useTranslation();
+  const [{ value: email }] = useField<string>('email');
+  return (
+    <Row style={styles.links}>
+      <Button
+        variant="text"
+        size="compact"
+        label={t('auth.forgotPassword')}
+        onPress={() => router.push({ pathname: '/forgot-password', params: { email } })}
+      />
+      <Button
+        variant="text"
+        size="compact"
+        label={t('auth.signUpTitle')}
+        onPress={() => router.push('/sign-up')}
+      />
+    </Row>
+  );
+}
+
 const styles = StyleSheet.create({
-  content: { flexGrow: 1, justifyContent: 'center', paddingTop: SPACING.large },
+  links: { flexWrap: 'wrap', justifyContent: 'space-around', gap: 0 },
+  content: { flexGrow: 1, justifyContent: 'center', paddingTop: SPACING.small },
 });

@@ -5,18 +5,18 @@ import { useAppDispatch, useTranslation } from '../../hooks';
 import { useSignUpMutation } from '../../store/authApi';
 import { startSession } from '../../store/sessionThunks';
 import {
-  CheckboxField,
   DetailHeader,
   EmailField,
   Form,
   FormScreen,
   Group,
-  PasswordField,
   SubmitButton,
-  TextField,
   UnsavedChangesGuard,
 } from '../ui';
+import { NameField, NewPasswordField } from './accountFields';
+import { ConsentField } from './ConsentField';
 import { IdentityFields } from './IdentityFields';
+import { ProviderButtons } from './ProviderButtons';
 import { createAccountRules } from './validation';
 
 const INITIAL_VALUES = {
@@ -47,23 +47,14 @@ export function SignUpScreen(): ReactNode {
         header={<DetailHeader title={t('auth.signUpTitle')} />}
         footer={<SubmitButton label={t('auth.signUp')} />}
       >
+        <ProviderButtons />
         <Group>
-          <TextField
-            name="name"
-            label={t('auth.fields.name')}
-            icon="account-outline"
-            autoComplete="name"
-            autoCapitalize="words"
-          />
+          <NameField />
           <EmailField name="email" label={t('auth.fields.email')} />
-          <PasswordField
-            name="password"
-            label={t('auth.fields.password')}
-            autoComplete="new-password"
-          />
+          <NewPasswordField name="password" label={t('auth.fields.password')} />
         </Group>
         <IdentityFields />
-        <CheckboxField name="acceptedTerms" label={t('auth.terms')} />
+        <ConsentField />
       </FormScreen>
       <UnsavedChangesGuard />
     </Form>

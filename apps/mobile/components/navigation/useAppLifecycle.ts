@@ -1,9 +1,11 @@
 import { useEffect } from 'react';
 import { useAppStore, useCurrentUser, useServices } from '../../hooks';
+import { monitorBackgroundTime } from '../../store/appLockThunks';
 import { useGetCurrentUserQuery } from '../../store/authApi';
 import { subscribeToOfflineQueries } from '../../store/offlineQueries';
 import { restoreSession } from '../../store/sessionThunks';
 import { monitorConnectivity, registerSyncTriggers } from '../../store/syncTriggers';
+import { useLanguageSync } from '../account/useLanguageSync';
 
 /** Restores the session at launch, and keeps the user and the offline data in sync. */
 export function useAppLifecycle(): void {
@@ -14,6 +16,7 @@ export function useAppLifecycle(): void {
   useEffect(() => {
     if (store.getState().session.status === 'restoring') void store.dispatch(restoreSession());
   }, [store]);
+  useEffect(() => store.dispatch(monitorBackgroundTime()), [store]);
   useEffect(() => registerSyncTriggers(store), [store]);
   useEffect(() => monitorConnectivity(store, network), [store, network]);
   useEffect(
@@ -21,4 +24,5 @@ export function useAppLifecycle(): void {
     [store, userId],
   );
   useGetCurrentUserQuery(undefined, { skip: !userId });
+  useLanguageSync();
 }

@@ -1,38 +1,26 @@
 import type { User } from '@cocuyo/core';
+import { router } from 'expo-router';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { RADIUS } from '../../constants/theme';
-import { useTheme } from '../../hooks';
-import { Fill, Panel, Row, Text } from '../ui';
+import { useTranslation } from '../../hooks';
+import { Fill, Icon, Panel, Row, Text, Touchable } from '../ui';
+import { Avatar } from './Avatar';
 
 export function UserSummary({ user }: { user: User }): ReactNode {
-  const { colors } = useTheme();
-  const [initial = ''] = user.name;
+  const { t } = useTranslation();
   return (
-    <Panel>
-      <Row gap="gutter">
-        <View aria-hidden style={[styles.avatar, { backgroundColor: colors.accentFill }]}>
-          <Text variant="headline" color="onAccent" allowFontScaling={false}>
-            {initial.toUpperCase()}
-          </Text>
-        </View>
-        <Fill>
-          <Text variant="heading">{user.name}</Text>
-          <Text variant="secondary" color="secondaryText" numberOfLines={1}>
-            {user.email}
-          </Text>
-        </Fill>
-      </Row>
-    </Panel>
+    <Touchable accessibilityHint={t('account.title')} onPress={() => router.push('/account')}>
+      <Panel>
+        <Row gap="gutter">
+          <Avatar name={user.name} />
+          <Fill>
+            <Text variant="heading">{user.name}</Text>
+            <Text variant="secondary" color="secondaryText" numberOfLines={1}>
+              {user.email}
+            </Text>
+          </Fill>
+          <Icon name="chevron-right" color="secondaryText" />
+        </Row>
+      </Panel>
+    </Touchable>
   );
 }
-
-const styles = StyleSheet.create({
-  avatar: {
-    width: 56,
-    height: 56,
-    alignItems: 'center',
-    justifyContent: 'center',
-    borderRadius: RADIUS.pill,
-  },
-});

@@ -1,9 +1,12 @@
 import Constants from 'expo-constants';
+import { appleSignIn } from './appleSignIn';
+import { biometrics } from './biometrics';
 import { browser } from './browser';
 import { camera } from './camera';
 import { clock } from './clock';
 import { crypto } from './crypto';
 import { display } from './display';
+import { googleSignIn } from './googleSignIn';
 import { haptics } from './haptics';
 import { keyValueStore } from './keyValueStore';
 import { localization } from './localization';
@@ -11,12 +14,14 @@ import { network } from './network';
 import { secureStore } from './secureStore';
 
 const DEVICE_ADAPTERS = {
+  biometrics,
   browser,
   camera,
   clock,
   crypto,
   display,
   haptics,
+  identityProviders: { apple: appleSignIn, google: googleSignIn },
   keyValueStore,
   localization,
   network,

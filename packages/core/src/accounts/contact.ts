@@ -19,3 +19,8 @@ export function parsePhone(text: string): string | null {
   });
   return phoneNumber?.isValid() ? phoneNumber.number : null;
 }
+
+/** Groups the digits of an E.164 number for reading: `+57 300 1234567`. */
+export function formatPhone(phone: string): string {
+  return parsePhoneNumberFromString(phone)?.formatInternational() ?? phone;
+}

@@ -1,0 +1,24 @@
+import type { ReactNode } from 'react';
+import { useAppDispatch, useIsOnline, useTranslation } from '../../hooks';
+import { signOut } from '../../store/sessionThunks';
+import { ConfirmationSheet, Notice, type SheetProps } from '../ui';
+
+export function SignOutSheet(props: Omit<SheetProps, 'title'>): ReactNode {
+  const { t } = useTranslation();
+  const dispatch = useAppDispatch();
+  const isOnline = useIsOnline();
+  return (
+    <ConfirmationSheet
+      {...props}
+      title={t('profile.signOutTitle')}
+      message={t('profile.signOutMessage')}
+      confirmLabel={t('profile.signOutConfirm')}
+      variant="destructive"
+      onConfirm={() => dispatch(signOut())}
+    >
+      {!isOnline && (
+        <Notice tone="accent" icon="cloud-off-outline" message={t('profile.signOutOffline')} />
+      )}
+    </ConfirmationSheet>
+  );
+}
