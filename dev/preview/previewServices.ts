@@ -9,7 +9,7 @@ import { fakeBrowser } from './fakes/fakeBrowser';
 import { fakeCamera } from './fakes/fakeCamera';
 import { fakeDisplay } from './fakes/fakeDisplay';
 import { fakeNetwork } from './fakes/fakeNetwork';
-import { fakeKeyValueStore, fakeSecureStore } from './fakes/fakeStores';
+import { fakeEncryptedStore, fakeKeyValueStore, fakeSecureStore } from './fakes/fakeStores';
 
 const DEFAULT_API_BASE_URL = `http://${location.hostname}:3000`;
 
@@ -27,6 +27,7 @@ export const previewServices: Services = {
   clock,
   crypto,
   display: fakeDisplay,
+  encryptedStore: fakeEncryptedStore,
   haptics: { playResult: () => undefined, playSelection: () => undefined },
   identityProviders: createFakeIdentityProviders(apiBaseUrl),
   keyValueStore: fakeKeyValueStore,

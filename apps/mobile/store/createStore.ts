@@ -13,6 +13,7 @@ import { api } from './api';
 import { appLockSlice } from './appLockSlice';
 import { clockSlice } from './clockSlice';
 import { connectivitySlice } from './connectivitySlice';
+import { doorSlice } from './doorSlice';
 import { persistInstallationState, restoreInstallationState } from './installationState';
 import { persistOfflineQueries } from './offlineQueries';
 import { preferencesSlice } from './preferencesSlice';
@@ -26,6 +27,7 @@ const rootReducer = combineSlices(
   appLockSlice,
   clockSlice,
   connectivitySlice,
+  doorSlice,
   preferencesSlice,
   sessionSlice,
 );

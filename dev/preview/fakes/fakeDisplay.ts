@@ -9,6 +9,7 @@ export const fakeDisplay: Display = {
     const timer = setInterval(publishDisplayedQrCode, PUBLISH_INTERVAL_MS);
     return () => clearInterval(timer);
   },
+  acquireWakeLock: () => () => undefined,
   setColorScheme(colorScheme) {
     document.documentElement.style.colorScheme =
       colorScheme === 'system' ? 'light dark' : colorScheme;

@@ -3,6 +3,7 @@ import http from 'node:http';
 
 const FAILURE_HANDLERS = {
   airplaneMode: (response) => response.destroy(),
+  unresponsive: () => undefined,
   serviceUnavailable: (response) => response.writeHead(503).end('Service Unavailable'),
   captivePortal: (response) => response.writeHead(200).end('<h1>Log in to use this Wi-Fi</h1>'),
   unauthorizedPortal: (response) =>
@@ -18,6 +19,7 @@ export class TestNetwork {
   private mode = 'online';
   private listeners = new Set();
   private droppedRequests = new Set();
+  private stalledRequests = new Set();
   private lastRequestLine;
   private proxy = http.createServer((request, response) => this.handleRequest(request, response));
 
@@ -38,6 +40,11 @@ export class TestNetwork {
   /** The server handles the next `requestLine`, but its response never reaches the phone. */
   dropNextResponse(requestLine) {
     this.droppedRequests.add(requestLine);
+  }
+
+  /** The server handles the next `requestLine`, and the phone waits until it times out. */
+  stallNextResponse(requestLine) {
+    this.stalledRequests.add(requestLine);
   }
 
   /** The next `requestLine` gets its response, and every later request fails. */
@@ -69,6 +76,7 @@ export class TestNetwork {
 
     const options = { method, headers: { ...headers, connection: 'close' } };
     const serverRequest = http.request(this.server.url + url, options, (serverResponse) => {
+      if (this.stalledRequests.delete(requestLine)) return serverResponse.resume();
       if (this.droppedRequests.delete(requestLine) || this.mode === 'airplaneMode') {
         serverResponse.resume();
         return response.destroy();

@@ -1,5 +1,9 @@
 import { createHash, randomUUID } from 'node:crypto';
-import { createMemoryKeyValueStore, createMemorySecureStore } from './fakes/memoryStores';
+import {
+  createMemoryEncryptedStore,
+  createMemoryKeyValueStore,
+  createMemorySecureStore,
+} from './fakes/memoryStores';
 import { createTestCamera } from './fakes/testCamera';
 import { createTestIdentityProvider } from './fakes/testIdentityProvider';
 
@@ -13,6 +17,7 @@ function createTestDisplay() {
   return {
     fullBrightnessHolderCount: 0,
     setColorScheme: jest.fn(),
+    acquireWakeLock: jest.fn(() => jest.fn()),
     acquireFullBrightness() {
       this.fullBrightnessHolderCount += 1;
       return () => {
@@ -38,6 +43,7 @@ export function createTestServices({ network, clock }) {
     clock,
     crypto: testCrypto,
     display: createTestDisplay(),
+    encryptedStore: createMemoryEncryptedStore(),
     haptics: { playResult: jest.fn(), playSelection: jest.fn() },
     identityProviders: {
       apple: createTestIdentityProvider('Continue with Apple'),

@@ -1,58 +1,66 @@
-import { type DoorScanResult, formatBogotaTime } from '@cocuyo/core';
+import type { DoorScanResult } from '@cocuyo/core';
 import type { ReactNode } from 'react';
 import { useTranslation } from '../../hooks';
-import type { Translator } from '../../locales';
+import type { ScanSource } from '../../store/doorScanThunks';
 import { Button, ScanResultOverlay, Text } from '../ui';
+import { SyncStatus } from './SyncStatus';
+import { translateRejection } from './translateRejection';
 
 const APPEARANCES = {
   ADMIT: { tone: 'success', icon: 'check-circle' },
-  REJECT: { tone: 'error', icon: 'close-circle' },
+  REJECT: { tone: 'error', icon: 'close-octagon' },
 } as const;
-
-function translateRejection(
-  { code, ticket }: DoorScanResult,
-  t: Translator['t'],
-): string | undefined {
-  if (code === 'already_used' && ticket?.usedAt) {
-    return t('door.alreadyUsedAt', { time: formatBogotaTime(ticket.usedAt) });
-  }
-  return code && t(`door.rejections.${code}`);
-}
 
 interface DoorResultOverlayProps {
   result: DoorScanResult;
+  source: ScanSource;
   onDismiss: () => void;
 }
 
-export function DoorResultOverlay({ result, onDismiss }: DoorResultOverlayProps): ReactNode {
+export function DoorResultOverlay({
+  result: { result, code, ticket },
+  source,
+  onDismiss,
+}: DoorResultOverlayProps): ReactNode {
   const { t, formatCop, formatDateTime } = useTranslation();
-  const { ticket } = result;
+  // A gift that was accepted after the last refresh has a secret that the manifest lacks.
+  const giftHint = source === 'manifest' && code === 'invalid_signature' && (
+    <Text color="onMedia" align="center">
+      {t('door.offline.recentGiftHint')}
+    </Text>
+  );
+
   return (
     <ScanResultOverlay
-      {...APPEARANCES[result.result]}
-      title={t(`door.results.${result.result}`)}
-      message={translateRejection(result, t)}
-      footer={<Button label={t('door.scanNext')} variant="onMedia" onPress={onDismiss} />}
+      {...APPEARANCES[result]}
+      title={t(`door.results.${result}`)}
+      message={code && translateRejection(t, code, ticket?.usedAt)}
+      footer={
+        <>
+          {source === 'manifest' && <SyncStatus />}
+          <Button label={t('door.scanNext')} variant="onMedia" onPress={onDismiss} />
+        </>
+      }
     >
-      {ticket && (
+      {ticket ? (
         <>
           <Text variant="headline" color="onMedia" align="center">
             {ticket.holderName}
           </Text>
-          <Text
-            variant="bodyStrong"
-            color="onMedia"
-            align="center"
-          >{`${ticket.ticketTypeName} · ${ticket.eventTitle}`}</Text>
+          <Text variant="bodyStrong" color="onMedia" align="center">
+            {`${ticket.ticketTypeName} · ${ticket.eventTitle}`}
+          </Text>
           <Text variant="secondary" color="onMedia" align="center">
             {formatDateTime(ticket.startsAt)}
           </Text>
-          {result.result === 'ADMIT' && ticket.creditCop > 0 && (
+          {result === 'ADMIT' && ticket.creditCop > 0 && (
             <Text variant="secondary" color="onMedia" align="center">
               {t('venues.credit', { amount: formatCop(ticket.creditCop) })}
             </Text>
           )}
         </>
+      ) : (
+        giftHint
       )}
     </ScanResultOverlay>
   );

@@ -1,12 +1,26 @@
-import type { ReactNode } from 'react';
-import { useTranslation } from '../../hooks';
-import { Button, ScannerScreen, ScanResultOverlay } from '../ui';
+import { type ReactNode, useEffect } from 'react';
+import { useIsScreenVisible, useServices, useTranslation } from '../../hooks';
+import { Button, ScannerScreen, ScanResultOverlay, Text } from '../ui';
+import { DoorFooter } from './DoorFooter';
 import { DoorResultOverlay } from './DoorResultOverlay';
 import { useDoorScanner } from './useDoorScanner';
+import { useDoorSync } from './useDoorSync';
 
 export function DoorScreen(): ReactNode {
   const { t, translateError } = useTranslation();
-  const { scan, error, handlePayload, retryScan, dismissScan } = useDoorScanner();
+  const { display } = useServices();
+  const isVisible = useIsScreenVisible();
+  const { scan, handlePayload, retryScan, dismissScan } = useDoorScanner();
+
+  useDoorSync('scanning');
+  useEffect(() => (isVisible ? display.acquireWakeLock() : undefined), [display, isVisible]);
+
+  const uncheckedActions = (
+    <>
+      <Button label={t('common.retry')} icon="refresh" onPress={retryScan} />
+      <Button label={t('door.scanNext')} variant="onMedia" onPress={dismissScan} />
+    </>
+  );
 
   return (
     <ScannerScreen
@@ -14,25 +28,34 @@ export function DoorScreen(): ReactNode {
       instruction={t('door.instruction')}
       permissionReason={t('door.cameraReason')}
       onScan={handlePayload}
+      footer={<DoorFooter />}
     >
       {scan?.status === 'checking' && (
         <ScanResultOverlay tone="neutral" icon="timer-sand" title={t('door.checking')} />
       )}
       {scan?.status === 'checked' && (
-        <DoorResultOverlay result={scan.result} onDismiss={dismissScan} />
+        <DoorResultOverlay result={scan.result} source={scan.source} onDismiss={dismissScan} />
+      )}
+      {scan?.status === 'unverifiable' && (
+        <ScanResultOverlay
+          tone="neutral"
+          icon="cloud-question-outline"
+          title={t('door.uncheckedTitle')}
+          message={t('door.offline.unverifiable')}
+          footer={uncheckedActions}
+        >
+          <Text color="onMedia" align="center">
+            {t('door.offline.unverifiableHint')}
+          </Text>
+        </ScanResultOverlay>
       )}
       {scan?.status === 'failed' && (
         <ScanResultOverlay
           tone="neutral"
-          icon="cloud-off-outline"
+          icon="alert-circle-outline"
           title={t('door.uncheckedTitle')}
-          message={translateError(error)}
-          footer={
-            <>
-              <Button label={t('common.retry')} icon="refresh" onPress={retryScan} />
-              <Button label={t('door.scanNext')} variant="onMedia" onPress={dismissScan} />
-            </>
-          }
+          message={translateError(scan.error)}
+          footer={uncheckedActions}
         />
       )}
     </ScannerScreen>

@@ -1,7 +1,7 @@
-import { type DoorScanRequest, type DoorScanResult, parseRotatingCode } from '@cocuyo/core';
+import { getCodeId } from '@cocuyo/core';
 import { useRef, useState } from 'react';
-import { useIdempotentMutation, usePolling, useServices } from '../../hooks';
-import { useScanTicketMutation } from '../../store/doorApi';
+import { useAppDispatch, useIsOnline, usePolling, useServices } from '../../hooks';
+import { type ScanOutcome, type ScanSource, scanTicket } from '../../store/doorScanThunks';
 
 /** A code must be out of view this long before reading it again counts as a new scan. */
 const RESCAN_GAP_MS = 2_000;
@@ -9,88 +9,76 @@ const RESCAN_GAP_MS = 2_000;
 const ADMIT_VISIBLE_MS = 4_000;
 const ADMIT_CHECK_INTERVAL_MS = 500;
 
-export type DoorScan = { codeId: string } & (
-  | { status: 'checking' }
-  | { status: 'checked'; result: DoorScanResult }
-  /** The request failed, which says nothing about the ticket. */
-  | { status: 'failed'; request: DoorScanRequest }
-);
+export const RESULT_HAPTICS = { ADMIT: 'success', REJECT: 'error' } as const;
+
+/** A failure says nothing about the ticket. */
+type ScanFailure = { status: 'failed'; error: unknown };
+type DoorScan = { codeId: string } & ({ status: 'checking' } | ScanOutcome | ScanFailure);
 
 interface DoorScanner {
   scan: DoorScan | undefined;
-  error: unknown;
   handlePayload: (payload: string) => void;
+  /** Sends the last read of the current code to the server, even while offline. */
   retryScan: () => void;
   dismissScan: () => void;
 }
 
-/** Every rotation of a ticket's code has the same id. */
-function getCodeId(payload: string): string {
-  return parseRotatingCode(payload)?.itemId ?? payload;
-}
-
-/** Turns the camera's continuous reads into one request for each code presented. */
+/** Turns the camera's continuous reads into one decision for each code presented. */
 export function useDoorScanner(): DoorScanner {
   const { clock, haptics } = useServices();
-  const [scanTicket] = useScanTicketMutation();
-  const mutation = useIdempotentMutation('doorScan', scanTicket);
+  const dispatch = useAppDispatch();
+  const isOnline = useIsOnline();
   const [scan, setScan] = useState<DoorScan>();
-  const lastSeenMsByCodeId = useRef(new Map<string, number>());
+  const lastReadsByCodeId = useRef(new Map<string, { payload: string; seenAtMs: number }>());
   // Two reads can arrive before `scan` has rendered.
   const isCheckingRef = useRef(false);
   const isAdmitted = scan?.status === 'checked' && scan.result.result === 'ADMIT';
 
   function wasSeenWithin(codeId: string, durationMs: number): boolean {
-    return clock.getTimeMs() - (lastSeenMsByCodeId.current.get(codeId) ?? 0) < durationMs;
+    return clock.getTimeMs() - (lastReadsByCodeId.current.get(codeId)?.seenAtMs ?? 0) < durationMs;
   }
 
-  function markSeen(codeId: string): void {
-    lastSeenMsByCodeId.current.set(codeId, clock.getTimeMs());
+  function markSeen(payload: string): void {
+    lastReadsByCodeId.current.set(getCodeId(payload), { payload, seenAtMs: clock.getTimeMs() });
   }
 
-  async function submitScan(request: DoorScanRequest): Promise<void> {
+  async function submitScan(payload: string, preferredSource: ScanSource): Promise<void> {
     if (isCheckingRef.current) return;
     isCheckingRef.current = true;
-    const codeId = getCodeId(request.payload);
-    markSeen(codeId);
+    const codeId = getCodeId(payload);
+    markSeen(payload);
     setScan({ codeId, status: 'checking' });
 
-    const result = await mutation.submit(request);
+    const outcome = await dispatch(scanTicket(payload, preferredSource)).catch(
+      (error: unknown): ScanFailure => ({ status: 'failed', error }),
+    );
     isCheckingRef.current = false;
-    markSeen(codeId);
-    if (result) {
-      haptics.playResult(result.result === 'ADMIT' ? 'success' : 'error');
-      setScan({ codeId, status: 'checked', result });
-    } else {
-      haptics.playResult('warning');
-      setScan({ codeId, status: 'failed', request });
-    }
+    markSeen(payload);
+    haptics.playResult(
+      outcome.status === 'checked' ? RESULT_HAPTICS[outcome.result.result] : 'warning',
+    );
+    setScan({ codeId, ...outcome });
   }
 
   function handlePayload(payload: string): void {
     const codeId = getCodeId(payload);
     if (codeId === scan?.codeId || wasSeenWithin(codeId, RESCAN_GAP_MS)) {
-      markSeen(codeId);
+      markSeen(payload);
       return;
     }
     // The next code replaces ADMIT, but staff must dismiss any other outcome.
     if (scan && !isAdmitted) return;
+    void submitScan(payload, isOnline ? 'server' : 'manifest');
+  }
 
-    // If the last request for this ticket was committed, a new one would say "Already used".
-    const { unconfirmedBody } = mutation;
-    const isRetry = unconfirmedBody && getCodeId(unconfirmedBody.payload) === codeId;
-    void submitScan(isRetry ? unconfirmedBody : { payload });
+  function retryScan(): void {
+    const lastRead = scan && lastReadsByCodeId.current.get(scan.codeId);
+    if (lastRead) void submitScan(lastRead.payload, 'server');
   }
 
   usePolling(() => {
     if (isAdmitted && !wasSeenWithin(scan.codeId, ADMIT_VISIBLE_MS)) setScan(undefined);
   }, ADMIT_CHECK_INTERVAL_MS);
 
-  return {
-    scan,
-    error: mutation.error,
-    handlePayload,
-    retryScan: () => scan?.status === 'failed' && submitScan(scan.request),
-    dismissScan: () => setScan(undefined),
-  };
+  return { scan, handlePayload, retryScan, dismissScan: () => setScan(undefined) };
 }

@@ -5,6 +5,7 @@ import { useGetCurrentUserQuery } from '../../store/authApi';
 import { subscribeToOfflineQueries } from '../../store/offlineQueries';
 import { restoreSession } from '../../store/sessionThunks';
 import { monitorConnectivity, registerSyncTriggers } from '../../store/syncTriggers';
+import { useDoorSync } from '../door/useDoorSync';
 import { useLanguageSync } from '../account/useLanguageSync';
 
 /** Restores the session at launch, and keeps the user and the offline data in sync. */
@@ -23,6 +24,7 @@ export function useAppLifecycle(): void {
     () => (userId ? store.dispatch(subscribeToOfflineQueries()) : undefined),
     [store, userId],
   );
+  useDoorSync('idle');
   useGetCurrentUserQuery(undefined, { skip: !userId });
   useLanguageSync();
 }

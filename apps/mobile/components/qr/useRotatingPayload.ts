@@ -1,7 +1,7 @@
 import { formatRotatingCode, getTimeStep, TIME_STEP_MS } from '@cocuyo/core';
 import { useEffect, useState, useSyncExternalStore } from 'react';
 import { useAppStorage, useServerTime, useServices } from '../../hooks';
-import { calculateHmacSha256 } from '../../services/signing/hmac';
+import { signTimeStep } from '../../services/signing/hmac';
 
 /**
  * Returns the current payload of an item's rotating code, computed on the phone: `undefined` while
@@ -23,8 +23,7 @@ export function useRotatingPayload(
     async function signPayload(): Promise<string | null> {
       const secret = await secrets.read(secretNamespace, itemId);
       if (!secret) return null;
-      const message = new TextEncoder().encode(String(timeStep));
-      const signature = await calculateHmacSha256(crypto, secret, message);
+      const signature = await signTimeStep(crypto, secret, timeStep);
       return formatRotatingCode({ itemId, timeStep, signature });
     }
 

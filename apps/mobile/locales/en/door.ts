@@ -24,4 +24,63 @@ export const door = {
     door_not_open: 'Too early for this event',
     code_expired: 'Code has expired',
   },
+  counter: '%{admitted} of %{sold} admitted',
+  offline: {
+    noManifest: 'No guest list on this phone yet',
+    manifestCurrent: 'List updated just now',
+    manifestMinutes: 'List from %{minutes} min ago',
+    manifestHours: 'List from %{hours} h %{minutes} min ago',
+    queued: { one: '1 scan queued', other: '%{count} scans queued' },
+    unverifiable: 'Cannot verify offline',
+    unverifiableHint:
+      "This ticket is not on this phone's list. It may be a recent purchase, or for another night or venue. Retry when you have a signal.",
+    recentGiftHint:
+      'If the guest just received it as a gift, scan it again when you have a signal.',
+    retained: {
+      one: "1 door scan is not uploaded yet. It stays on this phone until someone on the venue's team signs in with a connection.",
+      other:
+        "%{count} door scans are not uploaded yet. They stay on this phone until someone on the venue's team signs in with a connection.",
+    },
+  },
+  lookup: {
+    entry: 'Find by ID',
+    title: 'Find a guest',
+    idNumber: 'ID number',
+    invalidIdNumber: 'Enter the whole number on the ID',
+    search: 'Search',
+    offline: 'Finding a guest needs a connection. Scanning still works.',
+    introTitle: "Guest's phone is dead?",
+    introMessage: 'Ask for their physical ID and enter its number.',
+    emptyTitle: 'No ticket for tonight',
+    emptyMessage: 'Check the number. If a friend holds the ticket, search for their ID.',
+    unused: 'Not used yet',
+    admittedAt: 'Admitted at %{time}',
+    admit: 'Admit',
+    admitTitle: 'Does the name match?',
+    admitMessage: 'Compare it with the physical ID. This admission is recorded under your name.',
+    admitConfirm: 'Yes, admit',
+    reverse: 'Reverse admission',
+    reverseTitle: 'Reverse this admission?',
+    reverseMessage:
+      'The ticket works again, and its credit and stamp are taken back. This is recorded under your name.',
+    reverseConfirm: 'Yes, reverse',
+    reversed: 'Admission reversed',
+  },
+  conflicts: {
+    entry: { one: '1 conflict', other: '%{count} conflicts' },
+    title: 'Conflicts',
+    explanation:
+      'A scanner let these tickets in while offline, but they were no longer valid. Your manager sees them too.',
+    offlineAdmission: 'Let in offline at %{time} by %{staffName}',
+    otherAdmission: 'Other entry at %{time}',
+    emptyTitle: 'No conflicts',
+    emptyMessage: 'Every offline scan uploaded in the last %{hours} hours was valid.',
+    reasons: {
+      admitted_twice: 'Admitted twice',
+      ticket_gifted: 'Old code of a gifted ticket',
+      ticket_returned: 'Ticket was returned',
+      event_cancelled: 'Event was cancelled',
+      invalid_time: 'Time not valid for the event',
+    },
+  },
 };

@@ -10,6 +10,7 @@ export interface ApiRequest {
   params?: Record<string, string | number | boolean | null | undefined>;
   body?: unknown;
   idempotencyKey?: string;
+  timeoutMs?: number;
 }
 
 export interface ApiResponse {
@@ -35,16 +36,16 @@ function parseResponse({ status, headers, data }: AxiosResponse): ApiResponse {
   return { serverTimeMs, data };
 }
 
-export function createApiClient(baseURL: string, timeoutMs = REQUEST_TIMEOUT_MS): ApiClient {
+export function createApiClient(baseURL: string, defaultTimeoutMs = REQUEST_TIMEOUT_MS): ApiClient {
   const client = axios.create({
     baseURL,
-    timeout: timeoutMs,
     transitional: { clarifyTimeoutError: true },
     validateStatus: () => true,
   });
 
   return {
-    async sendRequest({ url, method = 'GET', params, body, idempotencyKey }, token) {
+    async sendRequest({ url, method = 'GET', params, body, idempotencyKey, timeoutMs }, token) {
+      const timeout = timeoutMs ?? defaultTimeoutMs;
       const headers = {
         Authorization: token ? `Bearer ${token}` : undefined,
         'Idempotency-Key': idempotencyKey,
@@ -52,7 +53,7 @@ export function createApiClient(baseURL: string, timeoutMs = REQUEST_TIMEOUT_MS)
       // Without a body, axios declares a form content type, which the API refuses.
       const data = method === 'GET' ? undefined : (body ?? {});
       try {
-        return parseResponse(await client.request({ url, method, params, data, headers }));
+        return parseResponse(await client.request({ url, method, params, data, headers, timeout }));
       } catch (error) {
         const isTimeout = isAxiosError(error) && error.code === AxiosError.ETIMEDOUT;
         return { error: { kind: isTimeout ? 'timeout' : 'unreachable' } };

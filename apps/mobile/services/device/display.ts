@@ -7,11 +7,14 @@ import { createSerialQueue } from '../serialQueue';
 export interface Display {
   /** Keeps the screen awake at full brightness until the returned function is called. */
   acquireFullBrightness(): () => void;
+  /** Keeps the screen awake until the returned function is called. */
+  acquireWakeLock(): () => void;
   /** Applies the app's theme to native views such as the keyboard and pickers. */
   setColorScheme(colorScheme: ColorScheme | 'system'): void;
 }
 
 const KEEP_AWAKE_TAG = 'full-brightness';
+const WAKE_LOCK_TAG = 'wake-lock';
 
 // Serialized, so that a quick release and acquire cannot record full brightness as the original.
 const enqueueTask = createSerialQueue();
@@ -39,6 +42,12 @@ export const display: Display = {
     return () => {
       holderCount -= 1;
       if (holderCount === 0) enqueueTask(restoreBrightness).catch(console.warn);
+    };
+  },
+  acquireWakeLock() {
+    enqueueTask(() => activateKeepAwakeAsync(WAKE_LOCK_TAG)).catch(console.warn);
+    return () => {
+      enqueueTask(() => deactivateKeepAwake(WAKE_LOCK_TAG)).catch(console.warn);
     };
   },
   setColorScheme(colorScheme) {

@@ -7,6 +7,7 @@ import { clock } from './clock';
 import { crypto } from './crypto';
 import { display } from './display';
 import { googleSignIn } from './googleSignIn';
+import { encryptedStore } from './encryptedStore';
 import { haptics } from './haptics';
 import { keyValueStore } from './keyValueStore';
 import { localization } from './localization';
@@ -20,6 +21,7 @@ const DEVICE_ADAPTERS = {
   clock,
   crypto,
   display,
+  encryptedStore,
   haptics,
   identityProviders: { apple: appleSignIn, google: googleSignIn },
   keyValueStore,

@@ -29,3 +29,12 @@ export async function calculateHmacSha256(
   const innerHash = await digestBytes([...keyBlock.map((byte) => byte ^ INNER_PAD), ...message]);
   return encodeHex(await digestBytes([...keyBlock.map((byte) => byte ^ OUTER_PAD), ...innerHash]));
 }
+
+/** Returns the signature of a rotating code. */
+export function signTimeStep(
+  crypto: Pick<Crypto, 'digestSha256'>,
+  qrSecret: string,
+  timeStep: number,
+): Promise<string> {
+  return calculateHmacSha256(crypto, qrSecret, new TextEncoder().encode(String(timeStep)));
+}

@@ -1,5 +1,6 @@
 const SECURE_KEY_PATTERN = /^[\w.-]+$/;
 const MAX_SECURE_VALUE_BYTES = 2048;
+const MAX_ENCRYPTION_KEY_BYTES = 32;
 
 export function createMemoryKeyValueStore() {
   const entries = new Map();
@@ -24,6 +25,26 @@ export function createMemorySecureStore() {
         throw new Error(`Invalid secure store entry: key ${key}, ${value.length} bytes`);
       }
       entries.set(key, value);
+    },
+  };
+}
+
+/** Enforces MMKV's key length, and opens stored entries only with the key that wrote them. */
+export function createMemoryEncryptedStore() {
+  const store = createMemoryKeyValueStore();
+  let currentKey;
+  return {
+    entries: store.entries,
+    clear: () => store.entries.clear(),
+    open(encryptionKey) {
+      if (Buffer.byteLength(encryptionKey) > MAX_ENCRYPTION_KEY_BYTES) {
+        throw new Error(`encryptionKey exceeds ${MAX_ENCRYPTION_KEY_BYTES} bytes`);
+      }
+      if (store.entries.size > 0 && encryptionKey !== currentKey) {
+        throw new Error('encryptionKey differs from the key of the stored entries');
+      }
+      currentKey = encryptionKey;
+      return store;
     },
   };
 }

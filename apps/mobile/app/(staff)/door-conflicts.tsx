@@ -1,0 +1,1 @@
+export { DoorConflictsScreen as default } from '../../components/door/DoorConflictsScreen';

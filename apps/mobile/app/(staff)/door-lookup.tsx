@@ -1,0 +1,1 @@
+export { GuestLookupScreen as default } from '../../components/door/GuestLookupScreen';
