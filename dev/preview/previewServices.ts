@@ -31,6 +31,7 @@ export const previewServices: Services = {
   haptics: { playResult: () => undefined, playSelection: () => undefined },
   identityProviders: createFakeIdentityProviders(apiBaseUrl),
   keyValueStore: fakeKeyValueStore,
+  links: { subscribe: () => () => undefined },
   localization,
   network: fakeNetwork,
   secureStore: fakeSecureStore,

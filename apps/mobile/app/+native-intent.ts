@@ -1,8 +1,6 @@
-import { PAYMENT_RETURN_URL } from '@cocuyo/core';
-
 /**
- * The payment page's return link only brings the app forward: the order's screen is already open.
- * After a cold start it opens Home, which lists pending orders.
+ * Keeps the app's links from the router, which would drop them while signed out and follow them
+ * behind the lock. `usePendingLink` opens them.
  */
 export function redirectSystemPath({
   path,
@@ -11,6 +9,6 @@ export function redirectSystemPath({
   path: string;
   initial: boolean;
 }): string | null {
-  if (!path.startsWith(PAYMENT_RETURN_URL)) return path;
+  if (!path.startsWith('cocuyo:')) return path;
   return initial ? '/' : null;
 }

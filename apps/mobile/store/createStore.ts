@@ -16,6 +16,7 @@ import { connectivitySlice } from './connectivitySlice';
 import { doorSlice } from './doorSlice';
 import { persistInstallationState, restoreInstallationState } from './installationState';
 import { persistOfflineQueries } from './offlineQueries';
+import { pendingLinkSlice } from './pendingLinkSlice';
 import { preferencesSlice } from './preferencesSlice';
 import { sessionEnded, sessionSlice } from './sessionSlice';
 import { clearSessionData } from './sessionThunks';
@@ -28,6 +29,7 @@ const rootReducer = combineSlices(
   clockSlice,
   connectivitySlice,
   doorSlice,
+  pendingLinkSlice,
   preferencesSlice,
   sessionSlice,
 );

@@ -6,6 +6,7 @@ import {
 } from './fakes/memoryStores';
 import { createTestCamera } from './fakes/testCamera';
 import { createTestIdentityProvider } from './fakes/testIdentityProvider';
+import { createTestLinks } from './fakes/testLinks';
 
 export const testCrypto = {
   createUuid: randomUUID,
@@ -50,6 +51,7 @@ export function createTestServices({ network, clock }) {
       google: createTestIdentityProvider('Continue with Google'),
     },
     keyValueStore: createMemoryKeyValueStore(),
+    links: createTestLinks(),
     localization: { languageCode: 'en' },
     network,
     secureStore: createMemorySecureStore(),

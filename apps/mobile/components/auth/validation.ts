@@ -1,9 +1,11 @@
 import {
+  EMAIL_CODE_LENGTH,
   type IdType,
   MAX_NAME_LENGTH,
   MAX_PASSWORD_LENGTH,
   MIN_PASSWORD_LENGTH,
   parseEmail,
+  parseEmailCode,
   parseIdNumber,
   parsePhone,
 } from '@cocuyo/core';
@@ -11,7 +13,14 @@ import { boolean, type Schema, string } from 'yup';
 import type { Translator } from '../../locales';
 
 type AccountField =
-  'name' | 'email' | 'currentPassword' | 'newPassword' | 'phone' | 'idNumber' | 'acceptedTerms';
+  | 'name'
+  | 'email'
+  | 'currentPassword'
+  | 'newPassword'
+  | 'phone'
+  | 'idNumber'
+  | 'acceptedTerms'
+  | 'code';
 
 /** Returns a Yup rule for each account field. `idNumber` reads the form's `idType`. */
 export function createAccountRules(t: Translator['t']): Record<AccountField, Schema> {
@@ -43,6 +52,11 @@ export function createAccountRules(t: Translator['t']): Record<AccountField, Sch
       'idNumber',
       t('auth.validation.idNumber'),
       (text = '', { parent }) => parseIdNumber(parent.idType as IdType, text) !== null,
+    ),
+    code: string().test(
+      'code',
+      t('auth.validation.code', { length: EMAIL_CODE_LENGTH }),
+      (text = '') => parseEmailCode(text) !== null,
     ),
     acceptedTerms: boolean().isTrue(t('auth.validation.terms')),
   };

@@ -1,14 +1,14 @@
 import { Stack } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useCurrentUser, useIsStaff } from '../../hooks';
-import { useDeferredLink } from './useDeferredLink';
+import { usePendingLink } from './usePendingLink';
 
 /** Decides which routes exist for the current user. Render it once the session is restored. */
 export function RootStack(): ReactNode {
   const user = useCurrentUser();
   const isStaff = useIsStaff();
   const isProfileComplete = Boolean(user?.profileComplete);
-  useDeferredLink();
+  usePendingLink();
 
   return (
     <Stack screenOptions={{ headerShown: false }}>

@@ -3,6 +3,7 @@ import { useAppStore, useCurrentUser, useServices } from '../../hooks';
 import { monitorBackgroundTime } from '../../store/appLockThunks';
 import { useGetCurrentUserQuery } from '../../store/authApi';
 import { subscribeToOfflineQueries } from '../../store/offlineQueries';
+import { linkReceived } from '../../store/pendingLinkSlice';
 import { restoreSession } from '../../store/sessionThunks';
 import { monitorConnectivity, registerSyncTriggers } from '../../store/syncTriggers';
 import { useDoorSync } from '../door/useDoorSync';
@@ -10,7 +11,7 @@ import { useLanguageSync } from '../account/useLanguageSync';
 
 /** Restores the session at launch, and keeps the user and the offline data in sync. */
 export function useAppLifecycle(): void {
-  const { network } = useServices();
+  const { links, network } = useServices();
   const store = useAppStore();
   const userId = useCurrentUser()?.id;
 
@@ -18,6 +19,7 @@ export function useAppLifecycle(): void {
     if (store.getState().session.status === 'restoring') void store.dispatch(restoreSession());
   }, [store]);
   useEffect(() => store.dispatch(monitorBackgroundTime()), [store]);
+  useEffect(() => links.subscribe((url) => store.dispatch(linkReceived(url))), [store, links]);
   useEffect(() => registerSyncTriggers(store), [store]);
   useEffect(() => monitorConnectivity(store, network), [store, network]);
   useEffect(

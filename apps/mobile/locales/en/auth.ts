@@ -55,6 +55,7 @@ export const auth = {
     name: 'Enter your name',
     email: 'Enter an email like name@example.com',
     password: 'Enter your password',
+    code: 'Enter the %{length} digits of the code',
     minLength: 'Use at least %{length} characters',
     maxLength: 'Use at most %{length} characters',
     phone: 'Enter a phone number like 300 123 4567',

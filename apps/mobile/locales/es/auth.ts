@@ -59,6 +59,7 @@ export const auth: Translation<typeof en.auth> = {
     name: 'Escribe tu nombre',
     email: 'Escribe un correo como nombre@ejemplo.com',
     password: 'Escribe tu contraseña',
+    code: 'Escribe los %{length} dígitos del código',
     minLength: 'Usa al menos %{length} caracteres',
     maxLength: 'Usa máximo %{length} caracteres',
     phone: 'Escribe un celular como 300 123 4567',

@@ -10,6 +10,7 @@ import { googleSignIn } from './googleSignIn';
 import { encryptedStore } from './encryptedStore';
 import { haptics } from './haptics';
 import { keyValueStore } from './keyValueStore';
+import { links } from './links';
 import { localization } from './localization';
 import { network } from './network';
 import { secureStore } from './secureStore';
@@ -25,6 +26,7 @@ const DEVICE_ADAPTERS = {
   haptics,
   identityProviders: { apple: appleSignIn, google: googleSignIn },
   keyValueStore,
+  links,
   localization,
   network,
   secureStore,
