@@ -24,6 +24,13 @@ export async function fillField(label, text) {
   fireEvent.changeText(await screen.findByLabelText(label), text);
 }
 
+/** Submits the sign-in screen. The default password is that of the `signUpTestUser` fixture. */
+export async function signInWithPassword(email, password = 'correct horse') {
+  await fillField('Email', email);
+  await fillField('Password', password);
+  await pressButton('Sign in');
+}
+
 /** The native switch has its state in `value` on iOS and in `on` on Android. */
 export async function toggleSwitch(label) {
   const control = await screen.findByLabelText(label);
