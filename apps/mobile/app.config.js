@@ -78,6 +78,16 @@ module.exports = {
       },
     ],
     [
+      'expo-location',
+      {
+        locationWhenInUsePermission: 'Cocuyo uses your location to show the venues near you.',
+        locationAlwaysPermission: false,
+        locationAlwaysAndWhenInUsePermission: false,
+        motionUsagePermission: false,
+      },
+    ],
+    ['react-native-maps', { androidGoogleMapsApiKey: process.env.GOOGLE_MAPS_ANDROID_API_KEY }],
+    [
       'expo-splash-screen',
       {
         image: resolveImage('splash-icon.png'),
@@ -88,6 +98,7 @@ module.exports = {
   ],
   extra: {
     apiBaseUrl: process.env.API_BASE_URL,
+    hasGoogleMapsKey: Boolean(process.env.GOOGLE_MAPS_ANDROID_API_KEY),
     googleSignIn: { webClientId: GOOGLE_WEB_CLIENT_ID, iosClientId: GOOGLE_IOS_CLIENT_ID },
   },
 };

@@ -7,7 +7,10 @@ import { createFakeIdentityProviders } from '../mobile/fakeIdentityProviders';
 import { fakeBiometrics } from './fakes/fakeBiometrics';
 import { fakeBrowser } from './fakes/fakeBrowser';
 import { fakeCamera } from './fakes/fakeCamera';
+import { fakeDateTimePicker } from './fakes/fakeDateTimePicker';
 import { fakeDisplay } from './fakes/fakeDisplay';
+import { fakeLocation } from './fakes/fakeLocation';
+import { fakeMaps } from './fakes/fakeMaps';
 import { fakeNetwork } from './fakes/fakeNetwork';
 import { fakeEncryptedStore, fakeKeyValueStore, fakeSecureStore } from './fakes/fakeStores';
 
@@ -26,6 +29,7 @@ export const previewServices: Services = {
   camera: fakeCamera,
   clock,
   crypto,
+  dateTimePicker: fakeDateTimePicker,
   display: fakeDisplay,
   encryptedStore: fakeEncryptedStore,
   haptics: { playResult: () => undefined, playSelection: () => undefined },
@@ -33,6 +37,8 @@ export const previewServices: Services = {
   keyValueStore: fakeKeyValueStore,
   links: { subscribe: () => () => undefined },
   localization,
+  location: fakeLocation,
+  maps: fakeMaps,
   network: fakeNetwork,
   secureStore: fakeSecureStore,
 };

@@ -25,6 +25,7 @@ export * from './inputs/EmailField';
 export * from './inputs/FieldError';
 export * from './inputs/Form';
 export * from './inputs/PasswordField';
+export * from './inputs/SearchField';
 export * from './inputs/SelectField';
 export * from './inputs/Stepper';
 export * from './inputs/TextField';

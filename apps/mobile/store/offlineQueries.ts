@@ -1,6 +1,7 @@
 import { api } from './api';
 import type { AppStore, AppThunk, RootState } from './createStore';
 import { observeState } from './observeState';
+import { reservationsApi } from './reservationsApi';
 import { ticketsApi } from './ticketsApi';
 import { walletApi } from './walletApi';
 
@@ -9,6 +10,7 @@ import { walletApi } from './walletApi';
  * restored at launch, and refetched at launch, on foreground and on reconnect.
  */
 const OFFLINE_QUERIES: OfflineQuery[] = [
+  reservationsApi.endpoints.getUpcomingReservations,
   ticketsApi.endpoints.getUpcomingTickets,
   ticketsApi.endpoints.getPastTickets,
   walletApi.endpoints.getWallet,

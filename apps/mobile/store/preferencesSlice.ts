@@ -1,4 +1,4 @@
-import type { Language } from '@cocuyo/core';
+import type { GeocodeResult, Language } from '@cocuyo/core';
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import type { ColorScheme } from '../constants/theme';
 import { sessionEnded, sessionStarted } from './sessionSlice';
@@ -8,6 +8,8 @@ export interface Preferences {
   language: Language | 'system';
   theme: ColorScheme | 'system';
   hasCompletedOnboarding: boolean;
+  /** The city or neighbourhood in which to look for venues; `null` is everywhere. */
+  area: GeocodeResult | null;
   isLockEnabled: boolean;
   hasDeclinedLock: boolean;
 }
@@ -16,6 +18,7 @@ const initialState: Preferences = {
   language: 'system',
   theme: 'system',
   hasCompletedOnboarding: false,
+  area: null,
   isLockEnabled: false,
   hasDeclinedLock: false,
 };

@@ -1,12 +1,17 @@
-import type { Page, Venue, VenueEvent } from '@cocuyo/core';
+import type { ListedVenue, Page, PageQuery, Venue, VenueEvent, VenueListQuery } from '@cocuyo/core';
 import { api } from './api';
 import { type Cursor, CURSOR_PAGINATION, fetchAllPages } from './pagination';
 
+export type VenueFilter = Omit<VenueListQuery, keyof PageQuery>;
+
 export const venuesApi = api.injectEndpoints({
   endpoints: (build) => ({
-    getVenues: build.infiniteQuery<Page<Venue>, void, Cursor>({
+    getVenues: build.infiniteQuery<Page<ListedVenue>, VenueFilter, Cursor>({
       infiniteQueryOptions: CURSOR_PAGINATION,
-      query: ({ pageParam }) => ({ url: '/venues', params: { cursor: pageParam } }),
+      query: ({ queryArg, pageParam }) => ({
+        url: '/venues',
+        params: { ...queryArg, cursor: pageParam },
+      }),
     }),
     getVenue: build.query<Venue, string>({
       query: (venueId) => ({ url: `/venues/${venueId}` }),

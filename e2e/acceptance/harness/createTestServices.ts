@@ -5,6 +5,11 @@ import {
   createMemorySecureStore,
 } from './fakes/memoryStores';
 import { createTestCamera } from './fakes/testCamera';
+import {
+  createTestLocation,
+  createTestMaps,
+  testDateTimePicker,
+} from './fakes/testExploreServices';
 import { createTestIdentityProvider } from './fakes/testIdentityProvider';
 import { createTestLinks } from './fakes/testLinks';
 
@@ -43,6 +48,7 @@ export function createTestServices({ network, clock }) {
     camera: createTestCamera(),
     clock,
     crypto: testCrypto,
+    dateTimePicker: testDateTimePicker,
     display: createTestDisplay(),
     encryptedStore: createMemoryEncryptedStore(),
     haptics: { playResult: jest.fn(), playSelection: jest.fn() },
@@ -53,6 +59,8 @@ export function createTestServices({ network, clock }) {
     keyValueStore: createMemoryKeyValueStore(),
     links: createTestLinks(),
     localization: { languageCode: 'en' },
+    location: createTestLocation(),
+    maps: createTestMaps(),
     network,
     secureStore: createMemorySecureStore(),
   };

@@ -9,6 +9,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from '../../hooks';
 import { capitalizeText } from '../../locales';
 import { Panel, Section, SummaryRow } from '../ui';
+import { formatShifts } from './venueFormatting';
 
 const DAYS_FROM_MONDAY = [1, 2, 3, 4, 5, 6, 0];
 const REFERENCE_SUNDAY_MS = parseBogotaDateTime('2023-01-01', '12:00').getTime();
@@ -23,16 +24,15 @@ export function OpeningHoursSection({ hours }: { hours: OpeningHours[] }): React
   const { t, language } = useTranslation();
   if (hours.length === 0) return null;
 
-  function formatShifts(day: number): string {
-    const shifts = hours.filter((shift) => shift.day === day);
-    return shifts.map(({ open, close }) => `${open} – ${close}`).join('\n') || t('venues.closed');
-  }
-
   return (
     <Section title={t('venues.hours')}>
       <Panel>
         {DAYS_FROM_MONDAY.map((day) => (
-          <SummaryRow key={day} label={formatWeekday(day, language)} value={formatShifts(day)} />
+          <SummaryRow
+            key={day}
+            label={formatWeekday(day, language)}
+            value={formatShifts(hours, day).join('\n') || t('venues.closed')}
+          />
         ))}
       </Panel>
     </Section>

@@ -1,4 +1,4 @@
-import type { Venue } from '@cocuyo/core';
+import type { Coordinates, ListedVenue } from '@cocuyo/core';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
@@ -6,10 +6,17 @@ import { getVenueGradient } from '../../constants/gradients';
 import { SPACING } from '../../constants/theme';
 import { useTranslation } from '../../hooks';
 import { Badge, Fill, Photo, Row, Surface, Text, Touchable } from '../ui';
-import { formatVenueArea, VENUE_CATEGORY_ICONS } from './venueFormatting';
+import { OpenStatusText } from './OpenStatusText';
+import { TonightEvent } from './TonightEvent';
+import { formatDistance, formatVenueArea, joinDetails } from './venueFormatting';
 
-export function VenueCard({ venue }: { venue: Venue }): ReactNode {
-  const { t } = useTranslation();
+interface VenueCardProps {
+  venue: ListedVenue;
+  origin: Coordinates | undefined;
+}
+
+export function VenueCard({ venue, origin }: VenueCardProps): ReactNode {
+  const { t, language } = useTranslation();
   return (
     <Touchable onPress={() => router.navigate(`/venues/${venue.id}`)}>
       <Surface>
@@ -19,25 +26,29 @@ export function VenueCard({ venue }: { venue: Venue }): ReactNode {
           style={styles.photo}
         />
         <Row style={styles.details}>
-          <Fill>
+          <Fill style={styles.text}>
             <Text variant="heading" numberOfLines={2}>
               {venue.name}
             </Text>
             <Text variant="secondary" color="secondaryText">
-              {formatVenueArea(venue)}
+              {joinDetails([t(`venues.categories.${venue.category}`), formatVenueArea(venue)])}
             </Text>
+            <OpenStatusText hours={venue.hours} />
           </Fill>
-          <Badge
-            icon={VENUE_CATEGORY_ICONS[venue.category]}
-            label={t(`venues.categories.${venue.category}`)}
-          />
+          {origin && <Badge icon="near-me" label={formatDistance(origin, venue, language)} />}
         </Row>
+        <TonightEvent event={venue.tonightEvent} />
       </Surface>
     </Touchable>
   );
 }
 
 const styles = StyleSheet.create({
-  photo: { aspectRatio: 2.1 },
-  details: { paddingHorizontal: SPACING.panelHorizontal, paddingVertical: SPACING.medium },
+  photo: { aspectRatio: 2.4 },
+  details: {
+    alignItems: 'flex-start',
+    paddingHorizontal: SPACING.gutter,
+    paddingVertical: SPACING.medium,
+  },
+  text: { gap: 2 },
 });

@@ -17,6 +17,8 @@ import {
 } from '../ui';
 import { EventCard } from './EventCard';
 import { OpeningHoursSection } from './OpeningHoursSection';
+import { OpenStatusText } from './OpenStatusText';
+import { VenueActions } from './VenueActions';
 import { formatVenueArea } from './venueFormatting';
 import { VenuePhotos } from './VenuePhotos';
 
@@ -41,8 +43,10 @@ export function VenueScreen(): ReactNode {
               variant="label"
               color="accent"
             >{`${t(`venues.categories.${venue.category}`)} · ${formatVenueArea(venue)}`}</Text>
+            <OpenStatusText hours={venue.hours} />
             {venue.description ? <Text>{venue.description}</Text> : null}
           </Column>
+          <VenueActions venue={venue} />
           <Group>
             <ListRow
               icon="map-marker-outline"

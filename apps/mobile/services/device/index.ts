@@ -5,6 +5,7 @@ import { browser } from './browser';
 import { camera } from './camera';
 import { clock } from './clock';
 import { crypto } from './crypto';
+import { dateTimePicker } from './dateTimePicker';
 import { display } from './display';
 import { googleSignIn } from './googleSignIn';
 import { encryptedStore } from './encryptedStore';
@@ -12,6 +13,8 @@ import { haptics } from './haptics';
 import { keyValueStore } from './keyValueStore';
 import { links } from './links';
 import { localization } from './localization';
+import { location } from './location';
+import { maps } from './maps';
 import { network } from './network';
 import { secureStore } from './secureStore';
 
@@ -21,6 +24,7 @@ const DEVICE_ADAPTERS = {
   camera,
   clock,
   crypto,
+  dateTimePicker,
   display,
   encryptedStore,
   haptics,
@@ -28,6 +32,8 @@ const DEVICE_ADAPTERS = {
   keyValueStore,
   links,
   localization,
+  location,
+  maps,
   network,
   secureStore,
 };

@@ -13,7 +13,7 @@ const COORDINATE_PAIR_ISSUE = { path: ['lat'], message: 'lat and lng must be giv
 
 export const venueListQuerySchema = pageQuerySchema
   .extend({
-    name: createTextSchema(80).optional().describe('Any part of the name'),
+    name: createTextSchema(MAX_SEARCH_TEXT_LENGTH).optional().describe('Any part of the name'),
     category: z.enum(VENUE_CATEGORIES).optional(),
     city: createTextSchema(80).optional(),
     neighborhood: createTextSchema(80).optional(),

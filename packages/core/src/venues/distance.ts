@@ -4,6 +4,7 @@ export interface Coordinates {
 }
 
 export const NEARBY_RADIUS_METERS = 3_000;
+export const SAME_CITY_RADIUS_METERS = 40_000;
 
 // The mean radius. The server's SQL function to_earth_position uses the same value.
 const EARTH_RADIUS_METERS = 6_371_000;

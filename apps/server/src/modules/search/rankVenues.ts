@@ -4,6 +4,7 @@ import {
   getMinuteOfWeek,
   HOUR_MS,
   MINUTE_MS,
+  SAME_CITY_RADIUS_METERS,
   VENUE_CATEGORIES,
 } from '@cocuyo/core';
 import { and, desc, eq, inArray, or, type SQL, sql } from 'drizzle-orm';
@@ -19,7 +20,6 @@ export const MAX_RESULT_COUNT = 10;
 
 /** The night is the last twelve hours of the business date: 18:00 to 06:00. */
 const NIGHT_DURATION_MS = 12 * HOUR_MS;
-const SAME_CITY_RADIUS_METERS = 40_000;
 
 // A keyword that matches a tag scores 1.
 const SAME_CITY_SCORE = 0.4;

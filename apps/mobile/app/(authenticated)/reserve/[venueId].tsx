@@ -1,0 +1,1 @@
+export { ReserveScreen as default } from '../../../components/reservations/ReserveScreen';

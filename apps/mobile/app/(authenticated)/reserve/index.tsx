@@ -1,0 +1,1 @@
+export { ReservableVenuesScreen as default } from '../../../components/reservations/ReservableVenuesScreen';

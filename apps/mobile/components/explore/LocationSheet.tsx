@@ -1,0 +1,39 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from '../../hooks';
+import { EmptyState, PermissionPrimer, Sheet, type SheetProps } from '../ui';
+import { useLocation } from './useLocation';
+
+/** Asks for what is missing to locate the guest. It hides once they are located or they refuse. */
+export function LocationSheet({ isOpen, onClose }: Omit<SheetProps, 'title'>): ReactNode {
+  const { t } = useTranslation();
+  const { permission, coordinates, isLocating, refreshPosition } = useLocation();
+
+  async function requestPermission(): Promise<void> {
+    await permission.requestPermission();
+    onClose();
+  }
+
+  return (
+    <Sheet
+      isOpen={isOpen && !coordinates && !isLocating}
+      onClose={onClose}
+      title={t('explore.location.title')}
+    >
+      {permission.status === 'granted' ? (
+        <EmptyState
+          icon="crosshairs-question"
+          title={t('explore.location.unavailableTitle')}
+          message={t('explore.location.unavailableMessage')}
+          action={{ label: t('common.retry'), onPress: refreshPosition }}
+        />
+      ) : (
+        <PermissionPrimer
+          permission={{ ...permission, requestPermission }}
+          icon="near-me"
+          title={t('explore.location.primerTitle')}
+          reason={t('explore.location.reason')}
+        />
+      )}
+    </Sheet>
+  );
+}

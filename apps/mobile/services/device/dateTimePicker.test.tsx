@@ -1,0 +1,31 @@
+import NativePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
+import { render } from '@testing-library/react-native';
+import { Platform } from 'react-native';
+import { dateTimePicker } from './dateTimePicker';
+
+jest.mock('@react-native-community/datetimepicker', () => ({
+  __esModule: true,
+  default: jest.fn(),
+  DateTimePickerAndroid: { open: jest.fn(), dismiss: jest.fn() },
+}));
+
+/** Returns the options that the native picker received. */
+function renderPicker(onChange = jest.fn()) {
+  const props = { mode: 'time', value: new Date(0), onChange, onClose: jest.fn() };
+  render(<dateTimePicker.Picker {...props} />);
+  const nativeFunction = Platform.OS === 'android' ? DateTimePickerAndroid.open : NativePicker;
+  return jest.mocked(nativeFunction).mock.lastCall[0];
+}
+
+it("opens in Bogotá's time zone", () => {
+  expect(renderPicker().timeZoneName).toBe('America/Bogota');
+});
+
+it('reports the selected instant', () => {
+  const onChange = jest.fn();
+  const selectedValue = new Date('2030-01-11T22:00:00-05:00');
+
+  renderPicker(onChange).onValueChange({}, selectedValue);
+
+  expect(onChange).toHaveBeenCalledWith(selectedValue);
+});
