@@ -1,4 +1,5 @@
 const path = require('node:path');
+const withNotificationIcon = require('./plugins/withNotificationIcon');
 
 const BACKGROUND_COLOR = '#121212';
 
@@ -48,9 +49,11 @@ module.exports = {
       monochromeImage: resolveImage('adaptive-icon-monochrome.png'),
       backgroundColor: BACKGROUND_COLOR,
     },
+    permissions: ['android.permission.POST_NOTIFICATIONS'],
     blockedPermissions: [
       'android.permission.READ_EXTERNAL_STORAGE',
       'android.permission.RECORD_AUDIO',
+      'android.permission.SCHEDULE_EXACT_ALARM',
       'android.permission.SYSTEM_ALERT_WINDOW',
       'android.permission.WRITE_EXTERNAL_STORAGE',
       'android.permission.WRITE_SETTINGS',
@@ -59,6 +62,8 @@ module.exports = {
   plugins: [
     ['expo-router', { sitemap: false }],
     ['expo-build-properties', { android: { extraMavenRepos: [NOTIFEE_MAVEN_REPOSITORY] } }],
+    'expo-background-task',
+    [withNotificationIcon, { image: resolveImage('notification-icon.png') }],
     ['expo-localization', { supportedLocales: ['es', 'en'] }],
     'expo-apple-authentication',
     ...createGoogleSignInPlugins(),

@@ -2,7 +2,9 @@ import { createApp } from '@cocuyo/mobile/createApp';
 import { createDeviceServices, getConfiguredApiBaseUrl } from '@cocuyo/mobile/services/device';
 import { registerRootComponent } from 'expo';
 import Constants from 'expo-constants';
+import { registerDevMenuItems } from 'expo-dev-client';
 import { createFakeIdentityProviders } from './fakeIdentityProviders';
+import { FakePushService } from './FakePushService';
 
 const DEV_API_PORT = 3000;
 

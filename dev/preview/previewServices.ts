@@ -12,6 +12,8 @@ import { fakeDisplay } from './fakes/fakeDisplay';
 import { fakeLocation } from './fakes/fakeLocation';
 import { fakeMaps } from './fakes/fakeMaps';
 import { fakeNetwork } from './fakes/fakeNetwork';
+import { fakeNotifier, fakePush } from './fakes/fakeNotifications';
+import { fakeShare } from './fakes/fakeShare';
 import { fakeEncryptedStore, fakeKeyValueStore, fakeSecureStore } from './fakes/fakeStores';
 
 const DEFAULT_API_BASE_URL = `http://${location.hostname}:3000`;
@@ -40,5 +42,8 @@ export const previewServices: Services = {
   location: fakeLocation,
   maps: fakeMaps,
   network: fakeNetwork,
+  notifier: fakeNotifier,
+  push: fakePush,
   secureStore: fakeSecureStore,
+  share: fakeShare,
 };

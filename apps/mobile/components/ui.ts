@@ -1,5 +1,6 @@
 // The base components. Feature directories import them from here.
 export * from './buttons/Button';
+export * from './buttons/ButtonRow';
 export * from './buttons/Chip';
 export * from './buttons/IconButton';
 export * from './buttons/SegmentedControl';

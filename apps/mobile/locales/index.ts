@@ -1,10 +1,12 @@
 import {
+  DEFAULT_LANGUAGE,
   type ErrorResponse,
   formatBogotaDateTime,
   formatCop,
   formatInteger,
   type Instant,
   type Language,
+  LANGUAGES,
 } from '@cocuyo/core';
 import { I18n } from 'i18n-js';
 import { isRequestError } from '../services/api/requestError';
@@ -70,3 +72,11 @@ export const TRANSLATORS: Record<Language, Translator> = {
   en: createTranslator('en'),
   es: createTranslator('es'),
 };
+
+export function getTranslator(
+  preference: Language | 'system',
+  deviceLanguageCode: string | null,
+): Translator {
+  const languageCode = preference === 'system' ? deviceLanguageCode : preference;
+  return TRANSLATORS[LANGUAGES.find((language) => language === languageCode) ?? DEFAULT_LANGUAGE];
+}

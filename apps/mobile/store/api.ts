@@ -6,7 +6,17 @@ import { connectivityChanged } from './connectivitySlice';
 import { sessionEnded, type SessionState } from './sessionSlice';
 import type { StoreDependencies } from './storeDependencies';
 
-const TAG_TYPES = ['Events', 'PendingOrders', 'Reservations', 'Tickets', 'User', 'Wallet'] as const;
+const TAG_TYPES = [
+  'Events',
+  'Gifts',
+  'Notifications',
+  'PendingOrders',
+  'Reservations',
+  'Tickets',
+  'User',
+  'Vouchers',
+  'Wallet',
+] as const;
 type Tag = (typeof TAG_TYPES)[number];
 
 /** What to refetch when a purchase or another card order is created or settles. */

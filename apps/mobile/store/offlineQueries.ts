@@ -1,5 +1,6 @@
 import { api } from './api';
 import type { AppStore, AppThunk, RootState } from './createStore';
+import { notificationsApi } from './notificationsApi';
 import { observeState } from './observeState';
 import { reservationsApi } from './reservationsApi';
 import { ticketsApi } from './ticketsApi';
@@ -11,6 +12,7 @@ import { walletApi } from './walletApi';
  */
 const OFFLINE_QUERIES: OfflineQuery[] = [
   reservationsApi.endpoints.getUpcomingReservations,
+  notificationsApi.endpoints.getNotifications,
   ticketsApi.endpoints.getUpcomingTickets,
   ticketsApi.endpoints.getPastTickets,
   walletApi.endpoints.getWallet,
@@ -24,14 +26,20 @@ interface OfflineQuery {
 
 type QueryEntries = Parameters<typeof api.util.upsertQueryEntries>[0];
 
+/** Loads the stored result of each offline query that has none in memory. */
 export function restoreOfflineQueries(userId: string): AppThunk {
-  return (dispatch, _getState, { storage }) => {
+  return (dispatch, getState, { storage }) => {
     const cache = storage.getUserCache(userId);
-    const entries = OFFLINE_QUERIES.map(({ name }) => ({
-      endpointName: name,
-      arg: undefined,
-      value: cache.read(name),
-    })).filter(({ value }) => value !== undefined);
+    const missingQueries = OFFLINE_QUERIES.filter(
+      (query) => query.select(undefined)(getState()).data === undefined,
+    );
+    const entries = missingQueries
+      .map(({ name }) => ({
+        endpointName: name,
+        arg: undefined,
+        value: cache.read(name),
+      }))
+      .filter(({ value }) => value !== undefined);
     // The type of `api` does not include the endpoints that features inject.
     dispatch(api.util.upsertQueryEntries(entries as QueryEntries));
   };
@@ -39,7 +47,11 @@ export function restoreOfflineQueries(userId: string): AppThunk {
 
 /** Fetches the offline queries and keeps them subscribed until the returned function is called. */
 export function subscribeToOfflineQueries(): AppThunk<() => void> {
-  return (dispatch) => {
+  return (dispatch, getState) => {
+    // The store outlives the screens in a background task, and drops results that have no subscriber.
+    const { user } = getState().session;
+    if (user) dispatch(restoreOfflineQueries(user.id));
+
     const subscriptions = OFFLINE_QUERIES.map((query) =>
       dispatch(query.initiate(undefined, { forceRefetch: true })),
     );

@@ -4,6 +4,7 @@ import axios from 'axios';
 import { getMockContext } from 'expo-router/testing-library';
 import { AppState } from 'react-native';
 import { AppRoot } from '../../../apps/mobile/AppRoot';
+import { startNotifications } from '../../../apps/mobile/notifications/startNotifications';
 import { createAppStorage } from '../../../apps/mobile/services/storage';
 import { api } from '../../../apps/mobile/store/api';
 import { createStore } from '../../../apps/mobile/store/createStore';
@@ -22,6 +23,7 @@ export class TestPhone {
 
   private appStateListeners = new Set();
   private renderResult;
+  private stopNotifications;
   private store;
 
   async start(server) {
@@ -37,15 +39,26 @@ export class TestPhone {
     await this.network.stop();
   }
 
+  /** Starts the app without rendering it, as the system does for a background task. */
+  launchInBackground() {
+    this.closeApp();
+    AppState.currentState = 'background';
+    this.store = createStore(this.services);
+    this.stopNotifications = startNotifications(this.store, this.services);
+  }
+
   /** Cold-starts the app at `url`, closing it first if it is running. */
   async launchApp(url = '/') {
-    this.closeApp();
+    this.launchInBackground();
+    await this.renderApp(url);
+  }
+
+  async renderApp(url = '/') {
     AppState.currentState = 'active';
     jest.mocked(AppState.addEventListener).mockImplementation((_type, listener) => {
       this.appStateListeners.add(listener);
       return { remove: () => this.appStateListeners.delete(listener) };
     });
-    this.store = createStore(this.services);
     this.renderResult = render(
       <AppRoot services={this.services} store={this.store} routes={routes} initialUrl={url} />,
     );
@@ -66,6 +79,7 @@ export class TestPhone {
   closeApp() {
     this.renderResult?.unmount();
     this.renderResult = undefined;
+    this.stopNotifications?.();
     // Cancels the running queries and the cache timers, as the end of a process would.
     this.store?.dispatch(api.util.resetApiState());
   }

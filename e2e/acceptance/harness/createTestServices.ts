@@ -1,4 +1,5 @@
 import { createHash, randomUUID } from 'node:crypto';
+import { FakePushService } from '../../../dev/mobile/FakePushService';
 import {
   createMemoryEncryptedStore,
   createMemoryKeyValueStore,
@@ -12,6 +13,7 @@ import {
 } from './fakes/testExploreServices';
 import { createTestIdentityProvider } from './fakes/testIdentityProvider';
 import { createTestLinks } from './fakes/testLinks';
+import { createTestNotifier } from './fakes/testNotifier';
 
 export const testCrypto = {
   createUuid: randomUUID,
@@ -62,6 +64,9 @@ export function createTestServices({ network, clock }) {
     location: createTestLocation(),
     maps: createTestMaps(),
     network,
+    notifier: createTestNotifier(),
+    push: new FakePushService(),
     secureStore: createMemorySecureStore(),
+    share: { shareText: jest.fn().mockResolvedValue(undefined) },
   };
 }

@@ -8,6 +8,7 @@ import { SPACING } from '../../constants/theme';
 import { useAppDispatch, useAppSelector, useTranslation } from '../../hooks';
 import { useSignInMutation } from '../../store/authApi';
 import { startSession } from '../../store/sessionThunks';
+import { GiftLinkNotice } from '../gifts/GiftLinkNotice';
 import {
   Button,
   Column,
@@ -52,6 +53,7 @@ export function SignInScreen(): ReactNode {
             </Text>
             <Text color="secondaryText">{t('auth.signInSubtitle')}</Text>
           </Column>
+          <GiftLinkNotice />
           {hasSessionExpired && <Notice tone="accent" message={t('auth.sessionExpired')} />}
           <Column gap="cardGap">
             <ProviderButtons />

@@ -1,9 +1,10 @@
-import type { IdType } from '@cocuyo/core';
+import { formatClaimCode, type IdType, parseClaimCode } from '@cocuyo/core';
 import type { ReactNode } from 'react';
 import { object } from 'yup';
-import { useAppDispatch, useTranslation } from '../../hooks';
+import { useAppDispatch, useAppSelector, useTranslation } from '../../hooks';
 import { useSignUpMutation } from '../../store/authApi';
 import { startSession } from '../../store/sessionThunks';
+import { ClaimCodeField, createClaimCodeRule } from '../gifts/ClaimCodeField';
 import {
   DetailHeader,
   EmailField,
@@ -26,23 +27,43 @@ const INITIAL_VALUES = {
   phone: '',
   idType: 'CC' as IdType,
   idNumber: '',
+  giftClaimCode: '',
   acceptedTerms: false,
 };
 
 export function SignUpScreen(): ReactNode {
   const { t, language } = useTranslation();
   const dispatch = useAppDispatch();
+  const linkCode = useAppSelector((state) => state.giftLink.claimCode);
+  const initialValues = {
+    ...INITIAL_VALUES,
+    giftClaimCode: linkCode ? formatClaimCode(linkCode) : '',
+  };
   const [signUp] = useSignUpMutation();
   const { name, email, newPassword, phone, idNumber, acceptedTerms } = createAccountRules(t);
-  const schema = object({ name, email, password: newPassword, phone, idNumber, acceptedTerms });
+  const schema = object({
+    name,
+    email,
+    password: newPassword,
+    phone,
+    idNumber,
+    giftClaimCode: createClaimCodeRule(t),
+    acceptedTerms,
+  });
 
   async function handleSubmit(values: typeof INITIAL_VALUES): Promise<void> {
-    const session = await signUp({ ...values, acceptedTerms: true, language }).unwrap();
+    const giftClaimCode = parseClaimCode(values.giftClaimCode) ?? undefined;
+    const session = await signUp({
+      ...values,
+      giftClaimCode,
+      acceptedTerms: true,
+      language,
+    }).unwrap();
     await dispatch(startSession(session));
   }
 
   return (
-    <Form initialValues={INITIAL_VALUES} validationSchema={schema} onSubmit={handleSubmit}>
+    <Form initialValues={initialValues} validationSchema={schema} onSubmit={handleSubmit}>
       <FormScreen
         header={<DetailHeader title={t('auth.signUpTitle')} />}
         footer={<SubmitButton label={t('auth.signUp')} />}
@@ -54,6 +75,9 @@ export function SignUpScreen(): ReactNode {
           <NewPasswordField name="password" label={t('auth.fields.password')} />
         </Group>
         <IdentityFields />
+        <Group>
+          <ClaimCodeField name="giftClaimCode" label={t('gifts.optionalCode')} />
+        </Group>
         <ConsentField />
       </FormScreen>
       <UnsavedChangesGuard />

@@ -1,7 +1,8 @@
 import { router, useLocalSearchParams } from 'expo-router';
-import { type ReactNode, useEffect, useState } from 'react';
+import { type ReactNode, useEffect } from 'react';
 import { useAppDispatch, useTranslation } from '../../hooks';
 import { api } from '../../store/api';
+import { SentGifts } from '../gifts/SentGifts';
 import {
   CardSkeleton,
   Column,
@@ -12,25 +13,30 @@ import {
   QueryFallback,
   ScrollScreen,
 } from '../ui';
+import { TicketActions } from './TicketActions';
 import { TicketDetails } from './TicketDetails';
 import { TicketQrPass } from './TicketQrPass';
 import { useTicketGroups } from './useTicketGroups';
+import { useTicketSelection } from './useTicketSelection';
 
 export function TicketScreen(): ReactNode {
+  const { ticketId } = useLocalSearchParams<{ ticketId: string }>();
+  // A notification can navigate to another ticket while this screen is open.
+  return <TicketPages key={ticketId} ticketId={ticketId} />;
+}
+
+function TicketPages({ ticketId }: { ticketId: string }): ReactNode {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
-  const { ticketId } = useLocalSearchParams<{ ticketId: string }>();
-  const [selectedId, setSelectedId] = useState(ticketId);
   const { upcoming, past } = useTicketGroups();
+  const { tickets, selectedTicket, selectTicket } = useTicketSelection(
+    ticketId,
+    upcoming.groups,
+    past.groups,
+  );
 
   // The ticket may have been admitted while its code was on screen.
   useEffect(() => () => void dispatch(api.util.invalidateTags(['Tickets'])), [dispatch]);
-
-  const groups = [...(upcoming.groups ?? []), ...(past.groups ?? [])];
-  const tickets =
-    groups.find((group) => group.tickets.some(({ id }) => id === selectedId))?.tickets ?? [];
-  const selectedIndex = tickets.findIndex(({ id }) => id === selectedId);
-  const selectedTicket = tickets[selectedIndex];
 
   if (!selectedTicket) {
     return (
@@ -52,10 +58,17 @@ export function TicketScreen(): ReactNode {
     );
   }
 
+  const selectedIndex = tickets.indexOf(selectedTicket);
+
+  function handleRefresh(): PromiseLike<unknown> {
+    dispatch(api.util.invalidateTags(['Gifts']));
+    return upcoming.query.refetch();
+  }
+
   return (
     <ScrollScreen
       header={<DetailHeader title={selectedTicket.event.title} />}
-      onRefresh={upcoming.query.refetch}
+      onRefresh={handleRefresh}
     >
       <Column>
         <Pager
@@ -64,7 +77,7 @@ export function TicketScreen(): ReactNode {
           items={tickets}
           getKey={({ id }) => id}
           initialIndex={selectedIndex}
-          onIndexChange={(index) => setSelectedId(tickets[index]?.id ?? selectedId)}
+          onIndexChange={(index) => selectTicket((tickets[index] ?? selectedTicket).id)}
           renderPage={(ticket, index) => (
             <TicketQrPass
               ticket={ticket}
@@ -79,6 +92,10 @@ export function TicketScreen(): ReactNode {
         />
         <PageIndicator pageCount={tickets.length} selectedIndex={selectedIndex} />
       </Column>
+      <TicketActions ticket={selectedTicket} eventTickets={tickets} />
+      <SentGifts
+        isRelevant={({ item }) => item.type === 'ticket' && item.eventId === selectedTicket.eventId}
+      />
       <TicketDetails ticket={selectedTicket} />
     </ScrollScreen>
   );

@@ -1,7 +1,17 @@
 import { router, useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
-import { useTranslation } from '../../hooks';
-import { CardSkeleton, EmptyState, LargeTitleHeader, ListScreen, SegmentedControl } from '../ui';
+import { usePermission, useServices, useTranslation } from '../../hooks';
+import { GiftsButton } from '../gifts/GiftsButton';
+import { PendingGiftsLink } from '../gifts/PendingGiftsLink';
+import { NotificationPermissionRow } from '../notifications/NotificationPermissionRow';
+import {
+  CardSkeleton,
+  Column,
+  EmptyState,
+  LargeTitleHeader,
+  ListScreen,
+  SegmentedControl,
+} from '../ui';
 import { TicketGroupPass } from './TicketGroupPass';
 import { TICKET_PERIODS, useTicketGroups } from './useTicketGroups';
 
@@ -9,6 +19,9 @@ export function TicketsScreen(): ReactNode {
   const { t } = useTranslation();
   const period = useLocalSearchParams().period === 'past' ? 'past' : 'upcoming';
   const { query, groups } = useTicketGroups()[period];
+  const permission = usePermission(useServices().notifier);
+  const canOfferReminders =
+    period === 'upcoming' && Boolean(groups?.length) && permission.status === 'undetermined';
   const periodOptions = TICKET_PERIODS.map((value) => ({
     value,
     label: t(`tickets.periods.${value}`),
@@ -16,13 +29,17 @@ export function TicketsScreen(): ReactNode {
 
   return (
     <ListScreen
-      header={<LargeTitleHeader title={t('tickets.title')} />}
+      header={<LargeTitleHeader title={t('tickets.title')} actions={<GiftsButton />} />}
       listHeader={
-        <SegmentedControl
-          options={periodOptions}
-          value={period}
-          onChange={(value) => router.setParams({ period: value })}
-        />
+        <Column gap="cardGap">
+          <SegmentedControl
+            options={periodOptions}
+            value={period}
+            onChange={(value) => router.setParams({ period: value })}
+          />
+          <PendingGiftsLink />
+          {canOfferReminders && <NotificationPermissionRow permission={permission} />}
+        </Column>
       }
       query={query}
       items={groups}

@@ -1,5 +1,7 @@
 import Constants from 'expo-constants';
+import { createPollingPushService } from '../push/pollingPushService';
 import { appleSignIn } from './appleSignIn';
+import { backgroundTask } from './backgroundTask';
 import { biometrics } from './biometrics';
 import { browser } from './browser';
 import { camera } from './camera';
@@ -16,7 +18,9 @@ import { localization } from './localization';
 import { location } from './location';
 import { maps } from './maps';
 import { network } from './network';
+import { notifier } from './notifier';
 import { secureStore } from './secureStore';
+import { share } from './share';
 
 const DEVICE_ADAPTERS = {
   biometrics,
@@ -35,7 +39,10 @@ const DEVICE_ADAPTERS = {
   location,
   maps,
   network,
+  notifier,
+  push: createPollingPushService(backgroundTask),
   secureStore,
+  share,
 };
 
 /** Everything that the app takes from its environment. */

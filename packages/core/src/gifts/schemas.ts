@@ -57,10 +57,7 @@ export const giftRequestSchema = z.object({
 export type GiftRequest = z.infer<typeof giftRequestSchema>;
 
 export const giftListQuerySchema = pageQuerySchema.extend({
-  direction: z.enum(['sent', 'received']).optional(),
   status: z.enum(GIFT_STATUSES).optional(),
-  eventId: idSchema.optional(),
-  itemId: idSchema.optional(),
 });
 export type GiftListQuery = z.infer<typeof giftListQuerySchema>;
 

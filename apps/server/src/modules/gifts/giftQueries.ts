@@ -115,17 +115,11 @@ export function toGift(gift: GiftRecord, viewerId: string, { publicUrl }: Settin
 export async function listGifts(
   { database, settings }: Dependencies,
   userId: string,
-  { direction, status, eventId, itemId, cursor, limit }: GiftListQuery,
+  { status, cursor, limit }: GiftListQuery,
 ): Promise<Page<Gift>> {
-  const directionConditions = {
-    sent: eq(gifts.fromUserId, userId),
-    received: isAddressedTo(await getUserRow(database, userId)),
-  };
   const condition = and(
-    direction ? directionConditions[direction] : or(...Object.values(directionConditions)),
+    or(eq(gifts.fromUserId, userId), isAddressedTo(await getUserRow(database, userId))),
     status && eq(gifts.status, status),
-    eventId ? eq(tickets.eventId, eventId) : undefined,
-    itemId ? eq(gifts.itemId, itemId) : undefined,
     isBeforeIdCursor(gifts.id, cursor),
   );
   const records = await findGiftRecords(database, { condition, limit: limit + 1 });

@@ -1,0 +1,1 @@
+export { GiftLinkRoute as default } from '../../components/gifts/GiftLinkRoute';

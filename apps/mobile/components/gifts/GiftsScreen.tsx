@@ -1,0 +1,52 @@
+import type { Gift } from '@cocuyo/core';
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { useCurrentUser, useTranslation } from '../../hooks';
+import { useGetGiftsInfiniteQuery } from '../../store/giftsApi';
+import { flattenPages } from '../../store/pagination';
+import { Button, CardSkeleton, DetailHeader, EmptyState, ListScreen, Notice } from '../ui';
+import { GiftCard } from './GiftCard';
+
+export function GiftsScreen(): ReactNode {
+  const { t } = useTranslation();
+  const user = useCurrentUser();
+  const query = useGetGiftsInfiniteQuery(undefined, { refetchOnMountOrArgChange: true });
+
+  const isAwaitingUser = (gift: Gift): boolean =>
+    gift.status === 'sent' && gift.fromUserId !== user?.id;
+  const gifts = flattenPages(query.data);
+  const orderedGifts = gifts && [
+    ...gifts.filter(isAwaitingUser),
+    ...gifts.filter((gift) => !isAwaitingUser(gift)),
+  ];
+
+  return (
+    <ListScreen
+      header={<DetailHeader title={t('gifts.title')} />}
+      listHeader={
+        user?.emailVerified ? undefined : (
+          <Notice icon="email-outline" message={t('gifts.unverified')} />
+        )
+      }
+      footer={
+        <Button
+          label={t('gifts.enterCode')}
+          icon="form-textbox-password"
+          variant="secondary"
+          onPress={() => router.navigate('/gifts/code')}
+        />
+      }
+      query={query}
+      items={orderedGifts}
+      renderItem={(gift) => <GiftCard gift={gift} />}
+      skeleton={<CardSkeleton />}
+      emptyState={
+        <EmptyState
+          icon="gift-outline"
+          title={t('gifts.emptyTitle')}
+          message={t('gifts.emptyMessage')}
+        />
+      }
+    />
+  );
+}
