@@ -1,8 +1,9 @@
 // Usage: npm run screenshots -- [scenario pattern] [variant pattern], while `npm run dev` is running.
-import { existsSync, readdirSync } from 'node:fs';
+import { readdirSync } from 'node:fs';
 import { createRequire } from 'node:module';
 import path from 'node:path';
-import { type Browser, chromium } from 'playwright-core';
+import type { Browser } from 'playwright-core';
+import { launchChromium } from '../launchChromium.mts';
 import { DevApi } from './DevApi.mts';
 import { type Addresses, PreviewPhone, type Variant } from './PreviewPhone.mts';
 
@@ -11,7 +12,6 @@ const VARIANTS: Variant[] = [
   { name: 'dark', language: 'en', colorScheme: 'dark', viewport: { width: 390, height: 844 } },
   { name: 'small-es', language: 'es', colorScheme: 'light', viewport: { width: 320, height: 568 } },
 ];
-const CHROMIUM_NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
 const SCENARIO_DIRECTORY = path.join(import.meta.dirname, 'scenarios');
 
 const addresses: Addresses = {
@@ -21,17 +21,6 @@ const addresses: Addresses = {
 const api = new DevApi(addresses.apiUrl);
 // The mobile workspace is CommonJS.
 const { TRANSLATORS } = createRequire(import.meta.url)('../../apps/mobile/locales');
-
-function findChromium(): string {
-  const executablePath =
-    process.env.CHROMIUM_PATH ??
-    (process.env.PATH ?? '')
-      .split(path.delimiter)
-      .flatMap((directory) => CHROMIUM_NAMES.map((name) => path.join(directory, name)))
-      .find(existsSync);
-  if (!executablePath) throw new Error('Chromium is not on PATH, and CHROMIUM_PATH is not set');
-  return executablePath;
-}
 
 async function assertReachable(url: string): Promise<void> {
   await fetch(url).catch(() => {
@@ -84,7 +73,7 @@ const scenarioNames = readdirSync(SCENARIO_DIRECTORY)
 
 await assertReachable(`${addresses.apiUrl}/health`);
 await assertReachable(`${addresses.previewUrl}/status`);
-const browser = await chromium.launch({ executablePath: findChromium() });
+const browser = await launchChromium();
 for (const scenarioName of scenarioNames) {
   for (const variant of VARIANTS.filter(({ name }) => name.match(variantPattern))) {
     await runScenario(browser, scenarioName, variant);
