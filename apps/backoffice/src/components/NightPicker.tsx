@@ -23,7 +23,7 @@ export function NightPicker({ businessDate, onChange }: NightPickerProps): React
   }
 
   return (
-    <Group gap={6} wrap="nowrap" maw={420}>
+    <Group gap={6} maw={420}>
       <ActionIcon
         variant="default"
         size={44}
@@ -36,7 +36,7 @@ export function NightPicker({ businessDate, onChange }: NightPickerProps): React
       <TextInput
         type="date"
         flex={1}
-        miw={0}
+        miw={150}
         aria-label={t('period.night')}
         value={incompleteDate ?? businessDate}
         onChange={({ target }) => changeDate(target.value)}

@@ -1,6 +1,6 @@
 import { Button, type ButtonProps } from '@mantine/core';
 import { useMutation } from '@tanstack/react-query';
-import type { ReactNode } from 'react';
+import type { MouseEvent, ReactNode } from 'react';
 import { useTranslator } from '../locales/useTranslator';
 import { showFailure, showSuccess } from './notifications';
 
@@ -22,5 +22,12 @@ export function RequestButton({
     onError: (error) => showFailure(translateError(error)),
   });
 
-  return <Button {...buttonProps} loading={mutation.isPending} onClick={() => mutation.mutate()} />;
+  function handleClick({ detail: clickCount }: MouseEvent): void {
+    // By the second click of a double click, another row's button can be under the pointer.
+    if (clickCount <= 1) {
+      mutation.mutate();
+    }
+  }
+
+  return <Button {...buttonProps} loading={mutation.isPending} onClick={handleClick} />;
 }

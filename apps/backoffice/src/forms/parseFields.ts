@@ -28,8 +28,8 @@ export function parseCoordinatesField(text: string): { lat: number; lng: number 
 
 /** Reads the value of a `datetime-local` input as Bogotá time, whatever the browser's zone. */
 export function parseDateTimeField(value: string): string {
-  const [date = '', time = ''] = value.split('T');
-  return parseBogotaDateTime(date, time).toJSON() ?? '';
+  const [, date, time] = /^(\d{4}-\d\d-\d\d)T(\d\d:\d\d)/.exec(value) ?? [];
+  return date && time ? parseBogotaDateTime(date, time).toISOString() : '';
 }
 
 export function formatDateTimeField(instant: Instant): string {

@@ -49,7 +49,8 @@ export function Shell({ user }: { user: User }): ReactNode {
           <Outlet />
         </Stack>
       </AppShell.Main>
-      <ScrollRestoration />
+      {/* Every page that is loaded by its address has the same `key`. */}
+      <ScrollRestoration getKey={({ key, pathname }) => key + pathname} />
     </AppShell>
   );
 }

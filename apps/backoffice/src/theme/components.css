@@ -1,5 +1,7 @@
 :root {
   --cocuyo-control-height: 2.75rem;
+  /* Keeps a focused field clear of the header and the save bar. */
+  scroll-padding-block: 5rem 7rem;
 }
 
 body,
@@ -42,6 +44,15 @@ body,
   border-color: var(--cocuyo-input-border);
 }
 
+.mantine-Input-input:not([data-error]):focus-within {
+  border-color: var(--mantine-color-accent-text);
+  outline: 1px solid var(--mantine-color-accent-text);
+}
+
+.mantine-Textarea-input {
+  padding-block: 0.5rem;
+}
+
 .mantine-InputWrapper-label {
   margin-bottom: 0.25rem;
 }
@@ -71,7 +82,6 @@ body,
   background-color: var(--mantine-color-default-hover);
 }
 
-.mantine-SegmentedControl-indicator,
 .mantine-Notification-root {
   background-color: var(--mantine-color-body);
 }
@@ -79,6 +89,15 @@ body,
 .mantine-SegmentedControl-label {
   padding: 0.45rem 1rem;
   color: var(--mantine-color-text);
+}
+
+.mantine-SegmentedControl-indicator,
+.mantine-SegmentedControl-label[data-active]::before {
+  background-color: var(--mantine-color-text);
+}
+
+.mantine-SegmentedControl-label[data-active] {
+  color: var(--mantine-color-body);
 }
 
 .mantine-Table-table {

@@ -108,6 +108,7 @@ export const theme = createTheme({
     InputWrapper: {
       defaultProps: { inputWrapperOrder: ['label', 'input', 'error', 'description'] },
     },
+    SegmentedControl: { defaultProps: { radius: 'xl', withItemsBorders: false } },
     Table: { defaultProps: { verticalSpacing: 'sm', horizontalSpacing: 'md', tabularNums: true } },
   },
 });

@@ -35,9 +35,8 @@ export function ReservationCard({ reservation }: { reservation: ManagedReservati
             </Text>
             <StatusBadge tone={STATUS_TONES[status]} label={t(`reservations.statuses.${status}`)} />
           </Group>
-          <Text fw={500}>
-            {guest.name} · {t('reservations.partySize', { count: partySize })}
-          </Text>
+          <Text fw={500}>{guest.name || t('common.erasedAccount')}</Text>
+          <Text>{t('reservations.partySize', { count: partySize })}</Text>
           <Text size="sm" c="dimmed">
             {note}
           </Text>

@@ -11,7 +11,10 @@ import { useTranslator } from '../../locales/useTranslator';
 export default function SalesChart({ nights }: { nights: NightlySales[] }): ReactNode {
   const { language, formatCop } = useTranslator();
   const labels = STATEMENT_LABELS[language];
-  const axisFormat = new Intl.NumberFormat(language, { notation: 'compact' });
+  const axisFormat = new Intl.NumberFormat(language, {
+    notation: 'compact',
+    maximumSignificantDigits: 3,
+  });
   const data = nights.map((night) => ({
     ...night,
     label: formatInBogota(getBusinessDateInterval(night.businessDate).start, 'EEE d MMM', language),

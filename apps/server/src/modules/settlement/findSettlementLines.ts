@@ -9,7 +9,7 @@ export interface SettlementLine extends StatementAmounts {
 }
 
 /**
- * Selects one row for each sale, item and business date up to `now`. A sale is an event, or the
+ * Selects one row for each sale and business date up to `now`. A sale is an event, or the
  * record that a transfer refers to. Its `rated_at`, which selects the commission rate, is the time
  * at which it was first owed, so a later void returns exactly the commission that was charged.
  */
@@ -20,14 +20,18 @@ function selectOwedSales(venueIds: string[], now: Date): SQL {
   return sql`
     select
       movement.venue_id,
-      movement.item,
       ${toBusinessDateSql(owedAt)} as business_date,
-      sum(movement.amount_cop) as amount_cop,
+      ${sumItem('ticket')} as tickets_cop,
+      ${sumItem('payment')} as payments_cop,
+      ${sumItem('voucher')} as vouchers_cop,
+      ${sumItem('receipt_coins')} as receipt_coins_cop,
+      ${sumItem('payout')} as payouts_cop,
       min(min(${owedAt})) over (partition by ${saleId}) as rated_at
     from (${selectVenueMovements(venueIds)}) as movement
-    left join events on events.id = movement.event_id and events.venue_id = any(${sql.param(venueIds)})
+    left join events
+      on events.id = movement.event_id and events.venue_id = any(${sql.param(venueIds)})
     where ${owedAt} <= ${now}
-    group by movement.venue_id, movement.item, business_date, ${saleId}`;
+    group by movement.venue_id, business_date, ${saleId}`;
 }
 
 const saleBasisPoints = sql`coalesce(
@@ -40,6 +44,10 @@ const saleBasisPoints = sql`coalesce(
   venues.commission_basis_points
 )`;
 
+// `round` takes a half away from zero, so a sale and its void round to opposite amounts.
+const saleCommissionCop = sql`
+  round((tickets_cop + payments_cop + vouchers_cop) * ${saleBasisPoints} / 10000)`;
+
 /** Returns the venues' whole settlement history, oldest first: a line for each date with activity. */
 export function findSettlementLines(
   executor: Executor,
@@ -50,16 +58,12 @@ export function findSettlementLines(
     .select({
       venueId: sql<string>`sale.venue_id`,
       businessDate: sql<string>`sale.business_date`,
-      ticketsCop: sumItem('ticket'),
-      paymentsCop: sumItem('payment'),
-      vouchersCop: sumItem('voucher'),
-      receiptCoinsCop: sumItem('receipt_coins'),
-      payoutsCop: sumItem('payout'),
-      commissionCop: sql`coalesce(
-        -sum(round(sale.amount_cop * ${saleBasisPoints} / 10000))
-          filter (where sale.item in ('ticket', 'payment', 'voucher')),
-        0
-      )`.mapWith(Number),
+      ticketsCop: sql`sum(tickets_cop)`.mapWith(Number),
+      paymentsCop: sql`sum(payments_cop)`.mapWith(Number),
+      vouchersCop: sql`sum(vouchers_cop)`.mapWith(Number),
+      receiptCoinsCop: sql`sum(receipt_coins_cop)`.mapWith(Number),
+      commissionCop: sql`-sum(${saleCommissionCop})`.mapWith(Number),
+      payoutsCop: sql`sum(payouts_cop)`.mapWith(Number),
     })
     .from(sql`(${selectOwedSales(venueIds, now)}) as sale join venues on venues.id = sale.venue_id`)
     .groupBy(sql`sale.venue_id, sale.business_date`)

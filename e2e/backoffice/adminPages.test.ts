@@ -1,0 +1,95 @@
+import { beforeEach, expect, it } from 'vitest';
+import { getVenueBalance, postPayout } from '../../apps/server/test/fixtures/backOffice';
+import { insertStaffedVenue, postPayment } from '../../apps/server/test/fixtures/payments';
+import { claimInvoice, createTestSale } from '../../apps/server/test/fixtures/receipts';
+import { createTestAdmin } from '../../apps/server/test/fixtures/users';
+import {
+  clickButton,
+  clickLink,
+  expectText,
+  fillFields,
+  getTableRow,
+  submitDialog,
+} from './pageActions';
+import { setUpBackOffice } from './setUpBackOffice';
+
+const { testContext, openPage } = setUpBackOffice();
+let admin;
+let venue;
+let guest;
+let invoice;
+
+beforeEach(async () => {
+  admin = await createTestAdmin(testContext);
+  ({ venue, guest, invoice } = await createTestSale(testContext));
+});
+
+it('records a payout of 30.000 once when its response is lost and it is sent again', async () => {
+  await postPayment(guest, venue, 100_000);
+  const page = await openPage(`/venues/${venue.id}/settlement`, admin);
+  async function dropResponse(route) {
+    await route.fetch();
+    await route.abort();
+  }
+  await page.route('/admin/venues/*/payouts', dropResponse, { times: 1 });
+
+  await clickButton(page, 'Record payout');
+  await fillFields(page, { Amount: '30.000', 'Bank reference': 'TRF-1' });
+  await clickButton(page.getByRole('dialog'), 'Record payout');
+  await expectText(page, 'Cocuyo did not answer. Check your connection and try again.');
+  await submitDialog(page, 'Record payout');
+
+  expect(await getVenueBalance(venue)).toMatchObject({ owedCop: 70_000 });
+});
+
+it('reverses a payout', async () => {
+  await postPayment(guest, venue, 100_000);
+  await postPayout(admin, venue, 30_000);
+  const page = await openPage(`/venues/${venue.id}/settlement`, admin);
+
+  await clickButton(page, 'Reverse');
+  await submitDialog(page, 'Reverse');
+
+  await expectText(page.getByRole('group', { name: 'Owed now' }), '100,000 COP');
+});
+
+it('finds a venue and suspends it', async () => {
+  await insertStaffedVenue(testContext, { name: 'Fogón de Niebla' });
+  const page = await openPage('/', admin);
+
+  await page.getByRole('searchbox').fill('fogon');
+  await clickLink(page, 'Fogón de Niebla');
+  await clickLink(page, 'Contract');
+  await clickButton(page, 'Suspend venue');
+  await submitDialog(page, 'Suspend venue');
+
+  await expectText(page, 'This venue is suspended: guests cannot find it, buy or pay.');
+});
+
+it('finds a user and corrects their ID number', async () => {
+  const page = await openPage('/admin/users', admin);
+
+  await page.getByRole('searchbox').fill(guest.email);
+  await clickButton(page, 'Search');
+  await clickLink(page, 'Valentina Rojas');
+  await clickButton(page, 'Correct ID');
+  await submitDialog(page, 'Save changes', { 'ID number': '52.111.222' });
+
+  await expectText(page, 'CC 52111222');
+});
+
+it("shows a payment of 85,500 in a user's ledger", async () => {
+  await postPayment(guest, venue, 85_500);
+
+  const page = await openPage(`/admin/users/${guest.id}`, admin);
+
+  await expectText(getTableRow(page, 'Payment'), '-85,500 COP');
+});
+
+it('lists a claim that its venue has not confirmed', async () => {
+  await claimInvoice(guest, invoice);
+
+  const page = await openPage('/admin/claims', admin);
+
+  await expectText(getTableRow(page, 'La Tumbadora'), '100,000 COP');
+});

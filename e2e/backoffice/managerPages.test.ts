@@ -1,0 +1,252 @@
+import { readFile } from 'node:fs/promises';
+import { beforeEach, describe, expect, it } from 'vitest';
+import { createApiClient } from '../../apps/server/test/createApiClient';
+import { postPayment } from '../../apps/server/test/fixtures/payments';
+import {
+  claimInvoice,
+  createInvoiceXml,
+  createTestSale,
+  postFiles,
+} from '../../apps/server/test/fixtures/receipts';
+import { insertReservation } from '../../apps/server/test/fixtures/reservations';
+import { buyTickets } from '../../apps/server/test/fixtures/tickets';
+import { insertEvent, insertTicketType } from '../../apps/server/test/fixtures/venues';
+import { getWallet } from '../../apps/server/test/fixtures/wallets';
+import {
+  clickButton,
+  clickLink,
+  expectText,
+  fillFields,
+  getTableRow,
+  submitDialog,
+} from './pageActions';
+import { setUpBackOffice } from './setUpBackOffice';
+
+const { testContext, openPage } = setUpBackOffice();
+let venue;
+let guest;
+let invoice;
+
+beforeEach(async () => {
+  ({ venue, guest, invoice } = await createTestSale(testContext));
+});
+
+function openVenuePage(pagePath, contextOptions) {
+  return openPage(`/venues/${venue.id}/${pagePath}`, venue.manager, contextOptions);
+}
+
+describe('an event on Friday at 22:00 with 3 tickets sold at 40,000', () => {
+  let page;
+
+  beforeEach(async () => {
+    const event = await insertEvent(testContext, { venueId: venue.id });
+    await buyTickets(guest, await insertTicketType(testContext, { event }), 3);
+    page = await openVenuePage(`events/${event.id}`);
+  });
+
+  it('is cancelled after its refund total is shown', async () => {
+    await clickButton(page, 'Cancel event');
+    await expectText(page.getByRole('dialog'), '120,000 COP');
+    await submitDialog(page, 'Cancel and refund');
+
+    await expectText(page, 'Cancelled');
+  });
+
+  it('is rescheduled in Bogotá time', async () => {
+    await clickButton(page, 'Reschedule');
+    await submitDialog(page, 'Reschedule', { Starts: '2027-01-08T23:30' });
+
+    await page.getByText('Friday, Jan 8 · 23:30 – Saturday, Jan 9 · 03:00').waitFor();
+  });
+
+  it('is duplicated once by a double click', async () => {
+    await clickButton(page, 'Duplicate to next week');
+    await page.getByRole('button', { name: 'Duplicate', exact: true }).dblclick();
+
+    await page.getByText('Friday, Jan 15 · 22:00').waitFor();
+    expect((await guest.get(`/events?venueId=${venue.id}`)).body.items).toHaveLength(2);
+  });
+
+  it('refuses a capacity of 2', async () => {
+    await clickButton(page, 'Edit');
+    await fillFields(page, { Capacity: '2' });
+    await clickButton(page, 'Save changes');
+
+    await expectText(page, 'Capacity cannot be lower than the 3 sold or being paid for');
+  });
+
+  it('refuses a credit of 45.000', async () => {
+    await clickButton(page, 'Edit');
+    await fillFields(page, { Credit: '45.000' });
+    await clickButton(page, 'Save changes');
+
+    await expectText(page, 'The credit cannot exceed the price');
+  });
+});
+
+describe('reservations on a phone', () => {
+  const PHONE = { viewport: { width: 320, height: 568 } };
+
+  function insertTonightsReservation(time, status) {
+    const dateTime = `2027-01-08T${time}:00-05:00`;
+    return insertReservation(testContext, guest, { venueId: venue.id, dateTime, status });
+  }
+
+  it('show a new request without a reload', async () => {
+    const page = await openVenuePage('reservations', PHONE);
+    await expectText(page, 'No reservations for this night');
+
+    await insertTonightsReservation('23:00', 'pending');
+
+    await expectText(page.getByRole('article', { name: 'Valentina Rojas' }), '4 people');
+  });
+
+  it('fit a width of 320', async () => {
+    await insertTonightsReservation('23:00', 'pending');
+
+    const page = await openVenuePage('reservations', PHONE);
+    await expectText(page, '23:00');
+
+    expect(await page.evaluate('document.documentElement.scrollWidth')).toBe(320);
+  });
+
+  it('are confirmed with one tap', async () => {
+    await insertTonightsReservation('23:00', 'pending');
+    const page = await openVenuePage('reservations', PHONE);
+
+    await clickButton(page, 'Confirm');
+
+    await expectText(page, 'Confirmed');
+  });
+
+  it.each([
+    { action: 'Decline', time: '23:00', expectedStatus: 'Declined' },
+    { action: 'Mark no-show', time: '20:00', expectedStatus: 'No-show' },
+  ])('become $expectedStatus after a confirmation', async ({ action, time, expectedStatus }) => {
+    await insertTonightsReservation(time, 'confirmed');
+    const page = await openVenuePage('reservations', PHONE);
+
+    await clickButton(page, action);
+    await submitDialog(page, action);
+
+    await expectText(page, expectedStatus);
+  });
+});
+
+it('voids a payment of 85,500', async () => {
+  await postPayment(guest, venue, 85_500);
+  const page = await openVenuePage('payments');
+
+  await clickButton(page, 'Void');
+  await submitDialog(page, 'Void');
+
+  await expectText(getTableRow(page, '85,500 COP'), 'Voided');
+});
+
+it('shows a result for each uploaded invoice file', async () => {
+  const page = await openVenuePage('invoices');
+
+  await page.locator('input[type=file]').setInputFiles([
+    { name: 'notes.xml', mimeType: 'text/xml', buffer: Buffer.from('not XML') },
+    { name: 'invoice.xml', mimeType: 'text/xml', buffer: Buffer.from(createInvoiceXml(invoice)) },
+  ]);
+
+  await expectText(getTableRow(page, 'notes.xml'), 'The file is not valid XML');
+  await expectText(getTableRow(page, 'invoice.xml'), 'Invoice FE1042 · 100,000 COP');
+});
+
+describe('a claim of 100,000', () => {
+  beforeEach(async () => {
+    await claimInvoice(guest, invoice);
+  });
+
+  it('earns 85 coins when it is confirmed as 85.500', async () => {
+    const page = await openVenuePage('claims');
+
+    await clickButton(page, 'Confirm');
+    await submitDialog(page, 'Confirm claim', { Total: '85.500' });
+
+    expect(await getWallet(guest)).toMatchObject({ coins: 85, pendingCoins: 0 });
+  });
+
+  it('earns nothing when it is rejected', async () => {
+    const page = await openVenuePage('claims');
+
+    await clickButton(page, 'Reject');
+    await submitDialog(page, 'Reject claim');
+
+    expect(await getWallet(guest)).toMatchObject({ coins: 0 });
+  });
+});
+
+it('shows a new API key that works until it is revoked', async () => {
+  const page = await openVenuePage('api-keys');
+  const files = { 'invoice.xml': createInvoiceXml(invoice) };
+  await clickButton(page, 'New key');
+  await fillFields(page, { Name: 'Caja' });
+  await clickButton(page, 'Create key');
+  const client = createApiClient(
+    testContext,
+    await page.getByRole('dialog').locator('pre').innerText(),
+  );
+  await submitDialog(page, 'Done');
+
+  const activeResponse = await postFiles(client, '/pos/invoices', files);
+  await clickButton(page, 'Revoke');
+  await submitDialog(page, 'Revoke');
+  const revokedResponse = await postFiles(client, '/pos/invoices', files);
+
+  expect([activeResponse.status, revokedResponse.status]).toEqual([200, 401]);
+});
+
+it('adds staff by email', async () => {
+  const page = await openVenuePage('team');
+
+  await clickButton(page, 'Add staff');
+  await submitDialog(page, 'Add to the team', { Email: guest.email });
+
+  await expectText(getTableRow(page, guest.email), 'Staff');
+});
+
+it('shows in the activity log who removed a staff member', async () => {
+  const page = await openVenuePage('team');
+
+  await clickButton(page, 'Remove');
+  await submitDialog(page, 'Remove');
+  await clickLink(page, 'Activity log');
+
+  await expectText(getTableRow(page, 'Staff removed'), 'Paula Niño');
+});
+
+it('charts a payment of 85,500', async () => {
+  await postPayment(guest, venue, 85_500);
+
+  const page = await openVenuePage('sales');
+
+  await expectText(page.getByRole('group', { name: 'Total' }), '85,500 COP');
+  await page.locator('.recharts-bar-rectangle path').waitFor();
+});
+
+it('downloads the statement in Spanish with its byte order mark', async () => {
+  await postPayment(guest, venue, 85_500);
+  const page = await openVenuePage('settlement', { locale: 'es-CO' });
+
+  const [download] = await Promise.all([
+    page.waitForEvent('download'),
+    clickButton(page, 'Descargar CSV'),
+  ]);
+
+  expect(await readFile(await download.path(), 'utf8')).toMatch(
+    /^\ufeffSitio;.*Saldo final;85500/s,
+  );
+});
+
+it('asks before leaving a profile with unsaved changes', async () => {
+  const page = await openVenuePage('profile');
+  await fillFields(page, { Neighborhood: 'Chapinero' });
+
+  await clickLink(page, 'Events');
+  await submitDialog(page, 'Keep editing');
+
+  expect(await page.getByLabel('Neighborhood').inputValue()).toBe('Chapinero');
+});
