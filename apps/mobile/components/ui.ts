@@ -21,6 +21,8 @@ export * from './feedback/Illustration';
 export * from './feedback/Notice';
 export * from './feedback/QueryFallback';
 export * from './feedback/toast';
+export * from './inputs/AmountField';
+export * from './inputs/amountInput';
 export * from './inputs/CheckboxField';
 export * from './inputs/EmailField';
 export * from './inputs/FieldError';

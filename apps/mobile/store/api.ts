@@ -10,6 +10,7 @@ const TAG_TYPES = [
   'Events',
   'Gifts',
   'Notifications',
+  'Payments',
   'PendingOrders',
   'Reservations',
   'Tickets',
@@ -20,9 +21,18 @@ const TAG_TYPES = [
 type Tag = (typeof TAG_TYPES)[number];
 
 /** What to refetch when a purchase or another card order is created or settles. */
-export const TAGS_CHANGED_BY_ORDER: Tag[] = ['Events', 'PendingOrders', 'Tickets', 'Wallet'];
+export const TAGS_CHANGED_BY_ORDER: Tag[] = [
+  'Events',
+  'PendingOrders',
+  'Tickets',
+  'Vouchers',
+  'Wallet',
+];
 
 const STALE_AFTER_SECONDS = 30;
+
+/** Query options for a screen whose amounts must be current when it opens. */
+export const ALWAYS_REFETCH = { refetchOnMountOrArgChange: true };
 
 /** The argument of a mutation that is sent through `useIdempotentMutation`. */
 export interface IdempotentRequest<Body> {

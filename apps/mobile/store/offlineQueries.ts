@@ -3,7 +3,9 @@ import type { AppStore, AppThunk, RootState } from './createStore';
 import { notificationsApi } from './notificationsApi';
 import { observeState } from './observeState';
 import { reservationsApi } from './reservationsApi';
+import { paymentsApi } from './paymentsApi';
 import { ticketsApi } from './ticketsApi';
+import { vouchersApi } from './vouchersApi';
 import { walletApi } from './walletApi';
 
 /**
@@ -13,8 +15,10 @@ import { walletApi } from './walletApi';
 const OFFLINE_QUERIES: OfflineQuery[] = [
   reservationsApi.endpoints.getUpcomingReservations,
   notificationsApi.endpoints.getNotifications,
+  paymentsApi.endpoints.getRecentPayments,
   ticketsApi.endpoints.getUpcomingTickets,
   ticketsApi.endpoints.getPastTickets,
+  vouchersApi.endpoints.getVouchers,
   walletApi.endpoints.getWallet,
 ];
 

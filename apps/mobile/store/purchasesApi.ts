@@ -15,13 +15,18 @@ async function receivePurchase(
   return purchase;
 }
 
-/** Lets the purchase screen show the result of a mutation without another request. */
-function cachePurchase(purchase: PurchaseSummary, { dispatch }: BaseQueryApi): void {
-  dispatch(
+/** Also caches the purchase, so that its screen shows the result without another request. */
+async function receiveNewPurchase(
+  response: unknown,
+  queryApi: BaseQueryApi,
+): Promise<PurchaseSummary> {
+  const purchase = await receivePurchase(response, queryApi);
+  queryApi.dispatch(
     purchasesApi.util.upsertQueryEntries([
       { endpointName: 'getPurchase', arg: purchase.id, value: purchase },
     ]),
   );
+  return purchase;
 }
 
 export const purchasesApi = api.injectEndpoints({
@@ -33,10 +38,21 @@ export const purchasesApi = api.injectEndpoints({
           method: 'POST',
           ...request,
         });
-        if (error) return { error };
-        const purchase = await receivePurchase(data, queryApi);
-        cachePurchase(purchase, queryApi);
-        return { data: purchase };
+        return error ? { error } : { data: await receiveNewPurchase(data, queryApi) };
+      },
+      invalidatesTags: TAGS_CHANGED_BY_ORDER,
+    }),
+    createVoucherPurchase: build.mutation<
+      PurchaseSummary,
+      IdempotentRequest<VoucherPurchaseRequest>
+    >({
+      async queryFn(request, queryApi, _options, sendRequest) {
+        const { data, error } = await sendRequest({
+          url: '/voucher-purchases',
+          method: 'POST',
+          ...request,
+        });
+        return error ? { error } : { data: await receiveNewPurchase(data, queryApi) };
       },
       invalidatesTags: TAGS_CHANGED_BY_ORDER,
     }),

@@ -37,13 +37,13 @@ export function CheckoutForm({
   const quantity = Math.max(1, Math.min(selectedQuantity, maxQuantity));
   const totalCop = ticketType.priceCop * quantity;
   const creditCop = ticketType.creditCop * quantity;
-  const selection = useTenderSelection(totalCop, funds);
+  const selection = useTenderSelection(funds);
   const isSoldOut = ticketType.available === 0;
   const payLabel =
     totalCop > 0 ? t('checkout.pay', { amount: formatCop(totalCop) }) : t('checkout.getFree');
 
   function handlePay(): void {
-    const { paidBalance, paidCoins } = selection.tenders;
+    const { paidBalance, paidCoins } = selection.allocateTenders(totalCop);
     onSubmit({
       ticketTypeId: ticketType.id,
       quantity,
@@ -82,7 +82,7 @@ export function CheckoutForm({
           message={t('checkout.credit', { amount: formatCop(creditCop) })}
         />
       )}
-      {totalCop > 0 && <TenderSelector selection={selection} />}
+      {totalCop > 0 && <TenderSelector selection={selection} totalCop={totalCop} />}
       <ReturnTermsNote event={event} ticketType={ticketType} />
     </ScrollScreen>
   );

@@ -2,6 +2,7 @@ import { getSpendableFunds, type PurchaseRequest } from '@cocuyo/core';
 import { router, useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useIdempotentMutation, useTranslation } from '../../hooks';
+import { ALWAYS_REFETCH } from '../../store/api';
 import { useCreatePurchaseMutation, useGetPendingPurchasesQuery } from '../../store/purchasesApi';
 import { useGetEventQuery } from '../../store/venuesApi';
 import { useGetWalletQuery } from '../../store/walletApi';
@@ -9,8 +10,6 @@ import { UnconfirmedPaymentScreen } from '../orders/UnconfirmedPaymentScreen';
 import { useOpenPaymentPage } from '../orders/useOpenPaymentPage';
 import { DetailHeader, Notice, QueryFallback, RowSkeleton, ScrollScreen } from '../ui';
 import { CheckoutForm } from './CheckoutForm';
-
-const ALWAYS_REFETCH = { refetchOnMountOrArgChange: true };
 
 type CheckoutParams = { eventId: string; ticketTypeId: string; quantity?: string };
 

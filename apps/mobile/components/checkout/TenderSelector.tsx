@@ -1,13 +1,18 @@
-import { convertCoinsToCop } from '@cocuyo/core';
 import type { ReactNode } from 'react';
 import { useTranslation } from '../../hooks';
-import { Badge, Divider, Group, Panel, Row, Section, SummaryRow, SwitchRow } from '../ui';
+import { TenderSummary } from '../orders/TenderSummary';
+import { Group, Section, SwitchRow } from '../ui';
 import type { TenderSelection } from './useTenderSelection';
 
+interface TenderSelectorProps {
+  selection: TenderSelection;
+  totalCop: number;
+}
+
 /** The balance and coin switches, and the resulting split. */
-export function TenderSelector({ selection }: { selection: TenderSelection }): ReactNode {
+export function TenderSelector({ selection, totalCop }: TenderSelectorProps): ReactNode {
   const { t, formatCop, formatCoins } = useTranslation();
-  const { funds, tenders } = selection;
+  const { funds } = selection;
 
   return (
     <Section title={t('checkout.payWith')}>
@@ -29,29 +34,7 @@ export function TenderSelector({ selection }: { selection: TenderSelection }): R
           onChange={selection.setIsUsingCoins}
         />
       </Group>
-      <Panel>
-        {tenders.paidCoins > 0 && (
-          <SummaryRow
-            label={formatCoins(tenders.paidCoins)}
-            value={formatCop(convertCoinsToCop(tenders.paidCoins))}
-          />
-        )}
-        {tenders.paidBalance > 0 && (
-          <SummaryRow label={t('wallet.balance')} value={formatCop(tenders.paidBalance)} />
-        )}
-        <SummaryRow label={t('checkout.card')} value={formatCop(tenders.paidCard)} />
-        <Divider />
-        <SummaryRow variant="total" label={t('common.total')} value={formatCop(tenders.totalCop)} />
-        {tenders.coinsEarned > 0 && (
-          <Row>
-            <Badge
-              tone="accent"
-              icon="star-four-points"
-              label={t('checkout.coinsToEarn', { coins: formatCoins(tenders.coinsEarned) })}
-            />
-          </Row>
-        )}
-      </Panel>
+      <TenderSummary tenders={selection.allocateTenders(totalCop)} status="preview" />
     </Section>
   );
 }

@@ -3,9 +3,12 @@ import { useCurrentUser, useTranslation } from '../../hooks';
 import { useGetUpcomingTicketsQuery } from '../../store/ticketsApi';
 import { useGetWalletQuery } from '../../store/walletApi';
 import { PendingPurchases } from '../checkout/PendingPurchases';
+import { LatestUnverifiedPayment } from '../pay/UnverifiedPayments';
 import { StaffEntries } from '../staff/StaffEntries';
+import { PendingTopUps } from '../topUp/PendingTopUps';
 import { CardSkeleton, LargeTitleHeader, QueryFallback, ScrollScreen } from '../ui';
 import { BalancePass } from '../wallet/BalancePass';
+import { CoverCredits } from '../wallet/CoverCredits';
 import { NextTicket } from './NextTicket';
 import { Shortcuts } from './Shortcuts';
 
@@ -22,7 +25,10 @@ export function HomeScreen(): ReactNode {
     >
       <StaffEntries />
       <PendingPurchases />
+      <PendingTopUps />
+      <LatestUnverifiedPayment />
       {walletQuery.data && <BalancePass wallet={walletQuery.data} />}
+      <CoverCredits />
       <Shortcuts />
       {ticketsQuery.data && <NextTicket tickets={ticketsQuery.data} />}
       {!(walletQuery.data && ticketsQuery.data) && (

@@ -14,6 +14,8 @@ interface Shortcut {
 export function Shortcuts(): ReactNode {
   const { t } = useTranslation();
   const shortcuts: Shortcut[] = [
+    { icon: 'wallet-plus-outline', label: t('topUp.title'), href: '/top-up' },
+    { icon: 'qrcode-scan', label: t('payments.title'), href: '/pay' },
     { icon: 'compass-outline', label: t('explore.title'), href: '/explore' },
     { icon: 'chat-question-outline', label: t('ask.title'), href: '/ask' },
     { icon: 'table-chair', label: t('reservations.reserve'), href: '/reserve' },

@@ -6,13 +6,14 @@ import { Group, ListRow } from '../ui';
 const POLL_INTERVAL_MS = 10_000;
 
 interface PendingOrderLinkProps {
+  title: string;
   amountCop: number;
   onPress: () => void;
 }
 
 /** Leads from Home back to an order that is still pending, also after the app was closed. */
-export function PendingOrderLink({ amountCop, onPress }: PendingOrderLinkProps): ReactNode {
-  const { t, formatCop } = useTranslation();
+export function PendingOrderLink({ title, amountCop, onPress }: PendingOrderLinkProps): ReactNode {
+  const { formatCop } = useTranslation();
   const dispatch = useAppDispatch();
 
   usePolling(() => dispatch(api.util.invalidateTags(['PendingOrders'])), POLL_INTERVAL_MS);
@@ -24,7 +25,7 @@ export function PendingOrderLink({ amountCop, onPress }: PendingOrderLinkProps):
       <ListRow
         icon="credit-card-clock-outline"
         color="accent"
-        title={t('orders.pendingRow')}
+        title={title}
         subtitle={formatCop(amountCop)}
         onPress={onPress}
       />

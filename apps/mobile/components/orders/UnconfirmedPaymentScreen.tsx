@@ -2,7 +2,10 @@ import { type ReactNode, useState } from 'react';
 import { type IdempotentMutation, useTranslation } from '../../hooks';
 import { Button, ConfirmationSheet, DetailHeader, EmptyState, Notice, ScrollScreen } from '../ui';
 
+const LOCALE_SECTIONS = { guest: 'orders', staff: 'charge' } as const;
+
 interface UnconfirmedPaymentScreenProps {
+  audience?: keyof typeof LOCALE_SECTIONS;
   amountCop: number;
   mutation: Pick<IdempotentMutation<unknown, unknown>, 'error' | 'isSubmitting' | 'reset'>;
   /** Submits the mutation's `unconfirmedBody`. */
@@ -11,12 +14,14 @@ interface UnconfirmedPaymentScreenProps {
 
 /** Replaces a payment form while the outcome of its last request is unknown. */
 export function UnconfirmedPaymentScreen({
+  audience = 'guest',
   amountCop,
   mutation,
   onRetry,
 }: UnconfirmedPaymentScreenProps): ReactNode {
   const { t, formatCop, translateError } = useTranslation();
   const [isConfirmingReset, setIsConfirmingReset] = useState(false);
+  const section = LOCALE_SECTIONS[audience];
 
   return (
     <ScrollScreen
@@ -43,8 +48,8 @@ export function UnconfirmedPaymentScreen({
     >
       <EmptyState
         icon="help"
-        title={t('orders.unconfirmedTitle')}
-        message={t('orders.unconfirmedMessage', { amount: formatCop(amountCop) })}
+        title={t(`${section}.unconfirmedTitle`)}
+        message={t(`${section}.unconfirmedMessage`, { amount: formatCop(amountCop) })}
       />
       <ConfirmationSheet
         isOpen={isConfirmingReset}

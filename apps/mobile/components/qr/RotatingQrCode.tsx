@@ -14,6 +14,8 @@ interface RotatingQrCodeProps {
   /** The namespace in the secret storage that holds the secret of `itemId`. */
   secretNamespace: string;
   itemId: string;
+  /** Wraps the signed payload, for a kind of code that has a prefix. */
+  formatPayload?: (payload: string) => string;
   /** Fetches the secret again, when it is missing. */
   onRetry: () => void;
 }
@@ -43,6 +45,7 @@ function NextCodeIndicator(): ReactNode {
 export function RotatingQrCode({
   secretNamespace,
   itemId,
+  formatPayload,
   onRetry,
 }: RotatingQrCodeProps): ReactNode {
   const { t } = useTranslation();
@@ -61,7 +64,7 @@ export function RotatingQrCode({
   }
   return (
     <Column>
-      {payload ? <QrCode payload={payload} /> : <QrFrame />}
+      {payload ? <QrCode payload={formatPayload?.(payload) ?? payload} /> : <QrFrame />}
       <NextCodeIndicator />
     </Column>
   );

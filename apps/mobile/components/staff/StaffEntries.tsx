@@ -15,6 +15,12 @@ export function StaffEntries(): ReactNode {
         subtitle={t('door.entryHint')}
         onPress={() => router.push('/door')}
       />
+      <ListRow
+        icon="cash-register"
+        title={t('charge.title')}
+        subtitle={t('charge.entryHint')}
+        onPress={() => router.push('/charge')}
+      />
     </Group>
   );
 }

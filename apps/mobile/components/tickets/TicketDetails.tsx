@@ -4,9 +4,10 @@ import type { ReactNode } from 'react';
 import { useServerTime, useTranslation } from '../../hooks';
 import type { CachedTicket } from '../../store/ticketsApi';
 import { Group, ListRow } from '../ui';
+import { TicketCreditRow } from '../wallet/TicketCreditRow';
 
 export function TicketDetails({ ticket }: { ticket: CachedTicket }): ReactNode {
-  const { t, formatCop, formatDateTime } = useTranslation();
+  const { t, formatDateTime } = useTranslation();
   const { event, venue } = ticket;
   const isUpcoming = isTicketUpcoming(ticket, useServerTime(MINUTE_MS));
   const isUsed = ticket.status === 'used';
@@ -22,13 +23,7 @@ export function TicketDetails({ ticket }: { ticket: CachedTicket }): ReactNode {
         title={formatDateTime(event.startsAt)}
         subtitle={isUpcoming && !isUsed ? t('tickets.doorOpens', doorHours) : undefined}
       />
-      {isUpcoming && ticket.creditCop > 0 && (
-        <ListRow
-          icon="glass-cocktail"
-          title={formatCop(isUsed ? ticket.creditRemainingCop : ticket.creditCop)}
-          subtitle={t(isUsed ? 'tickets.creditRemaining' : 'tickets.credit')}
-        />
-      )}
+      {isUpcoming && ticket.creditCop > 0 && <TicketCreditRow ticket={ticket} />}
       <ListRow
         icon="map-marker-outline"
         title={venue.address}

@@ -15,6 +15,7 @@ import {
   Section,
   Text,
 } from '../ui';
+import { VenueSpendingSection } from '../vouchers/VenueSpendingSection';
 import { EventCard } from './EventCard';
 import { OpeningHoursSection } from './OpeningHoursSection';
 import { OpenStatusText } from './OpenStatusText';
@@ -63,6 +64,7 @@ export function VenueScreen(): ReactNode {
               <EventCard key={event.id} event={event} />
             ))}
           </Section>
+          <VenueSpendingSection venue={venue} />
           <OpeningHoursSection hours={venue.hours} />
         </>
       ) : (

@@ -1,8 +1,9 @@
 import type { Wallet } from '@cocuyo/core';
+import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { BRAND_GRADIENT } from '../../constants/gradients';
 import { useTranslation } from '../../hooks';
-import { Badge, Column, PassCard, Text } from '../ui';
+import { Badge, Column, Icon, PassCard, Row, Text } from '../ui';
 
 export function BalancePass({ wallet }: { wallet: Wallet }): ReactNode {
   const { t, formatCop, formatCoins } = useTranslation();
@@ -12,6 +13,7 @@ export function BalancePass({ wallet }: { wallet: Wallet }): ReactNode {
       icon="wallet"
       title="Cocuyo"
       badge={<Badge tone="onMedia" icon="star-four-points" label={formatCoins(wallet.coins)} />}
+      onPress={() => router.navigate('/activity')}
     >
       <Column gap="tiny">
         <Text variant="label" color="onMedia">
@@ -30,6 +32,12 @@ export function BalancePass({ wallet }: { wallet: Wallet }): ReactNode {
             {t('wallet.pendingCoins', { coins: formatCoins(wallet.pendingCoins) })}
           </Text>
         )}
+        <Row gap="tiny">
+          <Text variant="label" color="onMedia">
+            {t('wallet.viewActivity')}
+          </Text>
+          <Icon name="chevron-right" size={18} color="onMedia" />
+        </Row>
       </Column>
     </PassCard>
   );

@@ -12,7 +12,6 @@ export const orders = {
   cancelMessage: 'What we are holding for you will be released.',
   cancelConfirm: 'Yes, cancel it',
   keep: 'Keep waiting',
-  paidMessage: 'Your payment went through.',
   tryAgain: 'Try again',
   failedTitle: 'Payment not completed',
   declinedTitle: 'Payment declined',

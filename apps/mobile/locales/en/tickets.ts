@@ -31,8 +31,6 @@ export const tickets = {
   eventCancelled: 'Event cancelled',
   admittedAt: 'Admitted at %{time}',
   doorOpens: 'The door accepts it from %{from} until %{until}',
-  credit: 'Toward consumption',
-  creditRemaining: 'Left to consume',
   notFoundTitle: 'This ticket is not on this phone',
   notFoundMessage: 'It may have been returned or given to someone else.',
 };

@@ -15,7 +15,6 @@ export const orders: Translation<typeof en.orders> = {
   cancelMessage: 'Liberaremos lo que tenemos reservado para ti.',
   cancelConfirm: 'Sí, cancelarlo',
   keep: 'Seguir esperando',
-  paidMessage: 'Tu pago fue aprobado.',
   tryAgain: 'Intentar de nuevo',
   failedTitle: 'El pago no se completó',
   declinedTitle: 'Pago rechazado',

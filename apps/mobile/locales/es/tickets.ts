@@ -34,8 +34,6 @@ export const tickets: Translation<typeof en.tickets> = {
   eventCancelled: 'Evento cancelado',
   admittedAt: 'Entraste a las %{time}',
   doorOpens: 'Vale en la puerta desde las %{from} hasta las %{until}',
-  credit: 'Consumible',
-  creditRemaining: 'Consumible disponible',
   notFoundTitle: 'Esta boleta no está en este celular',
   notFoundMessage: 'Puede que se haya devuelto o regalado.',
 };

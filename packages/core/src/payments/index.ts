@@ -3,3 +3,4 @@ export * from './limits';
 export * from './schemas';
 export * from './venueCode';
 export * from './venueTenders';
+export * from './verification';

@@ -20,6 +20,10 @@ export default function TabsLayout(): ReactNode {
         options={{ title: t('tickets.title'), tabBarIcon: createTabIcon('ticket-confirmation') }}
       />
       <Tabs.Screen
+        name="vouchers"
+        options={{ title: t('vouchers.title'), tabBarIcon: createTabIcon('gift') }}
+      />
+      <Tabs.Screen
         name="profile"
         options={{ title: t('profile.title'), tabBarIcon: createTabIcon('account-circle') }}
       />

@@ -1,0 +1,1 @@
+export { BuyVoucherScreen as default } from '../../components/vouchers/BuyVoucherScreen';

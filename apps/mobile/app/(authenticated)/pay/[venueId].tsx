@@ -1,0 +1,1 @@
+export { TypedPaymentScreen as default } from '../../../components/pay/TypedPaymentScreen';

@@ -1,0 +1,1 @@
+export { BillScannerScreen as default } from '../../../components/pay/BillScannerScreen';

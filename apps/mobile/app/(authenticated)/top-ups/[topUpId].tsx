@@ -1,0 +1,1 @@
+export { TopUpOrderScreen as default } from '../../../components/topUp/TopUpOrderScreen';

@@ -1,0 +1,1 @@
+export { TonightsPaymentsScreen as default } from '../../../components/charge/TonightsPayments';

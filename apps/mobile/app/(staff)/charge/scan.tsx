@@ -1,0 +1,1 @@
+export { ChargeScannerScreen as default } from '../../../components/charge/ChargeScannerScreen';

@@ -1,0 +1,123 @@
+import type { VenuePayment, VoucherRedemptionRequest } from '@cocuyo/core';
+import { type ReactNode, useEffect, useState } from 'react';
+import { useIdempotentMutation, useServices, useTranslation } from '../../hooks';
+import { isClientError } from '../../services/api/requestError';
+import { useRedeemVoucherMutation } from '../../store/chargeApi';
+import { UnconfirmedPaymentScreen } from '../orders/UnconfirmedPaymentScreen';
+import { Button, ScannerScreen, ScanResultOverlay } from '../ui';
+import { PaymentResultOverlay } from './PaymentResultOverlay';
+import { RedemptionForm } from './RedemptionForm';
+import { useChargeScanner } from './useChargeScanner';
+
+const FAILURE_APPEARANCES = {
+  refused: { tone: 'error', icon: 'close-circle' },
+  // The request failed, which says nothing about the code.
+  unchecked: { tone: 'neutral', icon: 'cloud-off-outline' },
+} as const;
+
+interface FailureOverlayProps {
+  failure: keyof typeof FAILURE_APPEARANCES;
+  message: string;
+  onDismiss: () => void;
+}
+
+function FailureOverlay({ failure, message, onDismiss }: FailureOverlayProps): ReactNode {
+  const { t } = useTranslation();
+  const { haptics } = useServices();
+  useEffect(() => haptics.playResult('error'), [haptics]);
+
+  return (
+    <ScanResultOverlay
+      {...FAILURE_APPEARANCES[failure]}
+      title={t(`charge.results.${failure}`)}
+      message={message}
+      footer={<Button label={t('charge.scanAgain')} variant="onMedia" onPress={onDismiss} />}
+    />
+  );
+}
+
+/** One scanner for both codes that a guest can show: a payment's and a voucher's. */
+export function ChargeScannerScreen(): ReactNode {
+  const { t, translateError } = useTranslation();
+  const { scan, error, handlePayload, dismissScan } = useChargeScanner();
+  const [redeemVoucher] = useRedeemVoucherMutation();
+  const mutation = useIdempotentMutation('voucherRedemption', redeemVoucher);
+  const [redemption, setRedemption] = useState<VenuePayment>();
+
+  async function submitRedemption(request: VoucherRedemptionRequest): Promise<void> {
+    setRedemption(await mutation.submit(request));
+  }
+
+  function returnToScanner(): void {
+    mutation.reset();
+    dismissScan();
+  }
+
+  const { unconfirmedBody } = mutation;
+  if (redemption) {
+    return (
+      <PaymentResultOverlay
+        result={redemption.status === 'paid' ? 'redeemed' : 'voided'}
+        payment={redemption}
+      />
+    );
+  }
+  if (unconfirmedBody) {
+    return (
+      <UnconfirmedPaymentScreen
+        audience="staff"
+        amountCop={unconfirmedBody.amountCop}
+        mutation={mutation}
+        onRetry={() => submitRedemption(unconfirmedBody)}
+      />
+    );
+  }
+  if (scan?.status === 'voucher') {
+    return (
+      <RedemptionForm
+        scan={scan.voucherScan}
+        mutation={mutation}
+        onSubmit={submitRedemption}
+        onScanAgain={returnToScanner}
+      />
+    );
+  }
+  // A redemption that is retried after a restart has no form on which to show its refusal.
+  if (mutation.error !== undefined) {
+    return (
+      <FailureOverlay
+        failure="refused"
+        message={translateError(mutation.error)}
+        onDismiss={returnToScanner}
+      />
+    );
+  }
+
+  return (
+    <ScannerScreen
+      title={t('charge.scan')}
+      instruction={t('charge.scanInstruction')}
+      permissionReason={t('charge.cameraReason')}
+      onScan={handlePayload}
+    >
+      {scan?.status === 'checking' && (
+        <ScanResultOverlay tone="neutral" icon="timer-sand" title={t('charge.checking')} />
+      )}
+      {scan?.status === 'payment' && <PaymentResultOverlay {...scan.verification} />}
+      {scan?.status === 'unsupported' && (
+        <FailureOverlay
+          failure="refused"
+          message={t(`charge.unsupported.${scan.codeKind}`)}
+          onDismiss={dismissScan}
+        />
+      )}
+      {scan?.status === 'failed' && (
+        <FailureOverlay
+          failure={isClientError(error) ? 'refused' : 'unchecked'}
+          message={translateError(error)}
+          onDismiss={dismissScan}
+        />
+      )}
+    </ScannerScreen>
+  );
+}
