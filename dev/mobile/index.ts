@@ -12,9 +12,18 @@ const DEV_API_PORT = 3000;
 const metroHostname = new URL(`http://${Constants.expoConfig?.hostUri ?? 'localhost'}`).hostname;
 const apiBaseUrl = getConfiguredApiBaseUrl() ?? `http://${metroHostname}:${DEV_API_PORT}`;
 
+const deviceServices = createDeviceServices(apiBaseUrl);
+const push = new FakePushService(deviceServices.push);
+
+void registerDevMenuItems([
+  { name: 'Push: gift received', callback: () => void push.emitGiftReceived() },
+  { name: 'Push: reservation confirmed', callback: () => void push.emitReservationConfirmed() },
+]);
+
 registerRootComponent(
   createApp({
-    ...createDeviceServices(apiBaseUrl),
+    ...deviceServices,
+    push,
     // The dev server trusts only its own signing keys.
     identityProviders: createFakeIdentityProviders(apiBaseUrl),
   }),

@@ -1,7 +1,7 @@
-import type { NotificationContent } from '@cocuyo/core';
+import { type InboxNotification, toEpochMs } from '@cocuyo/core';
 
 /** Returns the screen that shows what a notification reports. */
-export function getNotificationRoute(content: NotificationContent): string {
+export function getNotificationRoute({ content, createdAt }: InboxNotification): string {
   switch (content.type) {
     case 'gift_received':
     case 'gift_accepted':
@@ -12,7 +12,9 @@ export function getNotificationRoute(content: NotificationContent): string {
       return content.item.type === 'ticket' ? '/tickets' : '/vouchers';
     case 'reservation_confirmed':
     case 'reservation_declined':
-      return '/reservations';
+      return toEpochMs(createdAt) < toEpochMs(content.dateTime)
+        ? '/reservations'
+        : '/reservations?period=past';
     case 'event_cancelled':
       return '/tickets?period=past';
     case 'event_rescheduled':

@@ -82,7 +82,7 @@ export function handleMessage(message: InboxNotification): AppThunk<Promise<void
       .showNotification({
         ...formatNotification(message, language),
         id: message.id,
-        route: getNotificationRoute(message.content),
+        route: getNotificationRoute(message),
         channel: { id: 'updates', name: t('notifications.channels.updates') },
       })
       .catch(console.warn);

@@ -9,6 +9,7 @@ import type {
 } from '@cocuyo/core';
 import type { Dispatch } from '@reduxjs/toolkit';
 import { api } from './api';
+import { TAGS_CHANGED_BY_GIFT } from './giftsApi';
 import { userUpdated } from './sessionSlice';
 
 interface UserMutationLifecycle {
@@ -39,6 +40,7 @@ export const accountApi = api.injectEndpoints({
     }),
     verifyEmail: build.mutation<User, { code: string }>({
       query: (body) => ({ url: '/me/email-verification', method: 'POST', body }),
+      invalidatesTags: TAGS_CHANGED_BY_GIFT,
       onQueryStarted: storeReturnedUser,
     }),
     requestReauthenticationCode: build.mutation<unknown, void>({
@@ -53,6 +55,7 @@ export const accountApi = api.injectEndpoints({
     }),
     confirmEmailChange: build.mutation<User, { code: string }>({
       query: (body) => ({ url: '/me/email-change', method: 'POST', body }),
+      invalidatesTags: TAGS_CHANGED_BY_GIFT,
       onQueryStarted: storeReturnedUser,
     }),
     getAccountHoldings: build.query<AccountHoldings, void>({

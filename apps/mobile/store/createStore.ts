@@ -14,7 +14,6 @@ import { appLockSlice } from './appLockSlice';
 import { clockSlice } from './clockSlice';
 import { connectivitySlice } from './connectivitySlice';
 import { doorSlice } from './doorSlice';
-import { giftLinkSlice } from './giftLinkSlice';
 import { persistInstallationState, restoreInstallationState } from './installationState';
 import { persistOfflineQueries } from './offlineQueries';
 import { pendingLinkSlice } from './pendingLinkSlice';
@@ -31,7 +30,6 @@ const rootReducer = combineSlices(
   connectivitySlice,
   doorSlice,
   pendingLinkSlice,
-  giftLinkSlice,
   preferencesSlice,
   sessionSlice,
 );

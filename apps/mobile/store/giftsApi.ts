@@ -3,7 +3,8 @@ import { api, type IdempotentRequest } from './api';
 import { type Cursor, CURSOR_PAGINATION } from './pagination';
 import { ticketsApi } from './ticketsApi';
 
-const TAGS_CHANGED_BY_GIFT = ['Gifts', 'Tickets', 'Vouchers', 'Wallet'] as const;
+/** What to refetch when a gift is sent or ends, or when verifying an address delivers gifts. */
+export const TAGS_CHANGED_BY_GIFT = ['Gifts', 'Tickets', 'Vouchers', 'Wallet'] as const;
 
 export type GiftAction = 'accept' | 'decline' | 'cancel';
 

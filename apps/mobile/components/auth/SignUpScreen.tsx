@@ -1,10 +1,12 @@
 import { formatClaimCode, type IdType, parseClaimCode } from '@cocuyo/core';
 import type { ReactNode } from 'react';
 import { object } from 'yup';
-import { useAppDispatch, useAppSelector, useTranslation } from '../../hooks';
+import { useAppDispatch, useTranslation } from '../../hooks';
 import { useSignUpMutation } from '../../store/authApi';
+import { linkOpened } from '../../store/pendingLinkSlice';
 import { startSession } from '../../store/sessionThunks';
 import { ClaimCodeField, createClaimCodeRule } from '../gifts/ClaimCodeField';
+import { usePendingClaimCode } from '../gifts/usePendingClaimCode';
 import {
   DetailHeader,
   EmailField,
@@ -34,7 +36,7 @@ const INITIAL_VALUES = {
 export function SignUpScreen(): ReactNode {
   const { t, language } = useTranslation();
   const dispatch = useAppDispatch();
-  const linkCode = useAppSelector((state) => state.giftLink.claimCode);
+  const linkCode = usePendingClaimCode();
   const initialValues = {
     ...INITIAL_VALUES,
     giftClaimCode: linkCode ? formatClaimCode(linkCode) : '',
@@ -59,6 +61,7 @@ export function SignUpScreen(): ReactNode {
       acceptedTerms: true,
       language,
     }).unwrap();
+    if (giftClaimCode === linkCode) dispatch(linkOpened());
     await dispatch(startSession(session));
   }
 

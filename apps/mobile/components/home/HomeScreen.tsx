@@ -1,8 +1,11 @@
 import type { ReactNode } from 'react';
-import { useCurrentUser, useTranslation } from '../../hooks';
+import { useAppDispatch, useCurrentUser, useTranslation } from '../../hooks';
+import { api } from '../../store/api';
 import { useGetUpcomingTicketsQuery } from '../../store/ticketsApi';
 import { useGetWalletQuery } from '../../store/walletApi';
 import { PendingPurchases } from '../checkout/PendingPurchases';
+import { PendingGiftsLink } from '../gifts/PendingGiftsLink';
+import { NotificationBell } from '../notifications/NotificationBell';
 import { LatestUnverifiedPayment } from '../pay/UnverifiedPayments';
 import { StaffEntries } from '../staff/StaffEntries';
 import { PendingTopUps } from '../topUp/PendingTopUps';
@@ -14,16 +17,28 @@ import { Shortcuts } from './Shortcuts';
 
 export function HomeScreen(): ReactNode {
   const { t } = useTranslation();
+  const dispatch = useAppDispatch();
   const firstName = useCurrentUser()?.name.split(' ')[0] ?? '';
   const walletQuery = useGetWalletQuery();
   const ticketsQuery = useGetUpcomingTicketsQuery();
 
+  function handleRefresh(): Promise<unknown> {
+    dispatch(api.util.invalidateTags(['Gifts', 'Notifications']));
+    return Promise.all([walletQuery.refetch(), ticketsQuery.refetch()]);
+  }
+
   return (
     <ScrollScreen
-      header={<LargeTitleHeader title={t('home.greeting', { name: firstName })} />}
-      onRefresh={() => Promise.all([walletQuery.refetch(), ticketsQuery.refetch()])}
+      header={
+        <LargeTitleHeader
+          title={t('home.greeting', { name: firstName })}
+          actions={<NotificationBell />}
+        />
+      }
+      onRefresh={handleRefresh}
     >
       <StaffEntries />
+      <PendingGiftsLink />
       <PendingPurchases />
       <PendingTopUps />
       <LatestUnverifiedPayment />

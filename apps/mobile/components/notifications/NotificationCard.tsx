@@ -33,7 +33,7 @@ export function NotificationCard({ notification, isNew }: NotificationCardProps)
   const { icon, tone } = APPEARANCES[notification.content.type];
 
   return (
-    <Touchable onPress={() => openNotificationRoute(getNotificationRoute(notification.content))}>
+    <Touchable onPress={() => openNotificationRoute(getNotificationRoute(notification))}>
       <Panel style={styles.card}>
         <View style={[styles.iconDisc, { backgroundColor: colors[TONES[tone].background] }]}>
           <Icon name={icon} size={20} color={TONES[tone].foreground} />

@@ -2,6 +2,7 @@ import { router, useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useIsOnline, usePolling, useTranslation } from '../../hooks';
 import { useGetVouchersQuery } from '../../store/vouchersApi';
+import { VoucherGiftActions } from '../gifts/VoucherGiftActions';
 import {
   CardSkeleton,
   DetailHeader,
@@ -47,6 +48,7 @@ export function VoucherScreen(): ReactNode {
   return (
     <ScrollScreen header={<DetailHeader title={venue.name} />} onRefresh={vouchersQuery.refetch}>
       <VoucherQrPass voucher={voucher} onRetry={vouchersQuery.refetch} />
+      <VoucherGiftActions voucher={voucher} />
       <StampCard voucher={voucher} />
       <Group>
         <ListRow

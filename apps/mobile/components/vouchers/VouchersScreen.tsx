@@ -2,6 +2,7 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from '../../hooks';
 import { useGetVouchersQuery } from '../../store/vouchersApi';
+import { GiftsButton } from '../gifts/GiftsButton';
 import { CardSkeleton, EmptyState, LargeTitleHeader, ListScreen } from '../ui';
 import { VoucherPass } from './VoucherPass';
 
@@ -11,7 +12,7 @@ export function VouchersScreen(): ReactNode {
 
   return (
     <ListScreen
-      header={<LargeTitleHeader title={t('vouchers.title')} />}
+      header={<LargeTitleHeader title={t('vouchers.title')} actions={<GiftsButton />} />}
       query={vouchersQuery}
       items={vouchersQuery.data}
       renderItem={(voucher) => <VoucherPass voucher={voucher} />}

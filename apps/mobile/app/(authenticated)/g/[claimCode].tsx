@@ -1,0 +1,1 @@
+export { ClaimCodeScreen as default } from '../../../components/gifts/ClaimCodeScreen';

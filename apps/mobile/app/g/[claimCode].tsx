@@ -1,1 +1,0 @@
-export { GiftLinkRoute as default } from '../../components/gifts/GiftLinkRoute';
