@@ -1,4 +1,4 @@
-import type { Page, Purchase, PurchaseRequest } from '@cocuyo/core';
+import type { Page, Purchase, PurchaseRequest, VoucherPurchaseRequest } from '@cocuyo/core';
 import type { BaseQueryApi } from '@reduxjs/toolkit/query/react';
 import { api, type IdempotentRequest, TAGS_CHANGED_BY_ORDER } from './api';
 import { cacheTickets } from './ticketsApi';
@@ -83,6 +83,7 @@ export const purchasesApi = api.injectEndpoints({
 
 export const {
   useCreatePurchaseMutation,
+  useCreateVoucherPurchaseMutation,
   useCancelPurchaseMutation,
   useGetPurchaseQuery,
   useGetPendingPurchasesQuery,

@@ -1,6 +1,6 @@
 import { router } from 'expo-router';
 import { type ReactNode, useState } from 'react';
-import { useIsOnline, useTranslation } from '../../hooks';
+import { useDebouncedValue, useIsOnline, useTranslation } from '../../hooks';
 import { flattenPages } from '../../store/pagination';
 import { useGetVenuesInfiniteQuery } from '../../store/venuesApi';
 import {
@@ -23,7 +23,7 @@ const MAX_LISTED_VENUES = 10;
 
 function VenueMatches({ name }: { name: string }): ReactNode {
   const { t } = useTranslation();
-  const venuesQuery = useGetVenuesInfiniteQuery({ name });
+  const venuesQuery = useGetVenuesInfiniteQuery({ name: useDebouncedValue(name) });
   const venues = flattenPages(venuesQuery.data);
 
   if (!venues || venuesQuery.isError)

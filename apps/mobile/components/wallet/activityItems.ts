@@ -41,12 +41,12 @@ function getActivityKind({ refType, type, account }: LedgerEntry): ActivityKind 
       return type === 'gift_out' ? 'giftOut' : 'giftIn';
     case 'voucher':
       return type === 'stamp_reward' ? 'stampReward' : 'stampReversal';
-    case 'venue_payment':
-      return type === 'refund' || type === 'reversal' ? 'paymentVoid' : 'payment';
     case 'ticket':
       if (account !== 'cover_credit') return 'ticketRefund';
       if (type === 'credit_grant') return 'admission';
       return type === 'credit_lapse' ? 'creditLapse' : 'admissionReversal';
+    default:
+      return type === 'refund' || type === 'reversal' ? 'paymentVoid' : 'payment';
   }
 }
 
