@@ -12,6 +12,7 @@ const TAG_TYPES = [
   'Notifications',
   'Payments',
   'PendingOrders',
+  'Receipts',
   'Reservations',
   'Tickets',
   'User',

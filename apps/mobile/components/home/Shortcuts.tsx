@@ -16,6 +16,7 @@ export function Shortcuts(): ReactNode {
   const shortcuts: Shortcut[] = [
     { icon: 'wallet-plus-outline', label: t('topUp.title'), href: '/top-up' },
     { icon: 'qrcode-scan', label: t('payments.title'), href: '/pay' },
+    { icon: 'receipt-text-plus-outline', label: t('receipts.scan'), href: '/scan-receipt' },
     { icon: 'compass-outline', label: t('explore.title'), href: '/explore' },
     { icon: 'chat-question-outline', label: t('ask.title'), href: '/ask' },
     { icon: 'table-chair', label: t('reservations.reserve'), href: '/reserve' },

@@ -5,7 +5,9 @@ import type { TranslationKey } from '../../locales';
 import { Group, type IconName, ListRow } from '../ui';
 
 /** One row for each list of the user's records: reservations, receipts, gifts and so on. */
-const ACTIVITY_LINKS: { icon: IconName; titleKey: TranslationKey; href: string }[] = [];
+const ACTIVITY_LINKS: { icon: IconName; titleKey: TranslationKey; href: string }[] = [
+  { icon: 'receipt-text-outline', titleKey: 'receipts.title', href: '/receipts' },
+];
 
 export function ActivityRows(): ReactNode {
   const { t } = useTranslation();

@@ -24,6 +24,11 @@ const ACTIVITY_ICONS: Record<ActivityKind, IconName> = {
   receipt: 'receipt-text-outline',
 };
 
+const DETAIL_PATHS: Partial<Record<LedgerEntry['refType'], string>> = {
+  venue_payment: '/payments',
+  receipt: '/receipts',
+};
+
 function EntryLine({ entry }: { entry: LedgerEntry }): ReactNode {
   const { t, formatCop, language } = useTranslation();
   const amount = entry.amountCop || entry.coins;
@@ -47,17 +52,14 @@ function EntryLine({ entry }: { entry: LedgerEntry }): ReactNode {
 
 export function ActivityCard({ item }: { item: ActivityItem }): ReactNode {
   const { t, formatDateTime } = useTranslation();
+  const detailPath = DETAIL_PATHS[item.refType];
   return (
     <Group>
       <ListRow
         icon={ACTIVITY_ICONS[item.kind]}
         title={t(`wallet.activityKinds.${item.kind}`, { venue: item.venueName ?? '' })}
         subtitle={formatDateTime(item.createdAt)}
-        onPress={
-          item.refType === 'venue_payment'
-            ? () => router.navigate(`/payments/${item.refId}`)
-            : undefined
-        }
+        onPress={detailPath ? () => router.navigate(`${detailPath}/${item.refId}`) : undefined}
       />
       <Column gap="small" style={styles.entries}>
         {item.entries.map((entry) => (

@@ -16,6 +16,7 @@ export * from './orders';
 export * from './payments';
 export * from './profile';
 export * from './qr';
+export * from './receipts';
 export * from './reservations';
 export * from './returns';
 export * from './scanner';

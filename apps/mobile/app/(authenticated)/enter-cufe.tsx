@@ -1,0 +1,1 @@
+export { EnterCufeScreen as default } from '../../components/receipts/EnterCufeScreen';

@@ -1,0 +1,1 @@
+export { ScanReceiptScreen as default } from '../../components/receipts/ScanReceiptScreen';

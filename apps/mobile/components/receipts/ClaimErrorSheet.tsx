@@ -1,0 +1,75 @@
+import { CLAIM_FAILURE_CODES } from '@cocuyo/core';
+import { router } from 'expo-router';
+import { type ReactNode, useEffect } from 'react';
+import { useServices, useTranslation } from '../../hooks';
+import type { Translator } from '../../locales';
+import { hasErrorCode, isClientError, isRequestError } from '../../services/api/requestError';
+import { Button, Column, Sheet, Text } from '../ui';
+import type { ReceiptClaimState } from './useReceiptClaim';
+
+const REFUSAL_CODES = [
+  ...CLAIM_FAILURE_CODES,
+  'already_claimed',
+  'missing_cufe',
+  'unsupported_document_type',
+] as const;
+
+function describeError(
+  error: unknown,
+  { t, translateError }: Translator,
+): { title: string; advice: string } {
+  const code = REFUSAL_CODES.find((refusalCode) => hasErrorCode(error, refusalCode));
+  const title = code ? t(`receipts.reasons.${code}`) : t('receipts.claimFailed');
+  // The API's text for these two codes is the title alone.
+  if (code === 'already_claimed' || code === 'claim_window_closed') {
+    return { title, advice: t(`receipts.advice.${code}`) };
+  }
+  return { title, advice: translateError(error) };
+}
+
+interface ClaimErrorSheetProps {
+  claim: ReceiptClaimState;
+  onClose: () => void;
+}
+
+/** Says why a claim failed and what to do. The scanner or the typed values stay beneath it. */
+export function ClaimErrorSheet({ claim, onClose }: ClaimErrorSheetProps): ReactNode {
+  const translator = useTranslation();
+  const { t } = translator;
+  const { haptics } = useServices();
+  const { error, request } = claim;
+
+  useEffect(() => {
+    if (error) haptics.playResult(isClientError(error) ? 'error' : 'warning');
+  }, [error, haptics]);
+
+  if (!error || !request) return null;
+  const { title, advice } = describeError(error, translator);
+  const ownReceiptId = isRequestError(error) && error.kind === 'api' && error.details?.receiptId;
+
+  function openOwnReceipt(): void {
+    onClose();
+    router.navigate(`/receipts/${ownReceiptId}`);
+  }
+
+  return (
+    <Sheet isOpen onClose={onClose} title={title}>
+      <Text role="alert" color="secondaryText" align="center">
+        {ownReceiptId ? t('receipts.advice.ownReceipt') : advice}
+      </Text>
+      <Column gap="small">
+        {ownReceiptId ? (
+          <Button label={t('receipts.viewReceipt')} onPress={openOwnReceipt} />
+        ) : null}
+        {!isClientError(error) && (
+          <Button
+            label={t('common.retry')}
+            icon="refresh"
+            onPress={() => claim.submitClaim(request)}
+          />
+        )}
+        <Button label={t('common.close')} variant="secondary" onPress={onClose} />
+      </Column>
+    </Sheet>
+  );
+}

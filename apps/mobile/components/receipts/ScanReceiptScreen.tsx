@@ -1,0 +1,72 @@
+import { router } from 'expo-router';
+import { type ReactNode, useRef } from 'react';
+import { useIsOnline, useServices, useTranslation } from '../../hooks';
+import { Button, Notice, ScannerScreen } from '../ui';
+import { ClaimErrorSheet } from './ClaimErrorSheet';
+import { ClaimForm } from './ClaimForm';
+import { ClaimSuccessScreen } from './ClaimSuccessScreen';
+import { useReceiptClaim } from './useReceiptClaim';
+
+/** A code must be out of view this long before reading it again counts as a new scan. */
+const RESCAN_GAP_MS = 2_000;
+
+export function ScanReceiptScreen(): ReactNode {
+  const { t } = useTranslation();
+  const { clock } = useServices();
+  const isOnline = useIsOnline();
+  const claim = useReceiptClaim();
+  const lastReadRef = useRef({ payload: '', timeMs: 0 });
+  // Two reads can arrive before `claim.isSubmitting` has rendered.
+  const isPausedRef = useRef(false);
+
+  function handleScan(payload: string): void {
+    if (isPausedRef.current || !isOnline) return;
+    const timeMs = clock.getTimeMs();
+    const lastRead = lastReadRef.current;
+    lastReadRef.current = { payload, timeMs };
+    if (payload === lastRead.payload && timeMs - lastRead.timeMs < RESCAN_GAP_MS) return;
+    isPausedRef.current = true;
+    void claim.submitClaim({ raw: payload });
+  }
+
+  function resumeScanning(): void {
+    claim.dismissError();
+    claim.resetClaim();
+    lastReadRef.current.timeMs = clock.getTimeMs();
+    isPausedRef.current = false;
+  }
+
+  if (claim.receipt) {
+    return <ClaimSuccessScreen receipt={claim.receipt} onClaimAnother={resumeScanning} />;
+  }
+  if (claim.missingFields.length > 0) {
+    return <ClaimForm claim={claim} scannedText={claim.request?.raw} />;
+  }
+
+  return (
+    <>
+      <ScannerScreen
+        title={t('receipts.scan')}
+        instruction={t('receipts.scanInstruction')}
+        permissionReason={t('receipts.cameraReason')}
+        onScan={handleScan}
+        footer={
+          <>
+            {!isOnline && (
+              <Notice icon="cloud-off-outline" message={t('receipts.offline')} tone="accent" />
+            )}
+            <Button
+              label={t(claim.isSubmitting ? 'receipts.checking' : 'receipts.enterCufe')}
+              icon="keyboard-outline"
+              variant="onMedia"
+              isLoading={claim.isSubmitting}
+              isDisabled={!isOnline}
+              onPress={() => router.navigate('/enter-cufe')}
+            />
+          </>
+        }
+      />
+      <ClaimErrorSheet claim={claim} onClose={resumeScanning} />
+    </>
+  );
+}
