@@ -9,6 +9,7 @@ import { useAppDispatch, useAppSelector, useTranslation } from '../../hooks';
 import { useSignInMutation } from '../../store/authApi';
 import { startSession } from '../../store/sessionThunks';
 import { GiftLinkNotice } from '../gifts/GiftLinkNotice';
+import { QueuedScansNotice } from '../door/QueuedScansNotice';
 import {
   Button,
   Column,
@@ -55,6 +56,7 @@ export function SignInScreen(): ReactNode {
           </Column>
           <GiftLinkNotice />
           {hasSessionExpired && <Notice tone="accent" message={t('auth.sessionExpired')} />}
+          <QueuedScansNotice />
           <Column gap="cardGap">
             <ProviderButtons />
             <Group>

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { useAppDispatch, useIsOnline, useTranslation } from '../../hooks';
 import { signOut } from '../../store/sessionThunks';
+import { QueuedScansNotice } from '../door/QueuedScansNotice';
 import { ConfirmationSheet, Notice, type SheetProps } from '../ui';
 
 export function SignOutSheet(props: Omit<SheetProps, 'title'>): ReactNode {
@@ -19,6 +20,7 @@ export function SignOutSheet(props: Omit<SheetProps, 'title'>): ReactNode {
       {!isOnline && (
         <Notice tone="accent" icon="cloud-off-outline" message={t('profile.signOutOffline')} />
       )}
+      <QueuedScansNotice />
     </ConfirmationSheet>
   );
 }
