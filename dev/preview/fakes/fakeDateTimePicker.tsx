@@ -9,8 +9,8 @@ function Picker({ mode, value, minimumDate, colorScheme, onChange }: PickerProps
   const colors = COLORS[colorScheme];
 
   function changeText(text: string): void {
-    const { date, time } = { ...splitDateTime(value), [mode]: text };
-    const nextValue = parseBogotaDateTime(date, time);
+    const parts = { ...splitDateTime(value), [mode]: text };
+    const nextValue = parseBogotaDateTime(parts.date, parts.time);
     if (!Number.isNaN(nextValue.getTime())) onChange(nextValue);
   }
 

@@ -1,13 +1,13 @@
 import type { AskResult } from '@cocuyo/core';
 import { router } from 'expo-router';
-import { type ReactNode, useState } from 'react';
+import type { ReactNode } from 'react';
 import { useAppDispatch, useTranslation } from '../../hooks';
 import { capitalizeText, type Translator } from '../../locales';
 import { useAskQuestionQuery } from '../../store/exploreApi';
 import { preferencesChanged } from '../../store/preferencesSlice';
-import { LocationSheet } from '../explore/LocationSheet';
+import { TurnOnLocationRow } from '../explore/TurnOnLocationRow';
 import { useLocation } from '../explore/useLocation';
-import { Badge, EmptyState, Group, type IconName, ListRow, QueryFallback } from '../ui';
+import { Badge, EmptyState, type IconName, QueryFallback } from '../ui';
 import { VenueRow, VenueRowSkeleton } from '../venues/VenueRow';
 
 const REASON_ICONS: Record<AskResult['reasonCode'], IconName> = {
@@ -44,7 +44,6 @@ export function AskResults({ question, city }: AskResultsProps): ReactNode {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const { coordinates, isLocating } = useLocation();
-  const [isLocationSheetOpen, setIsLocationSheetOpen] = useState(false);
   const query = useAskQuestionQuery({ text: question, city, ...coordinates }, { skip: isLocating });
   const response = query.currentData;
 
@@ -56,17 +55,7 @@ export function AskResults({ question, city }: AskResultsProps): ReactNode {
   return (
     <>
       {!response && <QueryFallback queries={[query]} skeleton={<VenueRowSkeleton />} />}
-      {response?.needsLocation && response.items.length > 0 && (
-        <Group>
-          <ListRow
-            icon="near-me"
-            color="accent"
-            title={t('explore.location.turnOn')}
-            subtitle={t('ask.needsLocation')}
-            onPress={() => setIsLocationSheetOpen(true)}
-          />
-        </Group>
-      )}
+      {response?.needsLocation && response.items.length > 0 && <TurnOnLocationRow />}
       {response?.items.length === 0 && (
         <EmptyState
           icon="magnify"
@@ -90,7 +79,6 @@ export function AskResults({ question, city }: AskResultsProps): ReactNode {
           }
         />
       ))}
-      <LocationSheet isOpen={isLocationSheetOpen} onClose={() => setIsLocationSheetOpen(false)} />
     </>
   );
 }

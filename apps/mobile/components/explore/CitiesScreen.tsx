@@ -18,6 +18,7 @@ import {
   SearchField,
 } from '../ui';
 import { joinDetails } from '../venues/venueFormatting';
+import { TurnOnLocationRow } from './TurnOnLocationRow';
 
 const RESULT_ICONS: Record<GeocodeResult['type'], IconName> = {
   city: 'city-variant-outline',
@@ -86,6 +87,7 @@ export function CitiesScreen(): ReactNode {
           ))}
         </Group>
       )}
+      {text === '' && <TurnOnLocationRow />}
     </FormScreen>
   );
 }

@@ -31,7 +31,7 @@ export function EventRow({ event, origin }: EventRowProps): ReactNode {
   return (
     <ThumbnailCard
       venue={{ id: venueId, photoUrls: venue.photoUrls }}
-      onPress={() => router.navigate(`/venues/${venueId}`)}
+      onPress={() => router.navigate(`/venues/${venueId}?eventId=${event.id}`)}
     >
       <Text variant="bodyStrong" numberOfLines={2}>
         {event.title}

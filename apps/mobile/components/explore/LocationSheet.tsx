@@ -1,16 +1,21 @@
-import type { ReactNode } from 'react';
-import { useTranslation } from '../../hooks';
+import { type ReactNode, useEffect } from 'react';
+import { useServices, useTranslation } from '../../hooks';
 import { EmptyState, PermissionPrimer, Sheet, type SheetProps } from '../ui';
 import { useLocation } from './useLocation';
 
-/** Asks for what is missing to locate the guest. It hides once they are located or they refuse. */
+/** Asks for what is missing to locate the guest. It closes once they are located or they refuse. */
 export function LocationSheet({ isOpen, onClose }: Omit<SheetProps, 'title'>): ReactNode {
   const { t } = useTranslation();
+  const { location } = useServices();
   const { permission, coordinates, isLocating, refreshPosition } = useLocation();
+
+  useEffect(() => {
+    if (isOpen && coordinates) onClose();
+  }, [isOpen, coordinates, onClose]);
 
   async function requestPermission(): Promise<void> {
     await permission.requestPermission();
-    onClose();
+    if ((await location.getPermission()) !== 'granted') onClose();
   }
 
   return (

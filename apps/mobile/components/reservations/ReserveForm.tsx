@@ -6,7 +6,7 @@ import {
   type Venue,
 } from '@cocuyo/core';
 import { router } from 'expo-router';
-import { useField } from 'formik';
+import { type FormikHelpers, useField } from 'formik';
 import { type ReactNode, useState } from 'react';
 import { useIdempotentMutation, useIsOnline, useServerTime, useTranslation } from '../../hooks';
 import { useCreateReservationMutation } from '../../store/reservationsApi';
@@ -61,7 +61,10 @@ export function ReserveForm({ venue }: { venue: Venue }): ReactNode {
     return { ...splitDateTime(dateTime), partySize, note };
   });
 
-  async function submitReservation(values: ReservationValues): Promise<void> {
+  async function submitReservation(
+    values: ReservationValues,
+    { resetForm }: FormikHelpers<ReservationValues>,
+  ): Promise<void> {
     const reservation = await mutation.submit({
       venueId: venue.id,
       dateTime: parseBogotaDateTime(values.date, values.time).toISOString(),
@@ -69,6 +72,8 @@ export function ReserveForm({ venue }: { venue: Venue }): ReactNode {
       note: values.note,
     });
     if (!reservation) return;
+    // The router navigates after the submission ends, when UnsavedChangesGuard is active again.
+    resetForm({ values });
     showToast('success', t('reservations.requested', { venue: venue.name }));
     router.dismissTo('/reservations');
   }

@@ -1,3 +1,4 @@
+import type { VenueEvent } from '@cocuyo/core';
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from '../../hooks';
@@ -23,13 +24,20 @@ import { VenueActions } from './VenueActions';
 import { formatVenueArea } from './venueFormatting';
 import { VenuePhotos } from './VenuePhotos';
 
+function moveEventFirst(events: VenueEvent[], eventId: string | undefined): VenueEvent[] {
+  return [
+    ...events.filter(({ id }) => id === eventId),
+    ...events.filter(({ id }) => id !== eventId),
+  ];
+}
+
 export function VenueScreen(): ReactNode {
   const { t } = useTranslation();
-  const { venueId } = useLocalSearchParams<{ venueId: string }>();
+  const { venueId, eventId } = useLocalSearchParams<{ venueId: string; eventId?: string }>();
   const venueQuery = useGetVenueQuery(venueId);
   const eventsQuery = useGetVenueEventsQuery(venueId);
   const venue = venueQuery.currentData;
-  const events = eventsQuery.currentData;
+  const events = eventsQuery.currentData && moveEventFirst(eventsQuery.currentData, eventId);
 
   return (
     <ScrollScreen

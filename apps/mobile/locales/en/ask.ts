@@ -12,7 +12,6 @@ export const ask = {
   noMatch: 'No places match; try fewer words.',
   noMatchHint: 'A kind of music, a dish or a neighborhood works well.',
   searchEverywhere: 'Search in all cities',
-  needsLocation: 'To see only the places near you',
   reasons: {
     name: 'Matches the name',
     description: 'Mentions “%{text}”',

@@ -32,6 +32,7 @@ export const explore = {
   location: {
     title: 'Your location',
     turnOn: 'Turn on location',
+    turnOnHint: 'To see the places near you',
     primerTitle: 'See what is near you',
     reason: 'Cocuyo uses your location to show distances and nearby places, and does not store it.',
     unavailableTitle: 'We cannot find you',

@@ -21,7 +21,7 @@ export const reservations = {
     reservation_in_past: 'That time has already passed.',
     reservation_outside_hours: 'The venue is closed at that time.',
   },
-  explanation: 'The venue reviews your request, and we tell you when it answers.',
+  explanation: 'We will tell you when the venue answers.',
   submit: 'Request a table',
   requested: 'Request sent to %{venue}',
   upcoming: 'Upcoming',

@@ -15,7 +15,6 @@ export const ask: Translation<typeof en.ask> = {
   noMatch: 'Ningún sitio coincide; prueba con menos palabras.',
   noMatchHint: 'Funciona bien un tipo de música, un plato o un barrio.',
   searchEverywhere: 'Buscar en todas las ciudades',
-  needsLocation: 'Para ver solo los sitios cerca de ti',
   reasons: {
     name: 'Coincide el nombre',
     description: 'Menciona «%{text}»',

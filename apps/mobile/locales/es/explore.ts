@@ -35,6 +35,7 @@ export const explore: Translation<typeof en.explore> = {
   location: {
     title: 'Tu ubicación',
     turnOn: 'Activar ubicación',
+    turnOnHint: 'Para ver los sitios cerca de ti',
     primerTitle: 'Mira qué hay cerca',
     reason: 'Cocuyo usa tu ubicación para mostrar distancias y sitios cercanos, y no la guarda.',
     unavailableTitle: 'No pudimos ubicarte',

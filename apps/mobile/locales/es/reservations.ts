@@ -28,7 +28,7 @@ export const reservations: Translation<typeof en.reservations> = {
   afterMidnight: 'Es de madrugada, en la noche del %{day}.',
   notAccepted,
   timeErrors,
-  explanation: 'El sitio revisa tu solicitud y te avisamos cuando responda.',
+  explanation: 'Te avisamos cuando el sitio responda.',
   submit: 'Pedir mesa',
   requested: 'Solicitud enviada a %{venue}',
   upcoming: 'Próximas',

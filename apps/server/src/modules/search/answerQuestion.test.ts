@@ -1,6 +1,7 @@
 import { DAY_MS } from '@cocuyo/core';
 import { eq } from 'drizzle-orm';
 import { beforeEach, describe, expect, it } from 'vitest';
+import { suspendAllVenues } from '../../../test/fixtures/explore';
 import { createDailyHours } from '../../../test/fixtures/reservations';
 import { createTestUser } from '../../../test/fixtures/users';
 import { insertEvent, insertVenue } from '../../../test/fixtures/venues';
@@ -14,10 +15,7 @@ const ORIGIN = { lat: 4.6, lng: -74.08 };
 const ONE_KM_NORTH = { lat: 4.609, lng: -74.08 };
 const FIVE_KM_NORTH = { lat: 4.645, lng: -74.08 };
 
-// Suspended venues are never found, so each test finds only its own.
-beforeEach(async () => {
-  await testContext.database.update(venues).set({ status: 'suspended' });
-});
+beforeEach(() => suspendAllVenues(testContext));
 
 function insertNamedVenue(name, overrides = {}) {
   return insertVenue(testContext, { name, ...overrides });

@@ -1,7 +1,7 @@
 import { expect, it } from 'vitest';
 import { seedWeeklyEvents } from '../../../../../dev/server/seed/seedEvents';
 import { seedVenues } from '../../../../../dev/server/seed/seedVenues';
-import { ASK_QUESTIONS } from '../../../test/askQuestions';
+import { ASK_QUESTIONS, HELD_OUT_QUESTIONS } from '../../../test/askQuestions';
 import { createTestUser } from '../../../test/fixtures/users';
 import { setUpTestServer } from '../../../test/setUpTestServer';
 
@@ -23,9 +23,16 @@ async function findMissedQuestions(questions) {
   return missedQuestions;
 }
 
-it('has an expected venue in the first three for at least 54 of 60 questions', async () => {
-  const missedQuestions = await findMissedQuestions(ASK_QUESTIONS);
+it.for([
+  { name: '60 main', questions: ASK_QUESTIONS, minHitCount: 54 },
+  { name: '20 held-out', questions: HELD_OUT_QUESTIONS, minHitCount: 15 },
+])(
+  'has an expected venue in the first three for at least $minHitCount of the $name questions',
+  async ({ questions, minHitCount }, { annotate }) => {
+    const missedQuestions = await findMissedQuestions(questions);
 
-  const hitCount = ASK_QUESTIONS.length - missedQuestions.length;
-  expect(hitCount, `Missed: ${missedQuestions.join('; ')}`).toBeGreaterThanOrEqual(54);
-});
+    const hitCount = questions.length - missedQuestions.length;
+    await annotate(`${hitCount} of ${questions.length}; missed ${JSON.stringify(missedQuestions)}`);
+    expect(hitCount).toBeGreaterThanOrEqual(minHitCount);
+  },
+);
