@@ -1,5 +1,9 @@
 import { beforeEach, expect, it } from 'vitest';
-import { getVenueBalance, postPayout } from '../../apps/server/test/fixtures/backOffice';
+import {
+  createFailedRefund,
+  getVenueBalance,
+  postPayout,
+} from '../../apps/server/test/fixtures/backOffice';
 import { insertStaffedVenue, postPayment } from '../../apps/server/test/fixtures/payments';
 import { claimInvoice, createTestSale } from '../../apps/server/test/fixtures/receipts';
 import { createTestAdmin } from '../../apps/server/test/fixtures/users';
@@ -92,4 +96,24 @@ it('lists a claim that its venue has not confirmed', async () => {
   const page = await openPage('/admin/claims', admin);
 
   await expectText(getTableRow(page, 'La Tumbadora'), '100,000 COP');
+});
+
+it('lists a failed card refund until its retry succeeds', async () => {
+  const paymentId = await createFailedRefund(testContext);
+  const page = await openPage('/admin/refunds', admin);
+
+  await clickButton(getTableRow(page, paymentId), 'Retry');
+  await expectText(page, 'The refund is being retried');
+  await testContext.runJobs();
+
+  await getTableRow(page, paymentId).waitFor({ state: 'detached' });
+});
+
+it("shows the network's liabilities", async () => {
+  const { totalCop } = (await admin.get('/admin/liabilities')).body;
+
+  const page = await openPage('/admin/liabilities', admin);
+
+  const total = page.getByRole('group', { name: 'Owed by the network' });
+  await expectText(total, `${totalCop.toLocaleString('en')} COP`);
 });

@@ -11,6 +11,7 @@ interface NightPickerProps {
 
 export function NightPicker({ businessDate, onChange }: NightPickerProps): ReactNode {
   const { t } = useTranslator();
+  const tonight = getBusinessDate(new Date());
   // While a year is being typed, the field holds dates such as 0002-01-08.
   const [incompleteDate, setIncompleteDate] = useState<string | null>(null);
 
@@ -51,9 +52,11 @@ export function NightPicker({ businessDate, onChange }: NightPickerProps): React
       >
         <IconChevronRight />
       </ActionIcon>
-      <Button variant="default" px="sm" onClick={() => onChange(getBusinessDate(new Date()))}>
-        {t('period.tonight')}
-      </Button>
+      {businessDate !== tonight && (
+        <Button variant="default" px="sm" onClick={() => onChange(tonight)}>
+          {t('period.tonight')}
+        </Button>
+      )}
     </Group>
   );
 }

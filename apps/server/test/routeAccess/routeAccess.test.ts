@@ -2,7 +2,6 @@ import { subscribe, unsubscribe } from 'node:diagnostics_channel';
 import { describe, expect, it } from 'vitest';
 import { buildServer } from '../../src/buildServer';
 import { backOfficePages } from '../../src/plugins/backOfficePages';
-import { createApiClient } from '../createApiClient';
 import { insertStaffedVenue } from '../fixtures/payments';
 import { createTestAdmin, createTestUser } from '../fixtures/users';
 import { setUpTestServer } from '../setUpTestServer';

@@ -1,10 +1,10 @@
 import { beforeEach, describe, expect, it } from 'vitest';
 import { eraseAccount, findTablesContaining } from '../../../test/fixtures/accounts';
+import { createFailedRefund } from '../../../test/fixtures/backOffice';
 import { insertVoucher } from '../../../test/fixtures/gifts';
 import { insertStaffedVenue, postPayment, postVoid } from '../../../test/fixtures/payments';
 import { createTestAdmin, createTestUser } from '../../../test/fixtures/users';
 import { insertVenue } from '../../../test/fixtures/venues';
-import { postTopUp } from '../../../test/fixtures/wallets';
 import { setUpTestServer } from '../../../test/setUpTestServer';
 
 const testContext = setUpTestServer();
@@ -165,25 +165,13 @@ describe('liabilities', () => {
 });
 
 describe('a failed card refund', () => {
-  /** Approves a cancelled top-up of 50,000 COP, whose refund the processor then refuses. */
-  async function createFailedRefund() {
-    const guest = await createTestUser(testContext);
-    const { body: topUp } = await postTopUp(guest, 50_000);
-    await guest.post(`/topups/${topUp.id}/cancel`);
-    await testContext.cardProcessor.completePayment(topUp.id, 'approved');
-    testContext.cardProcessor.availability = 'failing';
-    await testContext.runJobs();
-    testContext.cardProcessor.availability = 'available';
-    return topUp.id;
-  }
-
   async function findFailedRefund(paymentId) {
     const { body } = await admin.get('/admin/failed-card-refunds');
     return body.items.find(({ id }) => id === paymentId);
   }
 
   it("is listed with the processor's error", async () => {
-    const paymentId = await createFailedRefund();
+    const paymentId = await createFailedRefund(testContext);
 
     expect(await findFailedRefund(paymentId)).toMatchObject({
       amountCop: 50_000,
@@ -192,7 +180,7 @@ describe('a failed card refund', () => {
   });
 
   it('is completed by a retry', async () => {
-    const paymentId = await createFailedRefund();
+    const paymentId = await createFailedRefund(testContext);
 
     await admin.post(`/admin/failed-card-refunds/${paymentId}/retry`);
     await testContext.runJobs();
