@@ -26,6 +26,8 @@ interface ScannerScreenProps {
   permissionReason: string;
   /** Called repeatedly for as long as a QR code is in view. */
   onScan: (payload: string) => void;
+  /** Shown above `footer`, and only over the camera. */
+  statusPanel?: ReactNode;
   /** An alternative to scanning, such as manual entry. It is also shown without a camera. */
   footer?: ReactNode;
 }
@@ -36,6 +38,7 @@ export function ScannerScreen({
   instruction,
   permissionReason,
   onScan,
+  statusPanel,
   footer,
   children,
 }: PropsWithChildren<ScannerScreenProps>): ReactNode {
@@ -120,7 +123,10 @@ export function ScannerScreen({
             {instruction}
           </Text>
         </Column>
-        <Column gap="small">{footer}</Column>
+        <Column gap="small">
+          {statusPanel}
+          {footer}
+        </Column>
       </View>
       {children}
     </Fill>

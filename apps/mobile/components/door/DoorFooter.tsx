@@ -1,62 +1,31 @@
-import { formatInteger } from '@cocuyo/core';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
-import { COLORS, RADIUS, SPACING } from '../../constants/theme';
 import { useAppSelector, useTranslation } from '../../hooks';
-import { Button, Column, Fill, Row, Text } from '../ui';
-import { SyncStatus } from './SyncStatus';
+import { Button, Fill, Row } from '../ui';
 
 export function DoorFooter(): ReactNode {
-  const { t, language } = useTranslation();
-  const { refreshedAt, admittedCount, soldCount, conflictCount } = useAppSelector(
-    (state) => state.door,
-  );
+  const { t } = useTranslation();
+  const conflictCount = useAppSelector((state) => state.door.conflictCount);
 
   return (
-    <>
-      <Column accessible gap="tiny" style={styles.panel}>
-        {refreshedAt !== null && (
-          <Text variant="headline" color="onMedia" align="center" style={styles.counter}>
-            {t('door.counter', {
-              admitted: formatInteger(admittedCount, language),
-              sold: formatInteger(soldCount, language),
-            })}
-          </Text>
-        )}
-        <SyncStatus />
-      </Column>
-      <Row gap="small">
-        <Fill>
-          <Button
-            label={t('door.lookup.entry')}
-            icon="account-search-outline"
-            variant="onMedia"
-            size="compact"
-            onPress={() => router.push('/door-lookup')}
-          />
-        </Fill>
-        {conflictCount > 0 && (
-          <Button
-            label={t('door.conflicts.entry', { count: conflictCount })}
-            icon="alert-outline"
-            size="compact"
-            onPress={() => router.push('/door-conflicts')}
-          />
-        )}
-      </Row>
-    </>
+    <Row gap="small">
+      <Fill>
+        <Button
+          label={t('door.lookup.entry')}
+          icon="account-search-outline"
+          variant="onMedia"
+          size="compact"
+          onPress={() => router.push('/door-lookup')}
+        />
+      </Fill>
+      {conflictCount > 0 && (
+        <Button
+          label={t('door.conflicts.entry', { count: conflictCount })}
+          icon="alert-outline"
+          size="compact"
+          onPress={() => router.push('/door-conflicts')}
+        />
+      )}
+    </Row>
   );
 }
-
-const styles = StyleSheet.create({
-  // Dark in both themes, because it covers the camera.
-  panel: {
-    borderWidth: 1,
-    borderRadius: RADIUS.card,
-    borderColor: COLORS.dark.border,
-    backgroundColor: COLORS.dark.surface,
-    padding: SPACING.medium,
-  },
-  counter: { fontVariant: ['tabular-nums'] },
-});

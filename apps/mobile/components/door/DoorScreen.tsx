@@ -3,6 +3,7 @@ import { useIsScreenVisible, useServices, useTranslation } from '../../hooks';
 import { Button, ScannerScreen, ScanResultOverlay, Text } from '../ui';
 import { DoorFooter } from './DoorFooter';
 import { DoorResultOverlay } from './DoorResultOverlay';
+import { DoorStatusPanel } from './DoorStatusPanel';
 import { useDoorScanner } from './useDoorScanner';
 import { useDoorSync } from './useDoorSync';
 
@@ -28,6 +29,7 @@ export function DoorScreen(): ReactNode {
       instruction={t('door.instruction')}
       permissionReason={t('door.cameraReason')}
       onScan={handlePayload}
+      statusPanel={<DoorStatusPanel />}
       footer={<DoorFooter />}
     >
       {scan?.status === 'checking' && (

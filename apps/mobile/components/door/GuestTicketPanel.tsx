@@ -18,7 +18,7 @@ function TicketBadge({ usedAt, rejectionCode }: GuestTicket): ReactNode {
 
 export function GuestTicketPanel({ initialTicket }: { initialTicket: GuestTicket }): ReactNode {
   const { t } = useTranslation();
-  const { ticket, admitGuest, reverseAdmission, isSubmitting, errorMessage } =
+  const { ticket, admitGuest, reverseAdmission, isSubmitting, lastResult } =
     useGuestTicket(initialTicket);
   const [openSheet, setOpenSheet] = useState<'admission' | 'reversal'>();
 
@@ -35,7 +35,7 @@ export function GuestTicketPanel({ initialTicket }: { initialTicket: GuestTicket
         <TicketBadge {...ticket} />
       </Row>
       {holder}
-      {errorMessage ? <Notice tone="error" message={errorMessage} /> : null}
+      {lastResult && <Notice {...lastResult} />}
       {ticket.rejectionCode === null && (
         <Button
           label={t('door.lookup.admit')}

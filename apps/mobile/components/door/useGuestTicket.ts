@@ -3,17 +3,20 @@ import { useState } from 'react';
 import { useAppDispatch, useIdempotentMutation, useServices, useTranslation } from '../../hooks';
 import { useAdmitManuallyMutation, useReverseAdmissionMutation } from '../../store/doorApi';
 import { runDoorOperation } from '../../store/doorSlice';
-import { showToast } from '../ui';
 import { translateRejection } from './translateRejection';
 import { RESULT_HAPTICS } from './useDoorScanner';
+
+interface ActionResult {
+  tone: 'success' | 'error';
+  message: string;
+}
 
 interface GuestTicketActions {
   ticket: GuestTicket;
   admitGuest: () => Promise<void>;
   reverseAdmission: () => Promise<void>;
   isSubmitting: boolean;
-  /** Why the last action failed or was rejected. */
-  errorMessage: string | undefined;
+  lastResult: ActionResult | undefined;
 }
 
 /** Admits or reverses a ticket that a lookup found, and applies the change to the manifest. */
@@ -22,7 +25,7 @@ export function useGuestTicket(initialTicket: GuestTicket): GuestTicketActions {
   const { haptics } = useServices();
   const dispatch = useAppDispatch();
   const [ticket, setTicket] = useState(initialTicket);
-  const [rejectionMessage, setRejectionMessage] = useState<string>();
+  const [result, setResult] = useState<ActionResult>();
   const ticketId = ticket.id;
 
   const [triggerAdmission] = useAdmitManuallyMutation();
@@ -32,12 +35,17 @@ export function useGuestTicket(initialTicket: GuestTicket): GuestTicketActions {
 
   async function admitGuest(): Promise<void> {
     reversal.reset();
+    setResult(undefined);
     const response = await admission.submit({ ticketId });
     if (!response?.ticket) return;
 
     const { usedAt } = response.ticket;
     setTicket({ ...response.ticket, rejectionCode: response.code ?? 'already_used' });
-    setRejectionMessage(response.code && translateRejection(t, response.code, usedAt));
+    setResult(
+      response.code
+        ? { tone: 'error', message: translateRejection(t, response.code, usedAt) }
+        : { tone: 'success', message: t('door.lookup.admitted') },
+    );
     haptics.playResult(RESULT_HAPTICS[response.result]);
     if (usedAt) {
       await dispatch(runDoorOperation(({ door }) => door.manifest.markUsed(ticketId, usedAt)));
@@ -46,12 +54,12 @@ export function useGuestTicket(initialTicket: GuestTicket): GuestTicketActions {
 
   async function reverseAdmission(): Promise<void> {
     admission.reset();
-    setRejectionMessage(undefined);
+    setResult(undefined);
     const restoredTicket = await reversal.submit({ ticketId });
     if (!restoredTicket) return;
 
     setTicket(restoredTicket);
-    showToast('success', t('door.lookup.reversed'));
+    setResult({ tone: 'success', message: t('door.lookup.reversed') });
     if (!restoredTicket.usedAt) {
       await dispatch(runDoorOperation(({ door }) => door.manifest.markUnused(ticketId)));
     }
@@ -63,6 +71,6 @@ export function useGuestTicket(initialTicket: GuestTicket): GuestTicketActions {
     admitGuest,
     reverseAdmission,
     isSubmitting: admission.isSubmitting || reversal.isSubmitting,
-    errorMessage: error ? translateError(error) : rejectionMessage,
+    lastResult: error ? { tone: 'error', message: translateError(error) } : result,
   };
 }

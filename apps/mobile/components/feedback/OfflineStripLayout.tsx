@@ -3,7 +3,7 @@ import { type PropsWithChildren, type ReactNode, useEffect, useState } from 'rea
 import { StyleSheet, View } from 'react-native';
 import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area-context';
 import { MEDIA_COLORS, SPACING } from '../../constants/theme';
-import { useCurrentUser, useIsOnline, useTranslation } from '../../hooks';
+import { useAppSelector, useCurrentUser, useIsOnline, useTranslation } from '../../hooks';
 import { Fill, Row } from '../layout/Flex';
 import { Icon } from '../typography/Icon';
 import { Text } from '../typography/Text';
@@ -30,6 +30,7 @@ export function OfflineStripLayout({ children }: PropsWithChildren): ReactNode {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
   const user = useCurrentUser();
+  const hasDoorManifest = useAppSelector((state) => state.door.soldCount > 0);
   const isOnline = useIsOnline();
   const isVisible = useIsStripVisible();
   const backgroundColor = isOnline ? MEDIA_COLORS.success : MEDIA_COLORS.neutral;
@@ -50,7 +51,7 @@ export function OfflineStripLayout({ children }: PropsWithChildren): ReactNode {
             </Text>
             {user && !isOnline && (
               <Text variant="caption" color="onMedia">
-                {t('common.offlineHint')}
+                {t(hasDoorManifest ? 'door.offline.stripHint' : 'common.offlineHint')}
               </Text>
             )}
           </Row>

@@ -26,6 +26,7 @@ export const door = {
   },
   counter: '%{admitted} of %{sold} admitted',
   offline: {
+    stripHint: 'The door scanner still works',
     noManifest: 'No guest list on this phone yet',
     manifestCurrent: 'List updated just now',
     manifestMinutes: 'List from %{minutes} min ago',
@@ -59,6 +60,7 @@ export const door = {
     admitTitle: 'Does the name match?',
     admitMessage: 'Compare it with the physical ID. This admission is recorded under your name.',
     admitConfirm: 'Yes, admit',
+    admitted: 'Admitted. Let the guest in.',
     reverse: 'Reverse admission',
     reverseTitle: 'Reverse this admission?',
     reverseMessage:

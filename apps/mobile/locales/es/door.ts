@@ -29,6 +29,7 @@ export const door: Translation<typeof en.door> = {
   },
   counter: 'Ingresos: %{admitted} de %{sold}',
   offline: {
+    stripHint: 'El escáner sigue sirviendo',
     noManifest: 'Este celular aún no tiene la lista',
     manifestCurrent: 'Lista recién actualizada',
     manifestMinutes: 'Lista de hace %{minutes} min',
@@ -61,6 +62,7 @@ export const door: Translation<typeof en.door> = {
     admitTitle: '¿El nombre coincide?',
     admitMessage: 'Compáralo con el documento físico. Este ingreso queda registrado a tu nombre.',
     admitConfirm: 'Sí, dar ingreso',
+    admitted: 'Ingreso registrado. Puede pasar.',
     reverse: 'Reversar ingreso',
     reverseTitle: '¿Reversar este ingreso?',
     reverseMessage:
