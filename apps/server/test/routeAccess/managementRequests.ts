@@ -48,6 +48,8 @@ export const MANAGEMENT_REQUESTS = {
     user.post(`/manage/events/${event.id}/cancel`),
   'GET /manage/events/:id/cancellation-preview': (user, { event }) =>
     user.get(`/manage/events/${event.id}/cancellation-preview`),
+  'GET /manage/events/:id/door-conflicts': (user, { event }) =>
+    user.get(`/manage/events/${event.id}/door-conflicts`),
   'POST /manage/events/:id/duplicate': (user, { event }) =>
     user.post(`/manage/events/${event.id}/duplicate`),
   'POST /manage/events/:id/reschedule': (user, { event }) =>

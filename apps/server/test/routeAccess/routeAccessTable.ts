@@ -88,7 +88,14 @@ export const ROUTE_ACCESS_TABLE = [
   {
     allowedCallers: ['staff', 'manager'],
     routes: [
+      'GET /door/conflicts',
+      'GET /door/events/:id/tickets',
+      'POST /door/lookup',
+      'GET /door/manifest',
+      'POST /door/offline-scans',
       'POST /door/scan',
+      'POST /door/tickets/:id/admit',
+      'POST /door/tickets/:id/reverse-admission',
       'POST /staff/bills',
       'GET /staff/bills/:id',
       'POST /staff/bills/:id/cancel',
