@@ -34,7 +34,10 @@ export function PayScreen(): ReactNode {
           value={searchText}
           onChangeText={setSearchText}
         />
-        <VenueMatches name={searchText.trim()} />
+        <VenueMatches
+          name={searchText.trim()}
+          onSelect={(venue) => router.navigate(`/pay/${venue.id}`)}
+        />
       </Section>
     </FormScreen>
   );
