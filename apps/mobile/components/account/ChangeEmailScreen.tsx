@@ -24,6 +24,7 @@ import {
 } from '../ui';
 import {
   createProofRule,
+  PROOF_ERROR_FIELDS,
   ReauthenticationField,
   toReauthentication,
 } from './ReauthenticationField';
@@ -91,6 +92,7 @@ function NewEmailForm({ user, onSubmit }: NewEmailFormProps): ReactNode {
     <Form
       initialValues={{ proof: '', newEmail: '' }}
       validationSchema={schema}
+      errorFields={PROOF_ERROR_FIELDS}
       onSubmit={({ proof, newEmail }) => onSubmit({ ...toReauthentication(user, proof), newEmail })}
     >
       <FormScreen

@@ -18,6 +18,7 @@ import {
 } from '../ui';
 import {
   createProofRule,
+  PROOF_ERROR_FIELDS,
   ReauthenticationField,
   toReauthentication,
 } from './ReauthenticationField';
@@ -45,7 +46,12 @@ function ChangePasswordForm({ user }: { user: User }): ReactNode {
   }
 
   return (
-    <Form initialValues={INITIAL_VALUES} validationSchema={schema} onSubmit={handleSubmit}>
+    <Form
+      initialValues={INITIAL_VALUES}
+      validationSchema={schema}
+      errorFields={PROOF_ERROR_FIELDS}
+      onSubmit={handleSubmit}
+    >
       <FormScreen
         header={<DetailHeader title={title} />}
         footer={<SubmitButton label={t('account.password.save')} />}

@@ -8,6 +8,8 @@ import { createAccountRules } from '../auth/validation';
 import { SendCodeButton } from '../emailCodes/SendCodeButton';
 import { Column, Group, PasswordField, Text, TextField } from '../ui';
 
+export const PROOF_ERROR_FIELDS = { wrong_password: 'proof', invalid_email_code: 'proof' } as const;
+
 export function createProofRule(user: User, t: Translator['t']): Schema {
   const { currentPassword, code } = createAccountRules(t);
   return user.hasPassword ? currentPassword : code;

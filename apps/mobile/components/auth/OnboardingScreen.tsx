@@ -1,10 +1,15 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { SPACING } from '../../constants/theme';
+import { StyleSheet } from 'react-native';
 import { useTranslation } from '../../hooks';
-import { Button, Column, Illustration, ListRow, ScrollScreen, Text } from '../ui';
+import { Button, Column, Group, Illustration, ListRow, ScrollScreen, Text } from '../ui';
 import { PublicHeader } from './PublicHeader';
+
+const BENEFITS = [
+  { name: 'cover', icon: 'ticket-confirmation-outline' },
+  { name: 'offline', icon: 'qrcode-scan' },
+  { name: 'coins', icon: 'star-four-points-outline' },
+] as const;
 
 export function OnboardingScreen(): ReactNode {
   const { t } = useTranslation();
@@ -27,17 +32,21 @@ export function OnboardingScreen(): ReactNode {
         <Text variant="title" role="heading" align="center">
           {t('auth.onboarding.title')}
         </Text>
-        <View style={styles.benefits}>
-          <ListRow icon="ticket-confirmation-outline" title={t('auth.onboarding.cover')} />
-          <ListRow icon="qrcode-scan" title={t('auth.onboarding.offline')} />
-          <ListRow icon="star-four-points-outline" title={t('auth.onboarding.coins')} />
-        </View>
       </Column>
+      <Group>
+        {BENEFITS.map(({ name, icon }) => (
+          <ListRow
+            key={name}
+            icon={icon}
+            title={t(`auth.onboarding.${name}.title`)}
+            subtitle={t(`auth.onboarding.${name}.message`)}
+          />
+        ))}
+      </Group>
     </ScrollScreen>
   );
 }
 
 const styles = StyleSheet.create({
-  benefits: { alignSelf: 'stretch' },
-  hero: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', paddingTop: SPACING.medium },
+  hero: { flexGrow: 1, alignItems: 'center', justifyContent: 'center' },
 });

@@ -31,6 +31,7 @@ export function ResetPasswordScreen(): ReactNode {
     <Form
       initialValues={INITIAL_VALUES}
       validationSchema={object({ code, newPassword })}
+      errorFields={{ invalid_email_code: 'code' }}
       onSubmit={handleSubmit}
     >
       <FormScreen

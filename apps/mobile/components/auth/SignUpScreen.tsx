@@ -66,7 +66,12 @@ export function SignUpScreen(): ReactNode {
   }
 
   return (
-    <Form initialValues={initialValues} validationSchema={schema} onSubmit={handleSubmit}>
+    <Form
+      initialValues={initialValues}
+      validationSchema={schema}
+      errorFields={{ email_taken: 'email' }}
+      onSubmit={handleSubmit}
+    >
       <FormScreen
         header={<DetailHeader title={t('auth.signUpTitle')} />}
         footer={<SubmitButton label={t('auth.signUp')} />}

@@ -18,5 +18,6 @@ export function useAvailableProviders(): IdentityProviderName[] {
     );
   }, [identityProviders]);
 
-  return deviceProviders.filter((provider) => options?.providers.includes(provider));
+  // Until the server answers, the build's configuration stands, so that the form does not shift.
+  return deviceProviders.filter((provider) => options?.providers.includes(provider) ?? true);
 }

@@ -29,6 +29,7 @@ export function CodeEntryScreen({
     <Form
       initialValues={{ code: '' }}
       validationSchema={object({ code: createAccountRules(t).code })}
+      errorFields={{ invalid_email_code: 'code' }}
       onSubmit={({ code }) => onSubmit(code)}
     >
       <FormScreen

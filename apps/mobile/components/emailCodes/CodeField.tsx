@@ -24,9 +24,12 @@ export function CodeField({ completionAction }: CodeFieldProps): ReactNode {
   const activeIndex = isFocused ? Math.min(code.length, EMAIL_CODE_LENGTH - 1) : undefined;
 
   async function handleChangeText(text: string): Promise<void> {
-    const digits = text.replace(/\D/g, '').slice(0, EMAIL_CODE_LENGTH);
+    // Typing or pasting after a complete code replaces it.
+    const isReplacing = code.length === EMAIL_CODE_LENGTH && text.startsWith(code);
+    const newText = isReplacing ? text.slice(code.length) : text;
+    const digits = newText.replace(/\D/g, '').slice(0, EMAIL_CODE_LENGTH);
     await setValue(digits);
-    if (digits.length < EMAIL_CODE_LENGTH || digits === code || isSubmitting) return;
+    if (digits.length < EMAIL_CODE_LENGTH || isSubmitting) return;
     if (completionAction === 'submit') await submitForm();
     else KeyboardController.setFocusTo('next');
   }

@@ -1,8 +1,10 @@
+import type { ErrorCode } from '@cocuyo/core';
 import { Formik, type FormikHelpers, type FormikValues, useFormikContext } from 'formik';
 import type { ReactNode } from 'react';
 import { Keyboard } from 'react-native';
 import type { AnyObjectSchema } from 'yup';
 import { useTranslation } from '../../hooks';
+import { isRequestError } from '../../services/api/requestError';
 import { Button, type ButtonProps } from '../buttons/Button';
 import { Notice } from '../feedback/Notice';
 
@@ -11,11 +13,14 @@ interface FormProps<Values> {
   validationSchema: AnyObjectSchema;
   /** If it rejects, `SubmitButton` shows the reason and the values are kept. */
   onSubmit: (values: Values, helpers: FormikHelpers<Values>) => Promise<unknown>;
+  /** The field beside which to show each of these API errors, by its code. */
+  errorFields?: Partial<Record<ErrorCode, keyof Values & string>>;
   children: ReactNode;
 }
 
 export function Form<Values extends FormikValues>({
   onSubmit,
+  errorFields = {},
   children,
   ...formikProps
 }: FormProps<Values>): ReactNode {
@@ -26,7 +31,10 @@ export function Form<Values extends FormikValues>({
     try {
       await onSubmit(values, helpers);
     } catch (error) {
-      helpers.setStatus(translateError(error));
+      const isApiError = isRequestError(error) && error.kind === 'api';
+      const field = isApiError && errorFields[error.code as ErrorCode];
+      if (field) helpers.setFieldError(field, translateError(error));
+      else helpers.setStatus(translateError(error));
     }
   }
 

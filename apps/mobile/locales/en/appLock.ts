@@ -3,7 +3,7 @@ export const appLock = {
   prompt: 'Unlock Cocuyo',
   unlock: 'Unlock',
   lockedMessage: 'Unlock to see your tickets and balance.',
-  offerTitle: 'Keep your balance to yourself',
+  offerTitle: 'Protect your tickets and balance',
   offerMessage:
     'Cocuyo will open only for you. It needs no signal, and your phone’s passcode works too.',
   enable: {

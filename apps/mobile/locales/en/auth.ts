@@ -1,9 +1,9 @@
 export const auth = {
   onboarding: {
     title: 'Your night, in one pass',
-    cover: 'Buy the cover before you go out',
-    offline: 'Get in with your QR, even with no signal',
-    coins: 'Earn coins at every venue in the network',
+    cover: { title: 'Buy the cover in advance', message: 'No paying at the door, and no cash' },
+    offline: { title: 'Get in with your QR', message: 'It opens even with no signal' },
+    coins: { title: 'Earn coins when you pay', message: 'Spend them at any venue in the network' },
   },
   signIn: 'Sign in',
   signInTitle: 'Welcome to Cocuyo',
@@ -31,7 +31,7 @@ export const auth = {
   passwordHint: 'At least %{length} characters',
   signUpTitle: 'Create an account',
   signUp: 'Create account',
-  idHint: 'Venues need your ID to issue electronic invoices in your name.',
+  idHint: 'Venues use your ID for your electronic invoices.',
   terms:
     'I am 18 or older, I accept the terms, and I authorize Cocuyo to process my personal data under Law 1581 of 2012.',
   fields: {

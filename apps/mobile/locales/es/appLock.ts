@@ -6,7 +6,7 @@ export const appLock: Translation<typeof en.appLock> = {
   prompt: 'Desbloquear Cocuyo',
   unlock: 'Desbloquear',
   lockedMessage: 'Desbloquea para ver tus boletas y tu saldo.',
-  offerTitle: 'Tu saldo, solo para ti',
+  offerTitle: 'Protege tus boletas y tu saldo',
   offerMessage:
     'Cocuyo se abrirá solo contigo. No necesita señal, y también sirve la clave de tu celular.',
   enable: {

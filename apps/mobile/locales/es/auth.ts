@@ -4,9 +4,9 @@ import type { Translation } from '../types';
 export const auth: Translation<typeof en.auth> = {
   onboarding: {
     title: 'Tu noche empieza aquí',
-    cover: 'Compra el cover antes de salir',
-    offline: 'Entra con tu QR, aun sin señal',
-    coins: 'Gana monedas en todos los sitios de la red',
+    cover: { title: 'Compra el cover antes', message: 'Sin pagar en la puerta' },
+    offline: { title: 'Entra con tu QR', message: 'Abre aunque no tengas señal' },
+    coins: { title: 'Gana monedas al pagar', message: 'Úsalas en toda la red' },
   },
   signIn: 'Ingresar',
   signInTitle: 'Qué bueno verte',
@@ -35,7 +35,7 @@ export const auth: Translation<typeof en.auth> = {
   passwordHint: 'Mínimo %{length} caracteres',
   signUpTitle: 'Crear una cuenta',
   signUp: 'Crear cuenta',
-  idHint: 'Los sitios necesitan tu documento para emitir facturas electrónicas a tu nombre.',
+  idHint: 'Tu documento va en tus facturas electrónicas.',
   terms:
     'Tengo 18 años o más, acepto los términos y autorizo a Cocuyo a tratar mis datos personales según la Ley 1581 de 2012.',
   fields: {
