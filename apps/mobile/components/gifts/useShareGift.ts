@@ -1,5 +1,6 @@
 import { formatClaimCode, type Gift } from '@cocuyo/core';
-import { useServices, useTranslation } from '../../hooks';
+import { useAppDispatch, useServices, useTranslation } from '../../hooks';
+import { deferLock } from '../../store/appLockThunks';
 import { showToast } from '../ui';
 import { formatGiftTitle } from './giftFormatting';
 
@@ -8,6 +9,7 @@ export function useShareGift(): (gift: Gift) => void {
   const translator = useTranslation();
   const { t } = translator;
   const { share } = useServices();
+  const dispatch = useAppDispatch();
 
   return ({ item, claimCode, claimUrl }) => {
     if (!claimCode || !claimUrl) return;
@@ -17,6 +19,7 @@ export function useShareGift(): (gift: Gift) => void {
       url: claimUrl,
       code: formatClaimCode(claimCode),
     });
+    dispatch(deferLock());
     share.shareText(message).catch(() => showToast('error', t('gifts.shareFailed')));
   };
 }

@@ -3,6 +3,7 @@ import { useAppDispatch, useCurrentUser, useTranslation } from '../../hooks';
 import { api } from '../../store/api';
 import { useGetUpcomingTicketsQuery } from '../../store/ticketsApi';
 import { useGetWalletQuery } from '../../store/walletApi';
+import { AccountAlerts } from '../account/AccountAlerts';
 import { PendingPurchases } from '../checkout/PendingPurchases';
 import { PendingGiftsLink } from '../gifts/PendingGiftsLink';
 import { NotificationBell } from '../notifications/NotificationBell';
@@ -52,6 +53,7 @@ export function HomeScreen(): ReactNode {
           skeleton={<CardSkeleton count={2} />}
         />
       )}
+      <AccountAlerts />
     </ScrollScreen>
   );
 }
