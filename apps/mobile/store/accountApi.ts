@@ -48,6 +48,8 @@ export const accountApi = api.injectEndpoints({
     }),
     changePassword: build.mutation<User, PasswordChangeRequest>({
       query: (body) => ({ url: '/me/password', method: 'POST', body }),
+      // The server replaces the vouchers' secrets.
+      invalidatesTags: ['Vouchers'],
       onQueryStarted: storeReturnedUser,
     }),
     requestEmailChange: build.mutation<unknown, EmailChangeRequest>({

@@ -6,9 +6,10 @@ import { hashPassword } from '../accounts/passwords';
 import { type Actor, deleteOtherSessions, lockActor } from '../accounts/sessions';
 import { toUser, updateUser } from '../accounts/users';
 import { deleteEmailCodes } from '../emailCodes/issueEmailCode';
+import { replaceVoucherSecrets } from '../vouchers/replaceVoucherSecrets';
 import { reauthenticateUser } from './reauthenticateUser';
 
-/** Sets the password, ends the user's other sessions and revokes the codes that they requested. */
+/** Sets the password, and revokes the other sessions with their codes and voucher secrets. */
 export async function changePassword(
   dependencies: Dependencies,
   actor: Actor,
@@ -22,6 +23,7 @@ export async function changePassword(
     const user = await lockActor(transaction, actor);
     await deleteOtherSessions(transaction, actor);
     await deleteEmailCodes(transaction, user);
+    await replaceVoucherSecrets(transaction, user);
     await enqueueSecurityNotice(transaction, user, 'password_changed', clock.getNow());
     return toUser(await updateUser(transaction, user.id, { passwordHash }));
   });

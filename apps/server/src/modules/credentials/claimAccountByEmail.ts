@@ -4,6 +4,7 @@ import type { UserRow } from '../accounts/tables';
 import { updateUser } from '../accounts/users';
 import { deleteEmailCodes } from '../emailCodes/issueEmailCode';
 import { unlinkIdentities } from '../identities/unlinkIdentities';
+import { replaceVoucherSecrets } from '../vouchers/replaceVoucherSecrets';
 import { markEmailVerified } from './markEmailVerified';
 
 /**
@@ -22,6 +23,7 @@ export async function claimAccountByEmail(
   await deleteUserSessions(transaction, user);
   await deleteEmailCodes(transaction, user);
   await unlinkIdentities(transaction, user);
+  await replaceVoucherSecrets(transaction, user);
   const claimedUser = await updateUser(transaction, user.id, {
     passwordHash: null,
     phone: null,

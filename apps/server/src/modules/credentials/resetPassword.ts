@@ -13,6 +13,7 @@ import {
   issueEmailCode,
 } from '../emailCodes/issueEmailCode';
 import { consumeRateLimit, resetRateLimit } from '../rateLimits/consumeRateLimit';
+import { replaceVoucherSecrets } from '../vouchers/replaceVoucherSecrets';
 import { claimAccountByEmail } from './claimAccountByEmail';
 
 export const issueResetCodeJob: Job<{ userId: string | null }> = {
@@ -59,6 +60,7 @@ export async function resetPassword(
     await claimAccountByEmail(transaction, user, now);
     await deleteUserSessions(transaction, user);
     await deleteEmailCodes(transaction, user);
+    await replaceVoucherSecrets(transaction, user);
     await resetRateLimit(transaction, LOGIN_RATE_LIMIT, email);
     const updatedUser = await updateUser(transaction, user.id, { passwordHash });
     return createSession(transaction, updatedUser, now);

@@ -3,7 +3,7 @@ import type { Transaction } from '../../database/runTransaction';
 import { generateQrSecret } from '../tickets/qrSecrets';
 import { vouchers } from './tables';
 
-/** An erased user's vouchers keep their value, but a code cached on a phone must not redeem it. */
+/** Stops the codes that the user's phones have cached from redeeming the vouchers. */
 export async function replaceVoucherSecrets(
   transaction: Transaction,
   user: { id: string },
