@@ -29,7 +29,7 @@ export function AmountField({
   suggestedAmountsCop = [],
   autoFocus,
 }: AmountFieldProps): ReactNode {
-  const { language, formatCop } = useTranslation();
+  const { language } = useTranslation();
   const { colors } = useTheme();
   const [{ value }, { touched, error }, { setValue, setTouched }] = useField<string>('amount');
   const amountCop = useAmountCop();
@@ -83,7 +83,7 @@ export function AmountField({
           {suggestedAmountsCop.map((suggestedCop) => (
             <Chip
               key={suggestedCop}
-              label={formatCop(suggestedCop)}
+              label={formatInteger(suggestedCop, language)}
               isSelected={suggestedCop === amountCop}
               onPress={() => selectAmount(suggestedCop)}
             />

@@ -1,4 +1,4 @@
-import { MAX_TOP_UP_COP, MIN_TOP_UP_COP } from '@cocuyo/core';
+import { MAX_BALANCE_COP, MAX_TOP_UP_COP, MIN_TOP_UP_COP } from '@cocuyo/core';
 import { router } from 'expo-router';
 import type { PropsWithChildren, ReactNode } from 'react';
 import { useIsOnline, useTranslation } from '../../hooks';
@@ -18,8 +18,17 @@ export function BalanceGuard({
 }: PropsWithChildren<BalanceGuardProps>): ReactNode {
   const { t, formatCop } = useTranslation();
   const isOnline = useIsOnline();
-  const shortfallCop = selection.allocateTenders(totalCop).paidBalance - selection.funds.balanceCop;
+  const { paidBalance } = selection.allocateTenders(totalCop);
+  const shortfallCop = paidBalance - selection.funds.balanceCop;
   if (shortfallCop <= 0) return children;
+  if (paidBalance > MAX_BALANCE_COP) {
+    return (
+      <Notice
+        tone="error"
+        message={t('payments.aboveMaxBalance', { amount: formatCop(MAX_BALANCE_COP) })}
+      />
+    );
+  }
 
   const amountCop = Math.min(Math.max(shortfallCop, MIN_TOP_UP_COP), MAX_TOP_UP_COP);
   return (

@@ -4,6 +4,7 @@ import { useIsOnline, useTranslation } from '../../hooks';
 import { Button, DetailHeader, FormScreen, Notice, SearchField, Section } from '../ui';
 import { VenueMatches } from '../venues/VenueMatches';
 import { CoverCredits } from '../wallet/CoverCredits';
+import { RecentVenues } from './RecentVenues';
 import { UnverifiedPayments } from './UnverifiedPayments';
 
 /** The two ways to pay: scan a bill, or pick a venue and type the amount. */
@@ -34,6 +35,7 @@ export function PayScreen(): ReactNode {
           value={searchText}
           onChangeText={setSearchText}
         />
+        {searchText === '' && <RecentVenues />}
         <VenueMatches
           name={searchText.trim()}
           onSelect={(venue) => router.navigate(`/pay/${venue.id}`)}

@@ -60,7 +60,7 @@ function PaymentQrPass({
 }
 
 function PaymentOutcome({ payment }: { payment: VenuePayment }): ReactNode {
-  const { t, formatDateTime } = useTranslation();
+  const { t, formatCop, formatDateTime } = useTranslation();
   const { kind, status, venueName, verifiedAt, createdAt } = payment;
 
   if (status === 'voided') {
@@ -75,7 +75,7 @@ function PaymentOutcome({ payment }: { payment: VenuePayment }): ReactNode {
   const title =
     kind === 'typed_amount' && verifiedAt
       ? t('payments.verifiedTitle', { time: formatBogotaTime(verifiedAt) })
-      : t('payments.paidTitle');
+      : t('payments.paidTitle', { amount: formatCop(payment.totalCop) });
   return (
     <EmptyState
       tone="success"

@@ -19,9 +19,12 @@ export function VoucherQrPass({ voucher, onRetry }: VoucherQrPassProps): ReactNo
     <PassCard
       gradient={getVenueGradient(voucher.venueId)}
       icon={VENUE_CATEGORY_ICONS[voucher.venue.category]}
-      title={formatCop(voucher.balanceCop)}
-      subtitle={t(isActive ? 'vouchers.showToStaff' : 'vouchers.balance')}
+      title={voucher.venue.name}
+      subtitle={isActive ? t('vouchers.showToStaff') : undefined}
     >
+      <Text variant="title" color="onMedia" align="center" numberOfLines={1} adjustsFontSizeToFit>
+        {formatCop(voucher.balanceCop)}
+      </Text>
       {isActive ? (
         <RotatingQrCode
           secretNamespace={VOUCHER_SECRET_NAMESPACE}
@@ -30,7 +33,7 @@ export function VoucherQrPass({ voucher, onRetry }: VoucherQrPassProps): ReactNo
           onRetry={onRetry}
         />
       ) : (
-        <Text variant="bodyStrong" color="onMedia">
+        <Text variant="secondary" color="onMedia" align="center">
           {t('vouchers.noBalance')}
         </Text>
       )}

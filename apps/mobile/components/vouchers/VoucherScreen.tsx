@@ -46,7 +46,10 @@ export function VoucherScreen(): ReactNode {
 
   const { venueId, venue } = voucher;
   return (
-    <ScrollScreen header={<DetailHeader title={venue.name} />} onRefresh={vouchersQuery.refetch}>
+    <ScrollScreen
+      header={<DetailHeader title={t('vouchers.detailTitle')} />}
+      onRefresh={vouchersQuery.refetch}
+    >
       <VoucherQrPass voucher={voucher} onRetry={vouchersQuery.refetch} />
       <VoucherGiftActions voucher={voucher} />
       <StampCard voucher={voucher} />

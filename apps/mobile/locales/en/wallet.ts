@@ -8,7 +8,7 @@ export const wallet = {
   activity: 'Wallet activity',
   viewActivity: 'View activity',
   noActivityTitle: 'No activity yet',
-  noActivityMessage: 'Every top-up, payment and coin will be listed here.',
+  noActivityMessage: 'Your top-ups, payments and coins will be listed here.',
   activityKinds: {
     topUp: 'Top-up',
     ticketPurchase: 'Tickets for %{venue}',
