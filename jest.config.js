@@ -4,6 +4,7 @@ process.env.TZ = 'Europe/Madrid';
 // Packages that publish ES modules or untranspiled source, by name prefix.
 const TRANSFORMED_PACKAGES = [
   '@expo',
+  '@notifee',
   '@react-native',
   '@reduxjs',
   'expo',

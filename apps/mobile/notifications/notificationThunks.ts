@@ -2,9 +2,9 @@ import { formatNotification, type InboxNotification, type Page } from '@cocuyo/c
 import { getTranslator, type Translator } from '../locales';
 import { api } from '../store/api';
 import type { AppThunk } from '../store/createStore';
-import { notificationsApi } from '../store/notificationsApi';
+import { notificationsApi, TAGS_CHANGED_BY_NOTIFICATION } from '../store/notificationsApi';
 import { flattenPages } from '../store/pagination';
-import { restoreSession } from '../store/sessionThunks';
+import { restoreSessionInBackground } from '../store/sessionThunks';
 import { ticketsApi } from '../store/ticketsApi';
 import { getNotificationRoute } from './notificationRoutes';
 import { planReminders } from './planReminders';
@@ -30,7 +30,7 @@ function getCurrentTranslator(): AppThunk<Translator> {
 export function fetchNewMessages(): AppThunk<Promise<InboxNotification[]>> {
   return async (dispatch, getState, { storage }) => {
     // After a background launch, no screen has restored the session.
-    if (getState().session.status === 'restoring') await dispatch(restoreSession());
+    if (getState().session.status === 'restoring') await dispatch(restoreSessionInBackground());
     const { user } = getState().session;
     if (!user) return [];
 
@@ -71,9 +71,7 @@ export function syncReminders(): AppThunk<Promise<void>> {
 export function handleMessage(message: InboxNotification): AppThunk<Promise<void>> {
   return async (dispatch, getState, { services }) => {
     if (!getState().session.user) return;
-    dispatch(
-      api.util.invalidateTags(['Events', 'Gifts', 'Reservations', 'Tickets', 'Vouchers', 'Wallet']),
-    );
+    dispatch(api.util.invalidateTags([...TAGS_CHANGED_BY_NOTIFICATION]));
     // Explicit, because no screen subscribes to the tickets in a background task.
     const ticketSync = dispatch(getUpcomingTickets.initiate(undefined, FETCH_ONCE));
 

@@ -5,6 +5,16 @@ import { type Cursor, CURSOR_PAGINATION } from './pagination';
 // Small, because the push service polls this query.
 const PAGE_SIZE = 20;
 
+/** What to refetch when a notification arrives. */
+export const TAGS_CHANGED_BY_NOTIFICATION = [
+  'Events',
+  'Gifts',
+  'Reservations',
+  'Tickets',
+  'Vouchers',
+  'Wallet',
+] as const;
+
 export const notificationsApi = api.injectEndpoints({
   endpoints: (build) => ({
     getNotifications: build.infiniteQuery<Page<InboxNotification>, void, Cursor>({
@@ -17,7 +27,8 @@ export const notificationsApi = api.injectEndpoints({
     }),
     markNotificationsRead: build.mutation<unknown, MarkNotificationsReadRequest>({
       query: (body) => ({ url: '/notifications/read', method: 'POST', body }),
-      invalidatesTags: ['Notifications'],
+      // The inbox screen can load a notification before the push service has delivered it.
+      invalidatesTags: ['Notifications', ...TAGS_CHANGED_BY_NOTIFICATION],
     }),
   }),
 });

@@ -31,6 +31,14 @@ export function restoreSession(): AppThunk<Promise<void>> {
   };
 }
 
+/** Like `restoreSession`, but rejects instead of signing out if the secure store is unreadable. */
+export function restoreSessionInBackground(): AppThunk<Promise<void>> {
+  return async (dispatch, _getState, { storage }) => {
+    await storage.secrets.read(SESSION_NAMESPACE, 'token');
+    await dispatch(restoreSession());
+  };
+}
+
 /** Signs out at once, also offline. Revoking the token on the server is best effort. */
 export function signOut(): AppThunk {
   return (dispatch, getState, { apiClient }) => {

@@ -1,10 +1,20 @@
 import { formatClaimCode, formatContact, parseClaimCode } from '@cocuyo/core';
 import { router, useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 import { object } from 'yup';
 import { useCurrentUser, useIsOnline, useTranslation } from '../../hooks';
 import { useRedeemClaimCodeMutation } from '../../store/giftsApi';
-import { DetailHeader, Form, FormScreen, Group, SubmitButton, Text } from '../ui';
+import {
+  DetailHeader,
+  Form,
+  FormScreen,
+  Group,
+  Illustration,
+  Row,
+  SubmitButton,
+  Text,
+} from '../ui';
 import { ClaimCodeField, createClaimCodeRule } from './ClaimCodeField';
 
 export function ClaimCodeScreen(): ReactNode {
@@ -33,7 +43,12 @@ export function ClaimCodeScreen(): ReactNode {
         header={<DetailHeader title={t('gifts.codeTitle')} />}
         footer={<SubmitButton label={t('gifts.openGift')} isDisabled={!isOnline} />}
       >
-        <Text color="secondaryText">{t('gifts.codeHint', { phone })}</Text>
+        <Row style={styles.illustration}>
+          <Illustration icon="gift-outline" />
+        </Row>
+        <Text color="secondaryText" align="center">
+          {t('gifts.codeHint', { phone })}
+        </Text>
         <Group>
           <ClaimCodeField name="claimCode" label={t('gifts.code')} returnKeyType="go" />
         </Group>
@@ -41,3 +56,7 @@ export function ClaimCodeScreen(): ReactNode {
     </Form>
   );
 }
+
+const styles = StyleSheet.create({
+  illustration: { justifyContent: 'center' },
+});

@@ -4,7 +4,8 @@ import type { ReactNode } from 'react';
 import { useCurrentUser, useTranslation } from '../../hooks';
 import { useGetGiftsInfiniteQuery } from '../../store/giftsApi';
 import { flattenPages } from '../../store/pagination';
-import { Button, CardSkeleton, DetailHeader, EmptyState, ListScreen, Notice } from '../ui';
+import { AccountAlerts } from '../account/AccountAlerts';
+import { Button, CardSkeleton, DetailHeader, EmptyState, ListScreen } from '../ui';
 import { GiftCard } from './GiftCard';
 
 export function GiftsScreen(): ReactNode {
@@ -23,11 +24,7 @@ export function GiftsScreen(): ReactNode {
   return (
     <ListScreen
       header={<DetailHeader title={t('gifts.title')} />}
-      listHeader={
-        user?.emailVerified ? undefined : (
-          <Notice icon="email-outline" message={t('gifts.unverified')} />
-        )
-      }
+      listHeader={user?.emailVerified ? undefined : <AccountAlerts />}
       footer={
         <Button
           label={t('gifts.enterCode')}

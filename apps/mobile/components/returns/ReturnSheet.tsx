@@ -15,7 +15,11 @@ interface ReturnSheetProps {
 export function ReturnSheet({ ticketId, onClose }: ReturnSheetProps): ReactNode {
   const { t, language, formatCop } = useTranslation();
   const { haptics } = useServices();
-  const query = useGetReturnPreviewQuery(ticketId);
+  // Not refetched: after a lost response, a new preview would replace the retry with a refusal.
+  const query = useGetReturnPreviewQuery(ticketId, {
+    refetchOnFocus: false,
+    refetchOnReconnect: false,
+  });
   const [returnTicket] = useReturnTicketMutation();
   const mutation = useIdempotentMutation('return', returnTicket);
   const preview = query.data;

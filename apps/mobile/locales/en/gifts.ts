@@ -75,7 +75,6 @@ export const gifts = {
   },
   emptyTitle: 'No gifts yet',
   emptyMessage: 'To send one, open a ticket or a voucher and tap Gift.',
-  unverified: 'Gifts sent to your email arrive once you verify it.',
   enterCode: 'Enter a gift code',
   codeTitle: 'Get your gift',
   code: 'Gift code',

@@ -75,7 +75,6 @@ export const gifts: Translation<typeof en.gifts> = {
   },
   emptyTitle: 'Aún no hay regalos',
   emptyMessage: 'Para enviar uno, abre una boleta o un bono y toca Regalar.',
-  unverified: 'Los regalos enviados a tu correo llegan cuando lo verifiques.',
   enterCode: 'Ingresar un código',
   codeTitle: 'Recibe tu regalo',
   code: 'Código de regalo',

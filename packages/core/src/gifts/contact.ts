@@ -10,11 +10,10 @@ export function parseContact(text: string): string | null {
   return isEmailContact(text) ? parseEmail(text) : parsePhone(text);
 }
 
-/** `+57 300 1234567` for a phone number; an email address is unchanged. */
+/** `+57 300 1234567`, with non-breaking spaces. An email address is unchanged. */
 export function formatContact(contact: string): string {
-  return isEmailContact(contact)
-    ? contact
-    : (parsePhoneNumberFromString(contact)?.formatInternational() ?? contact);
+  const phoneNumber = parsePhoneNumberFromString(contact, { extract: false });
+  return phoneNumber?.formatInternational().replace(/ /g, '\u00a0') ?? contact;
 }
 
 export function isOwnContact(
