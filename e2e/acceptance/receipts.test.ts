@@ -167,7 +167,7 @@ describe('manual entry', () => {
     await pressButton('Claim coins');
 
     expect(await screen.findByText(/A CUFE has 96 characters/)).toBeOnTheScreen();
-    expect(screen.getByText('95 of 96')).toBeOnTheScreen();
+    expect(screen.getByText('95 of 96 characters')).toBeOnTheScreen();
     expect(phone.network.countRequests(CLAIM_REQUEST)).toBe(0);
   });
 

@@ -32,10 +32,10 @@ export function SelectField({ name, label, icon, options }: SelectFieldProps): R
       >
         <Icon name={icon} />
         <Fill>
-          <Text variant="caption" color="secondaryText">
+          <Text variant={valueLabel ? 'caption' : 'body'} color="secondaryText">
             {label}
           </Text>
-          <Text>{valueLabel}</Text>
+          {valueLabel ? <Text>{valueLabel}</Text> : null}
           <FieldError name={name} />
         </Fill>
         <Icon name="chevron-down" color="secondaryText" />

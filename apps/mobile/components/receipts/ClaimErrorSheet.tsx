@@ -4,7 +4,7 @@ import { type ReactNode, useEffect } from 'react';
 import { useServices, useTranslation } from '../../hooks';
 import type { Translator } from '../../locales';
 import { hasErrorCode, isClientError, isRequestError } from '../../services/api/requestError';
-import { Button, Column, Sheet, Text } from '../ui';
+import { Button, Column, Notice, Sheet } from '../ui';
 import type { ReceiptClaimState } from './useReceiptClaim';
 
 const REFUSAL_CODES = [
@@ -54,9 +54,11 @@ export function ClaimErrorSheet({ claim, onClose }: ClaimErrorSheetProps): React
 
   return (
     <Sheet isOpen onClose={onClose} title={title}>
-      <Text role="alert" color="secondaryText" align="center">
-        {ownReceiptId ? t('receipts.advice.ownReceipt') : advice}
-      </Text>
+      {ownReceiptId ? (
+        <Notice tone="success" message={t('receipts.advice.ownReceipt')} />
+      ) : (
+        <Notice tone={isClientError(error) ? 'error' : 'neutral'} message={advice} />
+      )}
       <Column gap="small">
         {ownReceiptId ? (
           <Button label={t('receipts.viewReceipt')} onPress={openOwnReceipt} />

@@ -2,9 +2,8 @@ import { CUFE_LENGTH, MAX_INVOICE_QR_LENGTH, parseInvoiceQr } from '@cocuyo/core
 import { useField } from 'formik';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { SPACING } from '../../constants/theme';
 import { useTranslation } from '../../hooks';
-import { Badge, Column, Fill, Group, Row, Text, TextField } from '../ui';
+import { Badge, Column, Group, Notice, Row, TextField } from '../ui';
 
 /** Accepts a CUFE with any spaces or line breaks, and pasted text or a link that contains one. */
 export function CufeField(): ReactNode {
@@ -21,7 +20,7 @@ export function CufeField(): ReactNode {
           label={t('receipts.cufe')}
           icon="pound"
           multiline
-          scrollEnabled={false}
+          numberOfLines={4}
           autoCapitalize="none"
           autoComplete="off"
           autoCorrect={false}
@@ -30,22 +29,18 @@ export function CufeField(): ReactNode {
           returnKeyType="done"
         />
       </Group>
-      <Row style={styles.hint}>
-        <Fill>
-          <Text variant="secondary" color="secondaryText">
-            {t('receipts.cufeHint')}
-          </Text>
-        </Fill>
+      <Row style={styles.counter}>
         <Badge
           tone={isComplete ? 'success' : 'neutral'}
           icon={isComplete ? 'check' : undefined}
-          label={t('common.pageOf', { number: characterCount, total: CUFE_LENGTH })}
+          label={t('receipts.characterCount', { number: characterCount, total: CUFE_LENGTH })}
         />
       </Row>
+      {!isComplete && <Notice icon="lightbulb-on-outline" message={t('receipts.cufeHint')} />}
     </Column>
   );
 }
 
 const styles = StyleSheet.create({
-  hint: { alignItems: 'flex-start', paddingLeft: SPACING.panelHorizontal },
+  counter: { justifyContent: 'flex-end' },
 });

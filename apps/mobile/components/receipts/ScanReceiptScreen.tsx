@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import { type ReactNode, useRef } from 'react';
 import { useIsOnline, useServices, useTranslation } from '../../hooks';
-import { Button, Notice, ScannerScreen } from '../ui';
+import { Button, Fill, IconButton, Notice, Row, ScannerScreen } from '../ui';
 import { ClaimErrorSheet } from './ClaimErrorSheet';
 import { ClaimForm } from './ClaimForm';
 import { ClaimSuccessScreen } from './ClaimSuccessScreen';
@@ -55,14 +55,25 @@ export function ScanReceiptScreen(): ReactNode {
             {!isOnline && (
               <Notice icon="cloud-off-outline" message={t('receipts.offline')} tone="accent" />
             )}
-            <Button
-              label={t(claim.isSubmitting ? 'receipts.checking' : 'receipts.enterCufe')}
-              icon="keyboard-outline"
-              variant="onMedia"
-              isLoading={claim.isSubmitting}
-              isDisabled={!isOnline}
-              onPress={() => router.navigate('/enter-cufe')}
-            />
+            <Row gap="small">
+              <Fill>
+                <Button
+                  label={t(claim.isSubmitting ? 'receipts.checking' : 'receipts.enterCufe')}
+                  icon="keyboard-outline"
+                  variant="onMedia"
+                  isLoading={claim.isSubmitting}
+                  isDisabled={!isOnline}
+                  onPress={() => router.navigate('/enter-cufe')}
+                />
+              </Fill>
+              <IconButton
+                icon="history"
+                accessibilityLabel={t('receipts.title')}
+                variant="onMedia"
+                isDisabled={claim.isSubmitting}
+                onPress={() => router.dismissTo('/receipts')}
+              />
+            </Row>
           </>
         }
       />

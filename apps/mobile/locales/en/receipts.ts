@@ -14,6 +14,7 @@ export const receipts = {
 
   enterCufe: 'Enter the CUFE',
   cufe: 'CUFE',
+  characterCount: '%{number} of %{total} characters',
   cufeHint:
     'The long code next to the QR, also labelled CUDE. You can paste it, or the DIAN link, from the invoice email.',
   detailsTitle: 'Receipt details',

@@ -17,6 +17,7 @@ export const receipts: Translation<typeof en.receipts> = {
 
   enterCufe: 'Escribir el CUFE',
   cufe: 'CUFE',
+  characterCount: '%{number} de %{total} caracteres',
   cufeHint:
     'Es el código largo junto al QR; a veces dice CUDE. Puedes pegarlo, o pegar el enlace de la DIAN, desde el correo de la factura.',
   detailsTitle: 'Datos de la factura',
@@ -28,7 +29,7 @@ export const receipts: Translation<typeof en.receipts> = {
   printedTotal: 'Total con impuestos y propina',
   claimCoins: 'Reclamar monedas',
   validation: {
-    cufe: 'El CUFE tiene 96 caracteres: del 0 al 9 y de la a a la f.',
+    cufe: 'El CUFE tiene 96 caracteres: números y letras de la A a la F.',
     venue: 'Busca el lugar y elígelo.',
     issueDate: 'Elige la fecha. Las facturas más antiguas ya no se pueden reclamar.',
     buyerId: 'Escribe el documento del cliente tal como aparece.',
@@ -100,7 +101,7 @@ export const receipts: Translation<typeof en.receipts> = {
   apiErrors: {
     missing_cufe: 'Escanea el QR que aparece junto al CUFE de una factura electrónica.',
     invalid_cufe:
-      'El CUFE tiene 96 caracteres: del 0 al 9 y de la a a la f. Revísalo en la factura.',
+      'El CUFE tiene 96 caracteres: números y letras de la A a la F. Revísalo en la factura.',
     conflicting_cufe: 'Este código trae dos CUFE distintos. Escribe el que aparece en la factura.',
     unsupported_document_type:
       'Este documento no da monedas. Pídele al lugar tu factura electrónica.',

@@ -21,7 +21,8 @@ function Viewfinder({ isTorchOn, onScan, onError }: ViewfinderProps): ReactNode 
       style={StyleSheet.absoluteFill}
       enableTorch={isTorchOn}
       barcodeScannerSettings={{ barcodeTypes: ['qr'] }}
-      onBarcodeScanned={({ data }) => onScan(data)}
+      // On Android, `data` is ML Kit's display value, which can differ from the encoded text.
+      onBarcodeScanned={({ raw, data }) => onScan(raw ?? data)}
       onMountError={onError}
     />
   );
