@@ -21,7 +21,7 @@ export async function captureScreens({ phone, api, t }: ScenarioContext): Promis
   await phone.pressButton(t('explore.filters.nearby'));
   await phone.captureScreen('explore-location');
   await phone.pressButton(t('common.continue'));
-  await phone.waitForText(/\d m$/);
+  await phone.waitForText(/\d\sm$/);
   await phone.captureScreen('explore-nearby');
 
   await phone.pressButton(t('explore.showMap'));

@@ -6,6 +6,7 @@ import { Group, type IconName, ListRow } from '../ui';
 
 /** One row for each list of the user's records: reservations, receipts, gifts and so on. */
 const ACTIVITY_LINKS: { icon: IconName; titleKey: TranslationKey; href: string }[] = [
+  { icon: 'calendar-check-outline', titleKey: 'reservations.title', href: '/reservations' },
   { icon: 'receipt-text-outline', titleKey: 'receipts.title', href: '/receipts' },
 ];
 

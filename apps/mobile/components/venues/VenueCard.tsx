@@ -5,7 +5,7 @@ import { StyleSheet } from 'react-native';
 import { getVenueGradient } from '../../constants/gradients';
 import { SPACING } from '../../constants/theme';
 import { useTranslation } from '../../hooks';
-import { Badge, Fill, Photo, Row, Surface, Text, Touchable } from '../ui';
+import { Badge, Column, Fill, Photo, Row, Surface, Text, Touchable } from '../ui';
 import { OpenStatusText } from './OpenStatusText';
 import { TonightEvent } from './TonightEvent';
 import { formatDistance, formatVenueArea, joinDetails } from './venueFormatting';
@@ -25,18 +25,20 @@ export function VenueCard({ venue, origin }: VenueCardProps): ReactNode {
           gradient={getVenueGradient(venue.id)}
           style={styles.photo}
         />
-        <Row style={styles.details}>
-          <Fill style={styles.text}>
-            <Text variant="heading" numberOfLines={2}>
-              {venue.name}
-            </Text>
-            <Text variant="secondary" color="secondaryText">
-              {joinDetails([t(`venues.categories.${venue.category}`), formatVenueArea(venue)])}
-            </Text>
-            <OpenStatusText hours={venue.hours} />
-          </Fill>
-          {origin && <Badge icon="near-me" label={formatDistance(origin, venue, language)} />}
-        </Row>
+        <Column style={styles.details}>
+          <Row>
+            <Fill>
+              <Text variant="heading" numberOfLines={2}>
+                {venue.name}
+              </Text>
+            </Fill>
+            {origin && <Badge icon="near-me" label={formatDistance(origin, venue, language)} />}
+          </Row>
+          <Text variant="secondary" color="secondaryText">
+            {joinDetails([t(`venues.categories.${venue.category}`), formatVenueArea(venue)])}
+          </Text>
+          <OpenStatusText hours={venue.hours} />
+        </Column>
         <TonightEvent event={venue.tonightEvent} />
       </Surface>
     </Touchable>
@@ -45,10 +47,5 @@ export function VenueCard({ venue, origin }: VenueCardProps): ReactNode {
 
 const styles = StyleSheet.create({
   photo: { aspectRatio: 2.4 },
-  details: {
-    alignItems: 'flex-start',
-    paddingHorizontal: SPACING.gutter,
-    paddingVertical: SPACING.medium,
-  },
-  text: { gap: 2 },
+  details: { gap: 2, paddingHorizontal: SPACING.gutter, paddingVertical: SPACING.medium },
 });

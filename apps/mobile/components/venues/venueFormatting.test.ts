@@ -5,10 +5,10 @@ import { formatDistance, formatOpenStatus } from './venueFormatting';
 const METERS_PER_LATITUDE_DEGREE = 111_195;
 
 it.each([
-  [447, 'en', '450 m'],
-  [996, 'en', '1.0 km'],
-  [2_440, 'es', '2,4 km'],
-  [240_400, 'en', '240 km'],
+  [447, 'en', '450\u00a0m'],
+  [996, 'en', '1.0\u00a0km'],
+  [2_440, 'es', '2,4\u00a0km'],
+  [240_400, 'en', '240\u00a0km'],
 ])('formats %i m in %s as %s', (distanceMeters, language, expected) => {
   const destination = { lat: distanceMeters / METERS_PER_LATITUDE_DEGREE, lng: 0 };
 

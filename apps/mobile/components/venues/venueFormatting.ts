@@ -14,6 +14,8 @@ import {
 import type { Translator } from '../../locales';
 import type { IconName } from '../ui';
 
+const NO_BREAK_SPACE = '\u00a0';
+
 export const VENUE_CATEGORY_ICONS: Record<VenueCategory, IconName> = {
   club: 'music',
   bar: 'glass-cocktail',
@@ -40,10 +42,11 @@ export function formatDistance(
   language: Language,
 ): string {
   const meters = Math.round(calculateDistanceMeters(origin, destination) / 10) * 10;
-  if (meters < 1_000) return `${meters} m`;
-  if (meters >= 10_000) return `${formatInteger(Math.round(meters / 1_000), language)} km`;
+  if (meters < 1_000) return `${meters}${NO_BREAK_SPACE}m`;
+  if (meters >= 10_000)
+    return `${formatInteger(Math.round(meters / 1_000), language)}${NO_BREAK_SPACE}km`;
   const kilometers = (meters / 1_000).toFixed(1);
-  return `${language === 'es' ? kilometers.replace('.', ',') : kilometers} km`;
+  return `${language === 'es' ? kilometers.replace('.', ',') : kilometers}${NO_BREAK_SPACE}km`;
 }
 
 /** Returns the shifts that start on `day`, earliest first, as `20:00 – 03:00`. */
