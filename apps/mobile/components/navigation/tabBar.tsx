@@ -1,12 +1,14 @@
 import type { BottomTabNavigationOptions } from 'expo-router/js-tabs';
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { FONTS, SPACING } from '../../constants/theme';
 import { useTheme } from '../../hooks';
 import { Icon, type IconName } from '../ui';
 
 const TAB_BAR_HEIGHT = 60;
+// Below this window width, the longest Spanish label fits only in a smaller font.
+const NARROW_WINDOW_WIDTH = 360;
 
 type WithOutline<Name> = Name extends `${infer FilledName}-outline` ? FilledName : never;
 
@@ -26,13 +28,14 @@ export function createTabIcon(
 export function useTabBarOptions(): BottomTabNavigationOptions {
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
+  const isNarrow = useWindowDimensions().width < NARROW_WINDOW_WIDTH;
   return {
     headerShown: false,
     tabBarActiveTintColor: colors.accent,
     tabBarInactiveTintColor: colors.secondaryText,
     tabBarAllowFontScaling: false,
     tabBarLabelPosition: 'below-icon',
-    tabBarLabelStyle: styles.label,
+    tabBarLabelStyle: [styles.label, isNarrow && styles.narrowLabel],
     tabBarStyle: [
       styles.bar,
       {
@@ -52,4 +55,5 @@ const styles = StyleSheet.create({
     lineHeight: 14,
     marginHorizontal: -SPACING.tiny,
   },
+  narrowLabel: { fontSize: 10 },
 });

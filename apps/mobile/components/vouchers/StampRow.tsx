@@ -1,13 +1,13 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { RADIUS } from '../../constants/theme';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { RADIUS, SPACING } from '../../constants/theme';
 import { useTheme } from '../../hooks';
 import type { CachedVoucher } from '../../store/vouchersApi';
 import { Icon, Row } from '../ui';
 
 const VARIANTS = {
-  pass: { size: 22, gap: 'tiny', fill: 'onMedia', outline: 'onMedia' },
-  panel: { size: 44, gap: 'small', fill: 'accentFill', outline: 'secondaryText' },
+  pass: { maxSize: 22, maxColumns: 10, gap: 'tiny', fill: 'onMedia', outline: 'onMedia' },
+  panel: { maxSize: 44, maxColumns: 6, gap: 'small', fill: 'accentFill', outline: 'secondaryText' },
 } as const;
 const ICON_SIZE_RATIO = 0.6;
 
@@ -19,12 +19,16 @@ interface StampRowProps {
 /** Decorative: the text beside it gives the count. The last slot shows the reward. */
 export function StampRow({ voucher: { stamps, stampGoal }, variant }: StampRowProps): ReactNode {
   const { colors } = useTheme();
-  const { size, gap, fill, outline } = VARIANTS[variant];
+  const { maxSize, maxColumns, gap, fill, outline } = VARIANTS[variant];
+  const innerWidth = useWindowDimensions().width - 2 * (SPACING.gutter + SPACING.panelHorizontal);
+  // Rows of equal length, so that the last slot is never alone.
+  const columnCount = Math.ceil(stampGoal / Math.ceil(stampGoal / maxColumns));
+  const size = Math.min(maxSize, Math.floor(innerWidth / columnCount) - SPACING[gap]);
   const slotStyle = [styles.slot, { width: size, height: size }];
   const iconSize = size * ICON_SIZE_RATIO;
 
   return (
-    <Row aria-hidden gap={gap} style={styles.row}>
+    <Row aria-hidden gap={gap} style={[styles.row, { width: columnCount * (size + SPACING[gap]) }]}>
       {Array.from({ length: stampGoal }, (_, index) =>
         index < stamps ? (
           <View key={index} style={[slotStyle, { backgroundColor: colors[fill] }]}>
