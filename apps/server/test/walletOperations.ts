@@ -4,6 +4,7 @@ import {
   getSpendableFunds,
   MINUTE_MS,
 } from '@cocuyo/core';
+import { DOOR_OPERATIONS } from './doorOperations';
 import {
   createBill,
   getVenueFunds,
@@ -40,7 +41,9 @@ async function completeCardOrder({ testContext, guest, index }, status) {
   const unpaidOrders = [...purchases, ...topUps].filter(
     (order) => order.status === 'pending' || order.status === 'failed',
   );
-  const order = selectItem(unpaidOrders, index);
+  // An order that a concurrent step has just created has not reached the processor yet.
+  const payableOrders = unpaidOrders.filter(({ id }) => testContext.cardProcessor.payments.has(id));
+  const order = selectItem(payableOrders, index);
   return order && testContext.cardProcessor.completePayment(order.id, status);
 }
 
@@ -50,6 +53,7 @@ async function completeCardOrder({ testContext, guest, index }, status) {
  * `manager` and `ticketTypes`. It returns its response, or undefined if it had nothing to act on.
  */
 export const WALLET_OPERATIONS = {
+  ...DOOR_OPERATIONS,
   ...GIFT_AND_RETURN_OPERATIONS,
   ...RECEIPT_OPERATIONS,
 

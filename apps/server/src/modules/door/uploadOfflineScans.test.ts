@@ -11,6 +11,8 @@ import { postTicketGift } from '../../../test/fixtures/gifts';
 import { getVenueFunds, getVoucher } from '../../../test/fixtures/payments';
 import { buyTickets, getTickets, postScan } from '../../../test/fixtures/tickets';
 import { setUpTestServer } from '../../../test/setUpTestServer';
+import { runTransaction } from '../../database/runTransaction';
+import { ticketGiftHandler } from '../gifts/ticketGiftHandler';
 import { auditLedger } from '../ledger/auditLedger';
 
 const testContext = setUpTestServer();
@@ -25,6 +27,13 @@ async function setUpQueuedScan(scannedAt = SCANNED_AT) {
 
 function postLiveScan(staff, { payload, idempotencyKey }) {
   return staff.post('/door/scan', { payload }, { 'idempotency-key': idempotencyKey });
+}
+
+async function countLockWaits() {
+  const { rowCount } = await testContext.database.$client.query(
+    "select from pg_stat_activity where datname = current_database() and wait_event_type = 'Lock'",
+  );
+  return rowCount;
 }
 
 it('admits the ticket at the time of the scan', async () => {
@@ -124,6 +133,19 @@ describe('conflicts', () => {
 
     expect(await getDoorConflicts(door.manager, door.event)).toMatchObject([{ reason }]);
     expect(await getVenueFunds(door.guest, door.venue)).toMatchObject({ creditCop: 0 });
+  });
+
+  it("records a gift that is accepted while the upload waits for the ticket's lock", async () => {
+    const { staff, manager, ticket, scan } = await setUpQueuedScan();
+    let upload;
+
+    await runTransaction(testContext.database, async (transaction) => {
+      await ticketGiftHandler.releaseItem(transaction, { itemId: ticket.id }, manager.id);
+      upload = uploadOfflineScans(staff, [scan]);
+      await expect.poll(countLockWaits, { timeout: 10_000 }).toBe(1);
+    });
+
+    expect(await upload).toEqual(['conflict']);
   });
 
   it.each([

@@ -5,7 +5,7 @@ import { calculateWalletChange } from '../../../test/calculateWalletChange';
 import { postTicketGift } from '../../../test/fixtures/gifts';
 import { postVoucherPurchase } from '../../../test/fixtures/payments';
 import { insertIssuerVenue } from '../../../test/fixtures/receipts';
-import { postPurchase } from '../../../test/fixtures/tickets';
+import { buyTickets, postPurchase, postScan } from '../../../test/fixtures/tickets';
 import { createTestUser } from '../../../test/fixtures/users';
 import { insertEvent, insertTicketType } from '../../../test/fixtures/venues';
 import { getWallet } from '../../../test/fixtures/wallets';
@@ -49,7 +49,7 @@ async function insertVenueWithTickets() {
   return { ...venue, ticketTypes };
 }
 
-/** Each guest starts with a voucher, and with two of the four tickets that the first one bought. */
+/** Each guest starts with a voucher, an admission, and two of four tickets that the first bought. */
 async function createScenario() {
   const venues = [await insertVenueWithTickets(), await insertVenueWithTickets()];
   const guests = await Promise.all(
@@ -67,6 +67,10 @@ async function createScenario() {
   }
   await postVoucherPurchase(purchaser, venues[0], 60_000);
   await postVoucherPurchase(friend, venues[1], 60_000);
+  for (const guest of guests) {
+    const [ticket] = await buyTickets(guest, venues[1].ticketTypes[1]);
+    await postScan(testContext, venues[1].staff, ticket);
+  }
   return { venues, guests };
 }
 
