@@ -12,6 +12,7 @@ async function openDoorScanner() {
   const tickets = await fixtures.buyTickets(guest, ticketType, 2);
   await phone.launchAppAs(await fixtures.createTestStaff(ticketType.venueId));
   await pressButton('Door scanner');
+  await screen.findByText('0 of 2 admitted');
   return tickets;
 }
 
@@ -77,11 +78,14 @@ it('rejects a QR code that is not a ticket', async () => {
   expect(await screen.findByText('Not a Cocuyo ticket')).toBeOnTheScreen();
 });
 
-describe('when the response to a scan is lost and the code expires', () => {
+describe('when the response for a ticket outside the manifest is lost and the code expires', () => {
   let ticket;
 
   beforeEach(async () => {
-    [ticket] = await openDoorScanner();
+    const { staff, ticketType } = await fixtures.createOpenDoor();
+    await phone.launchAppAs(staff, '/door');
+    await screen.findByText('0 of 1 admitted');
+    [ticket] = await fixtures.sellTickets(ticketType, 1);
     phone.network.dropNextResponse('POST /door/scan');
     await scanTicket(ticket);
     await screen.findByText('Not checked');
@@ -96,6 +100,9 @@ describe('when the response to a scan is lost and the code expires', () => {
 
   it('admits on a rescan of the same ticket', async () => {
     await pressButton('Scan next');
+    phone.network.setMode('online');
+    await waitFor(() => expect(screen.queryByText('Offline')).not.toBeOnTheScreen());
+
     await scanTicket(ticket);
 
     expect(await screen.findByText('ADMIT')).toBeOnTheScreen();

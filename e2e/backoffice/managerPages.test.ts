@@ -1,6 +1,12 @@
 import { readFile } from 'node:fs/promises';
 import { beforeEach, describe, expect, it } from 'vitest';
 import { createApiClient } from '../../apps/server/test/createApiClient';
+import {
+  createOfflineScan,
+  createOpenDoor,
+  postManualAdmission,
+  uploadOfflineScans,
+} from '../../apps/server/test/fixtures/door';
 import { postPayment } from '../../apps/server/test/fixtures/payments';
 import {
   claimInvoice,
@@ -249,4 +255,14 @@ it('asks before leaving a profile with unsaved changes', async () => {
   await submitDialog(page, 'Keep editing');
 
   expect(await page.getByLabel('Neighborhood').inputValue()).toBe('Chapinero');
+});
+
+it("shows a ticket that was admitted at two doors on its event's page", async () => {
+  const { staff, manager, event, ticket } = await createOpenDoor(testContext);
+  await postManualAdmission(manager, ticket);
+  await uploadOfflineScans(staff, [createOfflineScan(staff, ticket, '2027-01-08T20:30:00-05:00')]);
+
+  const page = await openPage(`/venues/${event.venueId}/events/${event.id}`, manager);
+
+  await expectText(getTableRow(page, 'Sara Gil'), 'Admitted twice');
 });
