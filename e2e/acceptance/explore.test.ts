@@ -55,7 +55,7 @@ describe('the list', () => {
     await launchApp('/explore', { status: 'granted' });
 
     expect(await screen.findByRole('button', { name: 'Zafiro' })).toHaveTextContent(
-      /Bar · Bogotá.*1\.0 km.*Tonight 21:00 · Boleros/u,
+      /1\.0 km.*Bar · Bogotá.*Tonight 21:00 · Boleros/u,
     );
   });
 
