@@ -18,3 +18,9 @@ it('names a variable that is invalid', () => {
     'DATABASE_URL: must start with postgres://',
   );
 });
+
+it.each(['true', '10.0.0.1, proxy', '0.0.0.0/0'])('refuses TRUSTED_PROXIES=%s', (value) => {
+  expect(() => readConfig({ TRUSTED_PROXIES: value })).toThrow(
+    'TRUSTED_PROXIES: must be IP addresses or CIDR ranges',
+  );
+});

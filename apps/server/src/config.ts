@@ -3,11 +3,22 @@ import { StartupError } from './startupError';
 
 const baseUrlSchema = z.url({ protocol: /^https?$/ }).transform((url) => url.replace(/\/+$/, ''));
 
+const addressRangeSchema = z.union([z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6()]);
+const addressRangesSchema = z
+  .string()
+  .transform((list) => list.split(',').map((range) => range.trim()))
+  .refine(
+    (ranges) =>
+      ranges.every((range) => addressRangeSchema.safeParse(range).success && !range.endsWith('/0')),
+    'must be IP addresses or CIDR ranges other than /0, separated by commas',
+  );
+
 const configSchema = z.object({
   DATABASE_URL: z.string().regex(/^postgres(ql)?:\/\//, 'must start with postgres://'),
   HOST: z.string().default('0.0.0.0'),
   PORT: z.coerce.number().int().min(1).max(65_535).default(3000),
   PUBLIC_URL: baseUrlSchema,
+  TRUSTED_PROXIES: addressRangesSchema.optional(),
   LOG_LEVEL: z.enum(['debug', 'info', 'warn', 'error', 'silent']).default('info'),
   PAYMENT_GATEWAY_URL: baseUrlSchema,
   PAYMENT_GATEWAY_API_KEY: z.string(),

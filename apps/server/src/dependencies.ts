@@ -11,6 +11,8 @@ export interface Settings {
   publicUrl: string;
   dataPolicyUrl: string;
   termsUrl: string;
+  /** The addresses and CIDR ranges of the proxies whose X-Forwarded-* headers are accepted. */
+  trustedProxies?: string[];
 }
 
 /** Everything that the server needs from outside. Each entry point hands in its own. */

@@ -8,6 +8,7 @@ import { readConfig } from './config';
 import { configureIdentityProviders } from './configureIdentityProviders';
 import { connectDatabase } from './database/connectDatabase';
 import { migrateDatabase } from './database/migrateDatabase';
+import { SERVER_TIMEOUTS } from './database/serverTimeouts';
 import type { Dependencies } from './dependencies';
 import { backOfficePages } from './plugins/backOfficePages';
 import { startServer } from './startServer';
@@ -19,11 +20,14 @@ async function startProductionServer(): Promise<void> {
   const config = readConfig(process.env);
   const identityProviders = configureIdentityProviders(process.env);
   const logger = createLogger(config.LOG_LEVEL);
-  const database = await connectDatabase(config.DATABASE_URL, logger);
-  await migrateDatabase(database, logger);
+
+  // A migration, or the wait for another process's migration, can exceed `SERVER_TIMEOUTS`.
+  const migrationDatabase = await connectDatabase(config.DATABASE_URL, logger);
+  await migrateDatabase(migrationDatabase, logger);
+  await migrationDatabase.$client.end();
 
   const dependencies: Dependencies = {
-    database,
+    database: await connectDatabase(config.DATABASE_URL, logger, SERVER_TIMEOUTS),
     logger,
     clock: systemClock,
     identityProviders,
@@ -37,6 +41,7 @@ async function startProductionServer(): Promise<void> {
       publicUrl: config.PUBLIC_URL,
       dataPolicyUrl: config.DATA_POLICY_URL,
       termsUrl: config.TERMS_URL,
+      trustedProxies: config.TRUSTED_PROXIES,
     },
   };
   const server = buildServer(dependencies);

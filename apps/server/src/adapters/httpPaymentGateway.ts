@@ -1,3 +1,4 @@
+import { ApiError } from '@cocuyo/core';
 import { z } from 'zod';
 import { verifyHmac } from './hmac';
 import { GATEWAY_PAYMENT_STATUSES, type PaymentGateway } from './paymentGateway';
@@ -27,6 +28,14 @@ async function readJsonBody(response: Response): Promise<unknown> {
   return response.json();
 }
 
+function parseWebhookReference(rawBody: string): string {
+  try {
+    return webhookSchema.parse(JSON.parse(rawBody)).reference;
+  } catch {
+    throw new ApiError('malformed_request', { message: 'body: must be JSON with a reference' });
+  }
+}
+
 /** Speaks the HTTP contract in docs/card-processor.md. */
 export function createHttpPaymentGateway(config: HttpPaymentGatewayConfig): PaymentGateway {
   function sendRequest(method: 'GET' | 'POST', path: string, body?: object): Promise<Response> {
@@ -50,7 +59,7 @@ export function createHttpPaymentGateway(config: HttpPaymentGatewayConfig): Paym
       if (!verifyHmac(config.webhookSecret, rawBody, signature)) {
         return null;
       }
-      return webhookSchema.parse(JSON.parse(rawBody)).reference;
+      return parseWebhookReference(rawBody);
     },
 
     async getPayment(reference) {

@@ -16,12 +16,8 @@ export function createExecutor<Client extends pg.Pool | pg.PoolClient>(
   return drizzle({ client, casing: 'snake_case' }) as Executor & { $client: Client };
 }
 
-export async function connectDatabase(databaseUrl: string, logger: Logger): Promise<Database> {
-  const pool = new pg.Pool({
-    connectionString: databaseUrl,
-    max: POOL_SIZE,
-    connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
-  });
+export function createPool(config: pg.PoolConfig, logger: Logger): pg.Pool {
+  const pool = new pg.Pool(config);
 
   // Without these listeners, a dropped connection is an uncaught exception.
   function logConnectionError(error: Error): void {
@@ -29,6 +25,21 @@ export async function connectDatabase(databaseUrl: string, logger: Logger): Prom
   }
   pool.on('error', logConnectionError);
   pool.on('connect', (client) => client.on('error', logConnectionError));
+  return pool;
+}
+
+export async function connectDatabase(
+  databaseUrl: string,
+  logger: Logger,
+  overrides: pg.PoolConfig = {},
+): Promise<Database> {
+  const config = {
+    connectionString: databaseUrl,
+    max: POOL_SIZE,
+    connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
+    ...overrides,
+  };
+  const pool = createPool(config, logger);
 
   await pool.query('select 1').catch(async (error: NodeJS.ErrnoException) => {
     await pool.end();

@@ -1,5 +1,6 @@
 import { enqueueDueErasuresJob, eraseAccountJob } from '../modules/accountDeletion/eraseAccounts';
 import { deleteExpiredSessionsJob } from '../modules/accounts/sessions';
+import { deleteOldUnpaidBillsJob } from '../modules/bills/deleteOldUnpaidBills';
 import { expireCardPaymentsJob } from '../modules/cardPayments/expireCardPayments';
 import { pollCardPaymentsJob } from '../modules/cardPayments/pollCardPayments';
 import { refundCardPaymentJob } from '../modules/cardPayments/refundCardPayment';
@@ -15,6 +16,7 @@ import {
 import { claimWaitingGiftsJob } from '../modules/gifts/claimGiftsAtSignUp';
 import { deliverGiftJob } from '../modules/gifts/deliverGift';
 import { expireGiftsJob } from '../modules/gifts/expireGifts';
+import { deleteOldIdempotencyKeysJob } from '../modules/idempotency/deleteOldIdempotencyKeys';
 import { revokeAppleTokenJob } from '../modules/identities/unlinkIdentities';
 import { deleteUndeliveredMailJob, sendMailJob } from '../modules/mail/enqueueMail';
 import { deleteOldNotificationsJob } from '../modules/notifications/inbox';
@@ -22,7 +24,13 @@ import { deleteEndedRateLimitWindowsJob } from '../modules/rateLimits/consumeRat
 import { settleRecentVisitsJob } from '../modules/receipts/settleRecentVisits';
 import { declineOverdueReservationsJob } from '../modules/reservations/declineOverdueReservations';
 import { deleteEndedSearchEntriesJob } from '../modules/search/deleteEndedSearchEntries';
+import { deleteOldVoucherScansJob } from '../modules/vouchers/deleteOldVoucherScans';
 import type { Job, RecurringJob } from './job';
+import {
+  deleteFailedJobsJob,
+  limitRetryDelaysJob,
+  unlockAbandonedJobsJob,
+} from './queueMaintenance';
 
 export const QUEUED_JOBS: Job<unknown>[] = [
   claimWaitingGiftsJob,
@@ -44,13 +52,19 @@ export const RECURRING_JOBS: RecurringJob[] = [
   deleteEndedRateLimitWindowsJob,
   deleteExpiredEmailCodesJob,
   deleteExpiredSessionsJob,
+  deleteFailedJobsJob,
+  deleteOldIdempotencyKeysJob,
   deleteOldNotificationsJob,
+  deleteOldUnpaidBillsJob,
+  deleteOldVoucherScansJob,
   deleteUndeliveredMailJob,
   enqueueDueErasuresJob,
   expireCardPaymentsJob,
   expireGiftsJob,
   lapseCoverCreditJob,
+  limitRetryDelaysJob,
   pollCardPaymentsJob,
   resumeCancellationsJob,
   settleRecentVisitsJob,
+  unlockAbandonedJobsJob,
 ];

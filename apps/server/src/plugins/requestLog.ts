@@ -5,6 +5,7 @@ export function registerRequestLog(server: FastifyInstance): void {
   server.addHook('onResponse', async (request, reply) => {
     request.log.info(
       {
+        clientIp: request.ip,
         method: request.method,
         route: request.routeOptions.url,
         statusCode: reply.statusCode,

@@ -8,6 +8,7 @@ import { cardPayments } from './tables';
 /** Returns a charge whose order could not be delivered. A failure is stored and retried. */
 export const refundCardPaymentJob: Job<{ paymentId: string }> = {
   name: 'refundCardPayment',
+  workerPool: 'paymentGateway',
   async run({ database, paymentGateway, clock }, { paymentId }) {
     const isAwaitingRefund = and(
       eq(cardPayments.id, paymentId),

@@ -5,6 +5,7 @@ import { settleCardPayment } from './settleCardPayment';
 
 export const cardPaymentRoutes: RoutePlugin = async (server, { dependencies }) => {
   // The signature covers the exact bytes, so this plugin's routes receive JSON unparsed.
+  server.removeContentTypeParser('application/json');
   server.addContentTypeParser('application/json', { parseAs: 'string' }, (_request, body, done) =>
     done(null, body),
   );

@@ -107,6 +107,7 @@ export async function settleCardPayment(
 
 export const settleCardPaymentJob: Job<{ paymentId: string }> = {
   name: 'settleCardPayment',
+  workerPool: 'paymentGateway',
   // After other jobs, so that lookups at a stalled processor do not delay mail or expiry.
   priority: 1,
   run: settleCardPayment,

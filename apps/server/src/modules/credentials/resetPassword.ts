@@ -18,6 +18,7 @@ import { claimAccountByEmail } from './claimAccountByEmail';
 
 export const issueResetCodeJob: Job<{ userId: string | null }> = {
   name: 'issueResetCode',
+  workerPool: 'mail',
   priority: -1,
   async run({ database, clock }, { userId }) {
     if (userId === null) {

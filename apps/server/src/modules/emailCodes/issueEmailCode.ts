@@ -26,6 +26,7 @@ function generateEmailCode(): string {
 // The job generates the code and bypasses the mail outbox, so that no table holds it in clear text.
 export const sendEmailCodeJob: Job<{ emailCodeId: string }> = {
   name: 'sendEmailCode',
+  workerPool: 'mail',
   priority: -1,
   async run({ database, mailer, clock }, { emailCodeId }) {
     const code = generateEmailCode();

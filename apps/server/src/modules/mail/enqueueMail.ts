@@ -17,6 +17,7 @@ interface OutgoingMail extends Mail {
 // The payload is only an id, because the queue keeps the payloads of failed jobs indefinitely.
 export const sendMailJob: Job<{ mailId: string }> = {
   name: 'sendMail',
+  workerPool: 'mail',
   async run({ database, mailer }, { mailId }) {
     const isThisMail = eq(outgoingMails.id, mailId);
     const [mail] = await database.select().from(outgoingMails).where(isThisMail);
