@@ -234,6 +234,14 @@ describe('Receipts', () => {
     }
   });
 
+  it('opens from the scanner', async () => {
+    await launchAsBuyer('/scan-receipt');
+
+    await pressButton('Receipts');
+
+    expect(await screen.findByText('No receipts yet')).toBeOnTheScreen();
+  });
+
   it('shows a receipt that was scanned from its empty state', async () => {
     const { invoice } = await launchAsBuyer('/receipts', { totalCop: 85_500 });
     await pressButton('Scan your first receipt');
