@@ -1,5 +1,4 @@
 import Fastify, { type FastifyInstance, LogController } from 'fastify';
-import { serializerCompiler, validatorCompiler } from 'fastify-type-provider-zod';
 import type { Dependencies } from './dependencies';
 import { ROUTE_PLUGINS } from './modules/routePlugins';
 import { registerAccessControl } from './plugins/accessControl';
@@ -12,6 +11,7 @@ import { registerJsonBodyParser } from './plugins/jsonBodyParser';
 import { registerOpenApi } from './plugins/openApi';
 import { registerRequestLog } from './plugins/requestLog';
 import { registerResponseHeaders } from './plugins/responseHeaders';
+import { registerSchemaCompilers } from './plugins/schemaCompilers';
 
 const BODY_LIMIT_BYTES = 64 * 1024;
 // The time in which a client must send its whole request, including an upload.
@@ -29,9 +29,8 @@ export function buildServer(dependencies: Dependencies): FastifyInstance {
     // During shutdown, a request on an open connection is served, with `Connection: close`.
     return503OnClosing: false,
   });
-  server.setValidatorCompiler(validatorCompiler);
-  server.setSerializerCompiler(serializerCompiler);
 
+  registerSchemaCompilers(server);
   registerErrorHandler(server);
   registerJsonBodyParser(server);
   registerRequestLog(server);

@@ -36,6 +36,7 @@ export async function connectDatabase(
   const config = {
     connectionString: databaseUrl,
     max: POOL_SIZE,
+    pipeline: true,
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
     ...overrides,
   };

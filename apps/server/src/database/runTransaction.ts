@@ -3,6 +3,18 @@ import { createExecutor, type Database, type Executor } from './connectDatabase'
 
 export type Transaction = Executor & { $client: pg.PoolClient };
 
+// A connection keeps its executor, because prepared statements are cached by executor.
+const executorsByClient = new WeakMap<pg.PoolClient, Transaction>();
+
+function getExecutor(client: pg.PoolClient): Transaction {
+  let executor = executorsByClient.get(client);
+  if (!executor) {
+    executor = createExecutor(client);
+    executorsByClient.set(client, executor);
+  }
+  return executor;
+}
+
 /**
  * Runs `operation` in a transaction and rolls it back if `operation` throws.
  *
@@ -20,7 +32,7 @@ export async function runTransaction<Result>(
   let connectionError: Error | undefined;
   try {
     await client.query('begin');
-    const result = await operation(createExecutor(client));
+    const result = await operation(getExecutor(client));
     await client.query('commit');
     return result;
   } catch (error) {

@@ -1,7 +1,8 @@
 import { createHash, randomBytes } from 'node:crypto';
 import { ApiError, DAY_MS, HOUR_MS, type Role, type Session } from '@cocuyo/core';
-import { and, eq, gt, lte, ne } from 'drizzle-orm';
+import { and, eq, lte, ne } from 'drizzle-orm';
 import type { Executor } from '../../database/connectDatabase';
+import { type Placeholders, prepareStatement } from '../../database/prepareStatement';
 import type { Transaction } from '../../database/runTransaction';
 import type { Dependencies } from '../../dependencies';
 import { EVERY_HOUR, type RecurringJob } from '../../jobs/job';
@@ -54,28 +55,39 @@ export async function createSession(
   return { token, user: toUser(user) };
 }
 
+const selectSession = prepareStatement(
+  'select_session',
+  (executor, { tokenHash }: Placeholders<{ tokenHash: string }>) =>
+    executor
+      .select({
+        id: users.id,
+        role: users.role,
+        staffVenueId: users.staffVenueId,
+        lastUsedAt: sessions.lastUsedAt,
+      })
+      .from(sessions)
+      .innerJoin(users, eq(users.id, sessions.userId))
+      .where(eq(sessions.tokenHash, tokenHash)),
+);
+
 export async function authenticateSession(
   { database, clock }: Dependencies,
   token: string,
 ): Promise<Actor> {
   const now = clock.getNow();
-  const sessionTokenHash = hashToken(token);
-  const isThisSession = eq(sessions.tokenHash, sessionTokenHash);
-  const [session] = await database
-    .select({
-      user: { id: users.id, role: users.role, staffVenueId: users.staffVenueId },
-      lastUsedAt: sessions.lastUsedAt,
-    })
-    .from(sessions)
-    .innerJoin(users, eq(users.id, sessions.userId))
-    .where(and(isThisSession, gt(sessions.lastUsedAt, getExpiryCutoff(now))));
-  if (!session) {
+  const tokenHash = hashToken(token);
+  const [session] = await selectSession(database, { tokenHash });
+  if (!session || session.lastUsedAt <= getExpiryCutoff(now)) {
     throw new ApiError('invalid_session');
   }
-  if (now.getTime() - session.lastUsedAt.getTime() > LAST_USE_RESOLUTION_MS) {
-    await database.update(sessions).set({ lastUsedAt: now }).where(isThisSession);
+  const { id, role, staffVenueId, lastUsedAt } = session;
+  if (now.getTime() - lastUsedAt.getTime() > LAST_USE_RESOLUTION_MS) {
+    await database
+      .update(sessions)
+      .set({ lastUsedAt: now })
+      .where(eq(sessions.tokenHash, tokenHash));
   }
-  return { ...session.user, sessionTokenHash };
+  return { id, role, staffVenueId, sessionTokenHash: tokenHash };
 }
 
 export async function deleteSession(executor: Executor, tokenHash: string): Promise<void> {

@@ -4,6 +4,7 @@ import { and, eq } from 'drizzle-orm';
 import { z } from 'zod';
 import { generateId } from '../../database/columns';
 import type { Database } from '../../database/connectDatabase';
+import { type Placeholders, prepareStatement } from '../../database/prepareStatement';
 import { requireRow } from '../../database/requireRow';
 import { runTransaction, type Transaction } from '../../database/runTransaction';
 import type { Actor } from '../accounts/sessions';
@@ -35,6 +36,18 @@ interface IdempotentOperation<Result> {
   replay: OperationStep<Result>;
 }
 
+const insertKey = prepareStatement(
+  'insert_idempotency_key',
+  (
+    executor,
+    { userId, key, requestHash, operationId }: Placeholders<typeof idempotencyKeys.$inferInsert>,
+  ) =>
+    executor
+      .insert(idempotencyKeys)
+      .values({ userId, key, requestHash, operationId })
+      .onConflictDoNothing(),
+);
+
 /**
  * Executes an operation once for each `Idempotency-Key`. The key commits with the operation, so a
  * failed operation leaves the key unused, and a concurrent retry waits for the first to finish.
@@ -52,10 +65,7 @@ export function runIdempotently<Result>(
     .digest('base64');
 
   return runTransaction(database, async (transaction) => {
-    const { rowCount } = await transaction
-      .insert(idempotencyKeys)
-      .values({ userId, key, requestHash, operationId })
-      .onConflictDoNothing();
+    const { rowCount } = await insertKey(transaction, { userId, key, requestHash, operationId });
     if (rowCount === 1) {
       return execute(transaction, operationId);
     }

@@ -1,4 +1,6 @@
 import type { LedgerEntryType, LedgerRefType } from '@cocuyo/core';
+import { prepareInsert } from '../../database/prepareInsert';
+import { runPipeline } from '../../database/runPipeline';
 import type { Transaction } from '../../database/runTransaction';
 import { ACCOUNT_UNITS, type LedgerAccount } from './accounts';
 import { ledgerTransfers } from './tables';
@@ -22,16 +24,17 @@ export interface Posting {
   createdAt: Date;
 }
 
+const insertTransfers = prepareInsert(ledgerTransfers);
+
 function toTransferRow(
-  posting: Posting,
+  { userId, venueId, refType, refId, createdAt }: Posting,
   { type, source, destination, amount }: Transfer,
-): typeof ledgerTransfers.$inferInsert {
+): Required<typeof ledgerTransfers.$inferInsert> {
   const unit = ACCOUNT_UNITS[source.kind];
   if (unit !== ACCOUNT_UNITS[destination.kind]) {
     throw new Error(`source ${source.kind} and destination ${destination.kind} differ in unit`);
   }
   return {
-    ...posting,
     type,
     unit,
     amount,
@@ -39,6 +42,11 @@ function toTransferRow(
     sourceId: source.id,
     destinationKind: destination.kind,
     destinationId: destination.id,
+    userId,
+    venueId,
+    refType,
+    refId,
+    createdAt,
   };
 }
 
@@ -55,8 +63,9 @@ export async function postTransfers(
   if (nonZeroTransfers.length === 0) {
     return;
   }
-  await updateRunningBalances(transaction, nonZeroTransfers, posting.createdAt);
-  await transaction
-    .insert(ledgerTransfers)
-    .values(nonZeroTransfers.map((transfer) => toTransferRow(posting, transfer)));
+  const rows = nonZeroTransfers.map((transfer) => toTransferRow(posting, transfer));
+  await runPipeline(transaction, () => [
+    updateRunningBalances(transaction, nonZeroTransfers, posting.createdAt),
+    insertTransfers(transaction, rows),
+  ]);
 }

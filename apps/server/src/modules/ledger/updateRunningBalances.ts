@@ -1,10 +1,58 @@
 import { eq, sql } from 'drizzle-orm';
+import { type Placeholders, prepareStatement } from '../../database/prepareStatement';
+import { runPipeline } from '../../database/runPipeline';
 import type { Transaction } from '../../database/runTransaction';
 import { tickets } from '../tickets/tables';
 import { vouchers } from '../vouchers/tables';
 import { wallets } from '../wallets/tables';
 import type { AccountKind } from './accounts';
 import type { Transfer } from './postTransfers';
+
+interface WalletChange {
+  userId: string;
+  balanceCop: number;
+  confirmedCoins: number;
+  pendingCoins: number;
+  updatedAt: Date;
+}
+
+const addToWallet = prepareStatement(
+  'add_to_wallet',
+  (executor, change: Placeholders<WalletChange>) =>
+    executor
+      .update(wallets)
+      .set({
+        balanceCop: sql`${wallets.balanceCop} + ${change.balanceCop}`,
+        confirmedCoins: sql`${wallets.confirmedCoins} + ${change.confirmedCoins}`,
+        pendingCoins: sql`${wallets.pendingCoins} + ${change.pendingCoins}`,
+        updatedAt: change.updatedAt,
+      })
+      .where(eq(wallets.userId, change.userId)),
+);
+
+const addToCoverCredit = prepareStatement(
+  'add_to_cover_credit',
+  (executor, change: Placeholders<{ ticketId: string; creditCop: number }>) =>
+    executor
+      .update(tickets)
+      .set({ creditRemainingCop: sql`${tickets.creditRemainingCop} + ${change.creditCop}` })
+      .where(eq(tickets.id, change.ticketId)),
+);
+
+const addToVoucher = prepareStatement(
+  'add_to_voucher',
+  (
+    executor,
+    change: Placeholders<{ voucherId: string; purchasedCop: number; rewardCop: number }>,
+  ) =>
+    executor
+      .update(vouchers)
+      .set({
+        purchasedCop: sql`${vouchers.purchasedCop} + ${change.purchasedCop}`,
+        rewardCop: sql`${vouchers.rewardCop} + ${change.rewardCop}`,
+      })
+      .where(eq(vouchers.id, change.voucherId)),
+);
 
 /** Returns, in lock order, the ids of the accounts of `kinds` that `transfers` touch. */
 function listAccountIds(transfers: Transfer[], kinds: AccountKind[]): string[] {
@@ -29,38 +77,32 @@ export async function updateRunningBalances(
   transfers: Transfer[],
   now: Date,
 ): Promise<void> {
-  for (const userId of listAccountIds(transfers, ['balance', 'coins', 'pending_coins'])) {
-    const balanceChange = calculateNetChange(transfers, 'balance', userId);
-    const coinChange = calculateNetChange(transfers, 'coins', userId);
-    const pendingCoinChange = calculateNetChange(transfers, 'pending_coins', userId);
-    await transaction
-      .update(wallets)
-      .set({
-        balanceCop: sql`${wallets.balanceCop} + ${balanceChange}`,
-        confirmedCoins: sql`${wallets.confirmedCoins} + ${coinChange}`,
-        pendingCoins: sql`${wallets.pendingCoins} + ${pendingCoinChange}`,
+  const userIds = listAccountIds(transfers, ['balance', 'coins', 'pending_coins']);
+  const ticketIds = listAccountIds(transfers, ['cover_credit']);
+  const voucherIds = listAccountIds(transfers, ['voucher_purchased', 'voucher_reward']);
+
+  await runPipeline(transaction, () => [
+    ...userIds.map((userId) =>
+      addToWallet(transaction, {
+        userId,
+        balanceCop: calculateNetChange(transfers, 'balance', userId),
+        confirmedCoins: calculateNetChange(transfers, 'coins', userId),
+        pendingCoins: calculateNetChange(transfers, 'pending_coins', userId),
         updatedAt: now,
-      })
-      .where(eq(wallets.userId, userId));
-  }
-
-  for (const ticketId of listAccountIds(transfers, ['cover_credit'])) {
-    const creditChange = calculateNetChange(transfers, 'cover_credit', ticketId);
-    await transaction
-      .update(tickets)
-      .set({ creditRemainingCop: sql`${tickets.creditRemainingCop} + ${creditChange}` })
-      .where(eq(tickets.id, ticketId));
-  }
-
-  for (const voucherId of listAccountIds(transfers, ['voucher_purchased', 'voucher_reward'])) {
-    const purchasedChange = calculateNetChange(transfers, 'voucher_purchased', voucherId);
-    const rewardChange = calculateNetChange(transfers, 'voucher_reward', voucherId);
-    await transaction
-      .update(vouchers)
-      .set({
-        purchasedCop: sql`${vouchers.purchasedCop} + ${purchasedChange}`,
-        rewardCop: sql`${vouchers.rewardCop} + ${rewardChange}`,
-      })
-      .where(eq(vouchers.id, voucherId));
-  }
+      }),
+    ),
+    ...ticketIds.map((ticketId) =>
+      addToCoverCredit(transaction, {
+        ticketId,
+        creditCop: calculateNetChange(transfers, 'cover_credit', ticketId),
+      }),
+    ),
+    ...voucherIds.map((voucherId) =>
+      addToVoucher(transaction, {
+        voucherId,
+        purchasedCop: calculateNetChange(transfers, 'voucher_purchased', voucherId),
+        rewardCop: calculateNetChange(transfers, 'voucher_reward', voucherId),
+      }),
+    ),
+  ]);
 }

@@ -1,5 +1,5 @@
 import type { OrderFailureCode } from '@cocuyo/core';
-import { and, eq, type SQL } from 'drizzle-orm';
+import { and, eq } from 'drizzle-orm';
 import type { Transaction } from '../../database/runTransaction';
 import { insertCardPayment } from '../cardPayments/insertCardPayment';
 import type { CapacityChange } from '../events/changeCapacity';
@@ -40,16 +40,16 @@ export function createCapacityRelease({ item }: PurchaseRow): CapacityChange[] {
     : [];
 }
 
-/** Fails the pending purchase that matches `condition`, releases its funds and returns it. */
+/** Fails a purchase if it is pending, releases its funds and returns it. */
 export async function failPendingPurchase(
   transaction: Transaction,
-  condition: SQL | undefined,
+  purchaseId: string,
   failureCode: OrderFailureCode,
 ): Promise<PurchaseRow | undefined> {
   const [purchase] = await transaction
     .update(purchases)
     .set({ status: 'failed', failureCode })
-    .where(and(eq(purchases.status, 'pending'), condition))
+    .where(and(eq(purchases.id, purchaseId), eq(purchases.status, 'pending')))
     .returning();
   if (purchase) {
     await releaseFunds(transaction, purchase);

@@ -40,8 +40,7 @@ export const purchaseOrderHandler: CardOrderHandler = {
   },
 
   async failPendingOrder(transaction, purchaseId, failureCode) {
-    const condition = eq(purchases.id, purchaseId);
-    const purchase = await failPendingPurchase(transaction, condition, failureCode);
+    const purchase = await failPendingPurchase(transaction, purchaseId, failureCode);
     if (purchase) {
       await changeCapacity(transaction, createCapacityRelease(purchase));
     }

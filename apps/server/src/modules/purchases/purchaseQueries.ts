@@ -16,7 +16,7 @@ import { tickets } from '../tickets/tables';
 import { findTickets } from '../tickets/ticketQueries';
 import { type PurchaseRow, purchases } from './tables';
 
-export function matchPurchaseKind(kind: PurchaseKind): SQL {
+export function matchPurchaseKind(kind: PurchaseKind | SQL): SQL {
   return sql`${purchases.item} ->> 'kind' = ${kind}`;
 }
 

@@ -6,6 +6,7 @@ import {
   type PurchaseRequest,
   resolvePurchaseTenders,
 } from '@cocuyo/core';
+import { runPipeline } from '../../database/runPipeline';
 import type { Transaction } from '../../database/runTransaction';
 import type { Dependencies } from '../../dependencies';
 import { changeCapacity } from '../events/changeCapacity';
@@ -15,7 +16,12 @@ import { lockWallet } from '../wallets/walletQueries';
 import { issueTickets } from './issueTickets';
 import { createCapacityRelease } from './purchaseHolds';
 import { toPurchase } from './purchaseQueries';
-import { insertPurchase, replacePendingPurchase, runPurchase } from './runPurchase';
+import {
+  createPurchaseRow,
+  insertPurchase,
+  replacePendingPurchase,
+  runPurchase,
+} from './runPurchase';
 import type { TicketItem } from './tables';
 import { getOpenTicketOffer, type TicketOffer } from './ticketOffer';
 
@@ -33,11 +39,13 @@ async function createTicketPurchase(
   now: Date,
 ): Promise<Purchase> {
   const { ticketTypeId, quantity } = body;
-  const wallet = await lockWallet(transaction, actor.id);
-  const replaced = await replacePendingPurchase(transaction, actor.id, 'tickets');
-  const releasedCapacity = replaced ? createCapacityRelease(replaced) : [];
+  const [wallet, replaced, offer] = await runPipeline(transaction, () => [
+    lockWallet(transaction, actor.id),
+    replacePendingPurchase(transaction, actor.id, 'tickets'),
+    getOpenTicketOffer(transaction, ticketTypeId, now),
+  ]);
 
-  const offer = await getOpenTicketOffer(transaction, ticketTypeId, now);
+  const releasedCapacity = replaced ? createCapacityRelease(replaced) : [];
   const ownRelease = releasedCapacity.find((change) => change.ticketTypeId === ticketTypeId);
   const available = offer.ticketType.available + Math.abs(ownRelease?.quantity ?? 0);
   assertTicketsPurchasable({ ...offer.ticketType, available }, body);
@@ -45,7 +53,7 @@ async function createTicketPurchase(
   assertSufficientFunds(getSpendableFunds(wallet, replaced), tenders);
 
   const item = createTicketItem(offer, quantity);
-  const purchase = await insertPurchase(transaction, {
+  const purchase = createPurchaseRow({
     ...tenders,
     id: purchaseId,
     userId: actor.id,
@@ -55,6 +63,7 @@ async function createTicketPurchase(
   });
 
   if (purchase.status === 'pending') {
+    await insertPurchase(transaction, purchase);
     await changeCapacity(transaction, [
       ...releasedCapacity,
       { ticketTypeId, counter: 'held', quantity },
@@ -62,10 +71,10 @@ async function createTicketPurchase(
     return toPurchase(purchase, null, []);
   }
 
-  const ticketRows = await issueTickets(transaction, { ...purchase, item }, now);
-  await changeCapacity(transaction, [
-    ...releasedCapacity,
-    { ticketTypeId, counter: 'sold', quantity },
+  const [, ticketRows] = await runPipeline(transaction, () => [
+    insertPurchase(transaction, purchase),
+    issueTickets(transaction, { ...purchase, item }, now),
+    changeCapacity(transaction, [...releasedCapacity, { ticketTypeId, counter: 'sold', quantity }]),
   ]);
   const tickets = ticketRows.map((row) => toTicket(row, offer, now));
   return toPurchase(purchase, null, tickets);

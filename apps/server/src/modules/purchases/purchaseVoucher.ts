@@ -12,7 +12,12 @@ import { getPayableVenue } from '../venuePayments/getPayableVenue';
 import { lockWallet } from '../wallets/walletQueries';
 import { loadVoucher } from './loadVoucher';
 import { toPurchase } from './purchaseQueries';
-import { insertPurchase, replacePendingPurchase, runPurchase } from './runPurchase';
+import {
+  createPurchaseRow,
+  insertPurchase,
+  replacePendingPurchase,
+  runPurchase,
+} from './runPurchase';
 
 async function createVoucherPurchase(
   transaction: Transaction,
@@ -27,7 +32,7 @@ async function createVoucherPurchase(
   const tenders = resolvePurchaseTenders(body.amountCop, body);
   assertSufficientFunds(getSpendableFunds(wallet, replaced), tenders);
 
-  const purchase = await insertPurchase(transaction, {
+  const purchase = createPurchaseRow({
     ...tenders,
     id: purchaseId,
     userId: actor.id,
@@ -35,6 +40,7 @@ async function createVoucherPurchase(
     item: { kind: 'voucher' },
     createdAt: now,
   });
+  await insertPurchase(transaction, purchase);
   if (purchase.status === 'paid') {
     await loadVoucher(transaction, purchase, now);
   }

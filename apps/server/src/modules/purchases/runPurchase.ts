@@ -1,5 +1,7 @@
 import type { Purchase, PurchaseKind } from '@cocuyo/core';
-import { and, eq } from 'drizzle-orm';
+import { and, eq, sql } from 'drizzle-orm';
+import { prepareInsert } from '../../database/prepareInsert';
+import { type Placeholders, prepareStatement } from '../../database/prepareStatement';
 import type { Transaction } from '../../database/runTransaction';
 import type { Dependencies } from '../../dependencies';
 import { openCheckout } from '../cardPayments/openCheckout';
@@ -8,28 +10,46 @@ import { failPendingPurchase, holdFunds } from './purchaseHolds';
 import { getPurchase, matchPurchaseKind } from './purchaseQueries';
 import { type PurchaseRow, purchases } from './tables';
 
+const selectPendingPurchase = prepareStatement(
+  'select_pending_purchase',
+  (executor, { userId, kind }: Placeholders<{ userId: string; kind: PurchaseKind }>) => {
+    // A literal, because a cached plan cannot match a parameter to the partial index's condition.
+    const isPending = sql`${purchases.status} = 'pending'`;
+    return executor
+      .select({ id: purchases.id })
+      .from(purchases)
+      .where(and(eq(purchases.userId, userId), matchPurchaseKind(kind), isPending));
+  },
+);
+
+const insertPurchases = prepareInsert(purchases);
+
 /** A user has one pending purchase of each kind. Fails that purchase, if any, and returns it. */
-export function replacePendingPurchase(
+export async function replacePendingPurchase(
   transaction: Transaction,
   userId: string,
   kind: PurchaseKind,
 ): Promise<PurchaseRow | undefined> {
-  const condition = and(eq(purchases.userId, userId), matchPurchaseKind(kind));
-  return failPendingPurchase(transaction, condition, 'replaced');
+  const [pending] = await selectPendingPurchase(transaction, { userId, kind });
+  return pending && failPendingPurchase(transaction, pending.id, 'replaced');
 }
 
-/** Inserts a purchase: pending with its funds held if a card pays any part, and otherwise paid. */
+/** A new purchase is pending if a card pays any part, and otherwise paid. */
+export function createPurchaseRow(
+  fields: Omit<PurchaseRow, 'status' | 'failureCode'>,
+): PurchaseRow {
+  return { status: fields.paidCard > 0 ? 'pending' : 'paid', failureCode: null, ...fields };
+}
+
+/** Inserts `purchase`, and holds its funds if it is pending. */
 export async function insertPurchase(
   transaction: Transaction,
-  newPurchase: Omit<PurchaseRow, 'status' | 'failureCode'>,
-): Promise<PurchaseRow> {
-  const status = newPurchase.paidCard > 0 ? 'pending' : 'paid';
-  const purchase: PurchaseRow = { ...newPurchase, status, failureCode: null };
-  await transaction.insert(purchases).values(purchase);
-  if (status === 'pending') {
+  purchase: PurchaseRow,
+): Promise<void> {
+  await insertPurchases(transaction, [purchase]);
+  if (purchase.status === 'pending') {
     await holdFunds(transaction, purchase);
   }
-  return purchase;
 }
 
 /** Runs `createPurchase` once for the request, then opens a checkout if the result is pending. */

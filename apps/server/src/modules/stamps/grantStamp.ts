@@ -1,8 +1,11 @@
 import { getBusinessDate } from '@cocuyo/core';
 import { eq, sql } from 'drizzle-orm';
+import { generateId } from '../../database/columns';
+import { type Placeholders, prepareStatement } from '../../database/prepareStatement';
 import { requireRow } from '../../database/requireRow';
 import type { Transaction } from '../../database/runTransaction';
 import { postTransfers } from '../ledger/postTransfers';
+import { generateQrSecret } from '../tickets/qrSecrets';
 import { venues } from '../venues/tables';
 import { vouchers } from '../vouchers/tables';
 
@@ -19,6 +22,43 @@ export interface StampResult {
 }
 
 export const NO_STAMP: StampResult = { stampEarned: false, stampRewardCop: 0 };
+
+/** `id` and `qrSecret` are used only if the guest has no voucher for the venue yet. */
+interface NewStamp {
+  id: string;
+  qrSecret: string;
+  ownerId: string;
+  venueId: string;
+  businessDate: string;
+}
+
+const upsertStamp = prepareStatement(
+  'upsert_stamp',
+  (executor, { id, qrSecret, ownerId, venueId, businessDate }: Placeholders<NewStamp>) =>
+    executor
+      .insert(vouchers)
+      .values({
+        id,
+        qrSecret,
+        ownerId,
+        venueId,
+        stamps: 1,
+        stampDates: sql`array[${businessDate}]`,
+      })
+      .onConflictDoUpdate({
+        target: [vouchers.ownerId, vouchers.venueId],
+        set: {
+          stamps: sql`${vouchers.stamps} + 1`,
+          stampDates: sql`array_append(${vouchers.stampDates}, ${businessDate})`,
+        },
+        setWhere: sql`${businessDate} <> all(${vouchers.stampDates})`,
+      })
+      .returning({
+        id: vouchers.id,
+        stamps: vouchers.stamps,
+        stampGoal: sql<number>`(select stamp_goal from venues where venues.id = ${venueId})`,
+      }),
+);
 
 /** Starts a new card on a locked voucher, and returns the reward that it credited. */
 async function completeCard(
@@ -64,25 +104,13 @@ async function completeCard(
  * voucher, never the wallet, and takes one statement unless the stamp completes the card.
  */
 export async function grantStamp(transaction: Transaction, visit: Visit): Promise<StampResult> {
-  const { userId, venueId, occurredAt } = visit;
-  const businessDate = getBusinessDate(occurredAt);
-
-  const [voucher] = await transaction
-    .insert(vouchers)
-    .values({ ownerId: userId, venueId, stamps: 1, stampDates: [businessDate] })
-    .onConflictDoUpdate({
-      target: [vouchers.ownerId, vouchers.venueId],
-      set: {
-        stamps: sql`${vouchers.stamps} + 1`,
-        stampDates: sql`array_append(${vouchers.stampDates}, ${businessDate})`,
-      },
-      setWhere: sql`${businessDate} <> all(${vouchers.stampDates})`,
-    })
-    .returning({
-      id: vouchers.id,
-      stamps: vouchers.stamps,
-      stampGoal: sql<number>`(select stamp_goal from venues where venues.id = ${venueId})`,
-    });
+  const [voucher] = await upsertStamp(transaction, {
+    id: generateId(),
+    qrSecret: generateQrSecret(),
+    ownerId: visit.userId,
+    venueId: visit.venueId,
+    businessDate: getBusinessDate(visit.occurredAt),
+  });
   if (!voucher) {
     return NO_STAMP;
   }

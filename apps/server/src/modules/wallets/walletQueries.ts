@@ -1,6 +1,7 @@
 import type { Wallet } from '@cocuyo/core';
 import { eq } from 'drizzle-orm';
 import type { Executor } from '../../database/connectDatabase';
+import { type Placeholders, prepareStatement } from '../../database/prepareStatement';
 import { requireRow } from '../../database/requireRow';
 import type { Transaction } from '../../database/runTransaction';
 import { type WalletRow, wallets } from './tables';
@@ -18,12 +19,13 @@ export async function getWallet(executor: Executor, userId: string): Promise<Wal
   return toWallet(requireRow(rows));
 }
 
+const selectWalletForUpdate = prepareStatement(
+  'select_wallet_for_update',
+  (executor, { userId }: Placeholders<{ userId: string }>) =>
+    executor.select().from(wallets).where(eq(wallets.userId, userId)).for('no key update'),
+);
+
 /** Serializes the transactions that change what `userId` owns. Take this lock before any other. */
 export async function lockWallet(transaction: Transaction, userId: string): Promise<Wallet> {
-  const rows = await transaction
-    .select()
-    .from(wallets)
-    .where(eq(wallets.userId, userId))
-    .for('no key update');
-  return toWallet(requireRow(rows));
+  return toWallet(requireRow(await selectWalletForUpdate(transaction, { userId })));
 }

@@ -1,0 +1,14 @@
+import type { FastifyInstance } from 'fastify';
+import { validatorCompiler } from 'fastify-type-provider-zod';
+import { z } from 'zod';
+
+/** Validates requests and responses with their Zod schemas. A response loses undeclared fields. */
+export function registerSchemaCompilers(server: FastifyInstance): void {
+  server.setValidatorCompiler(validatorCompiler);
+
+  // The type provider's serializer calls `encode`, which `z.compile` does not accelerate.
+  server.setSerializerCompiler<z.ZodType>(({ schema }) => {
+    const compiledSchema = z.compile(schema);
+    return (response) => JSON.stringify(compiledSchema.parse(response));
+  });
+}
