@@ -12,7 +12,6 @@ async function openDoorScanner() {
   const tickets = await fixtures.buyTickets(guest, ticketType, 2);
   await phone.launchAppAs(await fixtures.createTestStaff(ticketType.venueId));
   await pressButton('Door scanner');
-  await screen.findByText('0 of 2 admitted');
   return tickets;
 }
 
@@ -68,6 +67,16 @@ it('clears ADMIT 4 seconds after the code leaves the view', async () => {
   await server.advanceTime(4_000);
 
   await waitFor(() => expect(screen.queryByText('ADMIT')).not.toBeOnTheScreen());
+});
+
+it('counts the tickets admitted and sold', async () => {
+  const [ticket] = await openDoorScanner();
+  await screen.findByText('0 of 2 admitted');
+
+  await scanTicket(ticket);
+  await pressButton('Scan next');
+
+  expect(await screen.findByText('1 of 2 admitted')).toBeOnTheScreen();
 });
 
 it('rejects a QR code that is not a ticket', async () => {

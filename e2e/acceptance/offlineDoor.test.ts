@@ -97,6 +97,15 @@ it('uploads a scan with its original time, although the phone is 95 seconds fast
   await waitForTickets(door.guest, [{ usedAt: '2030-01-12T01:00:00.000Z' }]);
 });
 
+it('removes the manifest of a staff member who was removed from the team', async () => {
+  const { venue, staff, manager } = await openScanner(door);
+  await server.sendRequest(manager, 'DELETE', `/manage/venues/${venue.id}/staff/${staff.id}`);
+
+  phone.setAppState('active');
+
+  await waitFor(() => expect(phone.services.encryptedStore.entries.size).toBe(0));
+});
+
 describe('in airplane mode', () => {
   beforeEach(async () => {
     await openScanner(door);

@@ -33,4 +33,13 @@ export async function captureScreens({ phone, api, t }: ScenarioContext): Promis
   await phone.pressButton(/conflict/);
   await phone.waitForText(t('door.conflicts.reasons.admitted_twice'));
   await phone.captureScreen('door-conflicts');
+
+  await phone.pressButton(t('common.back'));
+  await phone.page.context().setOffline(true);
+  await phone.scanCode(createQrPayload(newTicket, new Date()));
+  await phone.pressButton(t('door.scanNext'));
+  await phone.pressButton(t('common.back'));
+  await (await phone.waitForText(t('profile.title'))).click();
+  await phone.pressButton(t('profile.signOut'));
+  await phone.captureScreen('door-sign-out');
 }
