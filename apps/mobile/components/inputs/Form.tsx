@@ -48,10 +48,12 @@ export function Form<Values extends FormikValues>({
 /** Submits the enclosing `Form`, and shows why the last submission failed. */
 export function SubmitButton(props: Omit<ButtonProps, 'onPress' | 'isLoading'>): ReactNode {
   const { t } = useTranslation();
-  const { submitForm, isSubmitting, isValid, submitCount, status } = useFormikContext();
-  // The invalid field may be scrolled out of view.
+  const { submitForm, isSubmitting, isValid, submitCount, status, values } =
+    useFormikContext<FormikValues>();
+  // Among several fields, the invalid one may be scrolled out of view.
+  const hasSeveralFields = Object.keys(values).length > 1;
   const message: string | undefined =
-    submitCount > 0 && !isValid ? t('common.errors.invalidFields') : status;
+    submitCount > 0 && !isValid && hasSeveralFields ? t('common.errors.invalidFields') : status;
 
   function handlePress(): void {
     Keyboard.dismiss();

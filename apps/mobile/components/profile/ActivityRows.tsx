@@ -8,6 +8,8 @@ import { Group, type IconName, ListRow } from '../ui';
 const ACTIVITY_LINKS: { icon: IconName; titleKey: TranslationKey; href: string }[] = [
   { icon: 'calendar-check-outline', titleKey: 'reservations.title', href: '/reservations' },
   { icon: 'receipt-text-outline', titleKey: 'receipts.title', href: '/receipts' },
+  { icon: 'gift-outline', titleKey: 'gifts.title', href: '/gifts' },
+  { icon: 'bell-outline', titleKey: 'notifications.title', href: '/notifications' },
 ];
 
 export function ActivityRows(): ReactNode {

@@ -3,7 +3,8 @@ import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { SPACING } from '../../constants/theme';
-import { useServices, useTranslation } from '../../hooks';
+import { useAppDispatch, useServices, useTranslation } from '../../hooks';
+import { deferLock } from '../../store/appLockThunks';
 import { ALWAYS_REFETCH } from '../../store/api';
 import { useGetReceiptQuery } from '../../store/receiptsApi';
 import {
@@ -84,11 +85,13 @@ function ReceiptIdentifiers({ receipt }: { receipt: ReceiptDetail }): ReactNode 
 export function ReceiptScreen(): ReactNode {
   const { t, translateError } = useTranslation();
   const { browser } = useServices();
+  const dispatch = useAppDispatch();
   const { receiptId } = useLocalSearchParams<{ receiptId: string }>();
   const receiptQuery = useGetReceiptQuery(receiptId, ALWAYS_REFETCH);
   const receipt = receiptQuery.currentData;
 
   function openOfficialPage(url: string): void {
+    dispatch(deferLock());
     browser.openPage(url).catch((error) => showToast('error', translateError(error)));
   }
 
