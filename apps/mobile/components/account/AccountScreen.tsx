@@ -1,5 +1,6 @@
 import { formatPhone } from '@cocuyo/core';
 import { router } from 'expo-router';
+import type { FormikHelpers } from 'formik';
 import type { ReactNode } from 'react';
 import { object } from 'yup';
 import { useCurrentUser, useTranslation } from '../../hooks';
@@ -20,6 +21,11 @@ import {
   UnsavedChangesGuard,
 } from '../ui';
 
+interface AccountValues {
+  name: string;
+  phone: string;
+}
+
 export function AccountScreen(): ReactNode {
   const { t } = useTranslation();
   const user = useCurrentUser();
@@ -27,8 +33,13 @@ export function AccountScreen(): ReactNode {
   const { name, phone } = createAccountRules(t);
   if (!user?.phone || !user.idType || !user.idNumber) return null;
 
-  async function handleSubmit(values: { name: string; phone: string }): Promise<void> {
+  async function handleSubmit(
+    values: AccountValues,
+    { resetForm }: FormikHelpers<AccountValues>,
+  ): Promise<void> {
     await updateProfile(values).unwrap();
+    // Navigation can happen after the submission ends, when the guard must see no changes.
+    resetForm({ values });
     showToast('success', t('account.saved'));
     navigateBack();
   }

@@ -15,7 +15,7 @@ export function ProviderButtons(): ReactNode {
   if (providers.length === 0) return null;
 
   return (
-    <Column gap="cardGap">
+    <Column>
       <Column gap="small" style={isSigningIn && styles.busy}>
         {providers.map((provider) => {
           const { SignInButton } = identityProviders[provider];

@@ -4,7 +4,6 @@ import { useField } from 'formik';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { object } from 'yup';
-import { SPACING } from '../../constants/theme';
 import { useAppDispatch, useAppSelector, useTranslation } from '../../hooks';
 import { useSignInMutation } from '../../store/authApi';
 import { startSession } from '../../store/sessionThunks';
@@ -47,7 +46,7 @@ export function SignInScreen(): ReactNode {
       onSubmit={handleSubmit}
     >
       <FormScreen header={<PublicHeader />} footer={<SubmitButton label={t('auth.signIn')} />}>
-        <Column gap="large" style={styles.content}>
+        <Column gap="cardGap" style={styles.content}>
           <Column gap="tiny">
             <Text variant="title" role="heading">
               {t('auth.signInTitle')}
@@ -57,7 +56,7 @@ export function SignInScreen(): ReactNode {
           <GiftLinkNotice />
           {hasSessionExpired && <Notice tone="accent" message={t('auth.sessionExpired')} />}
           <QueuedScansNotice />
-          <Column gap="cardGap">
+          <Column gap="small">
             <ProviderButtons />
             <Group>
               <EmailField name="email" label={t('auth.fields.email')} textContentType="username" />
@@ -99,5 +98,5 @@ function AccountLinks(): ReactNode {
 
 const styles = StyleSheet.create({
   links: { flexWrap: 'wrap', justifyContent: 'space-around', gap: 0 },
-  content: { flexGrow: 1, justifyContent: 'center', paddingTop: SPACING.small },
+  content: { flexGrow: 1, justifyContent: 'center' },
 });
