@@ -1,10 +1,10 @@
-import type { ReturnPreview } from '@cocuyo/core';
+import { formatInteger, type ReturnPreview } from '@cocuyo/core';
 import type { ReactNode } from 'react';
 import { useTranslation } from '../../hooks';
 import { Notice, Panel, SummaryRow } from '../ui';
 
 export function RefundSummary({ preview }: { preview: ReturnPreview }): ReactNode {
-  const { t, formatCop, formatCoins } = useTranslation();
+  const { t, language, formatCop } = useTranslation();
   const { refund, purchaser } = preview;
 
   return (
@@ -23,12 +23,15 @@ export function RefundSummary({ preview }: { preview: ReturnPreview }): ReactNod
           value={formatCop(refund.balanceCop)}
         />
         {refund.coins > 0 && (
-          <SummaryRow label={t('returns.coinsBack')} value={`+${formatCoins(refund.coins)}`} />
+          <SummaryRow
+            label={t('returns.coinsBack')}
+            value={`+${formatInteger(refund.coins, language)}`}
+          />
         )}
         {refund.reversedCoins > 0 && (
           <SummaryRow
             label={t('returns.coinsReversed')}
-            value={`−${formatCoins(refund.reversedCoins)}`}
+            value={`−${formatInteger(refund.reversedCoins, language)}`}
           />
         )}
       </Panel>

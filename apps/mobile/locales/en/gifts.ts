@@ -8,7 +8,7 @@ export const gifts = {
     sent: 'Your gift is ready',
   },
   contact: 'Email or phone',
-  contactHint: 'Who is it for? They do not need to have Cocuyo yet.',
+  contactHint: 'Who is it for? They can sign up later.',
   nothingLeft: 'There is nothing left here to give.',
   delivery: { email: 'We will email them', phone: 'You will share a link with them' },
   terms: {
@@ -24,7 +24,7 @@ export const gifts = {
   sendAnother: { one: 'Gift your last ticket', other: 'Gift another (%{count} left)' },
   done: 'Done',
   share: 'Share link',
-  shareHint: '%{contact} needs your link or this code to get it.',
+  shareHint: 'Share the link with %{contact}. They need it, or this code, to get the gift.',
   shareFailed: 'Sharing did not open. Try again.',
   shareMessage: {
     ticket:

@@ -6,8 +6,7 @@ export const returns = {
   toTheirBalance: 'To their balance',
   coinsBack: 'Coins spent, given back',
   coinsReversed: 'Coins earned, taken back',
-  giftNotice:
-    'This ticket was a gift. The refund goes to %{name}, who paid for it, and not to you.',
+  giftNotice: 'This ticket was a gift. The refund goes to %{name}, who paid for it.',
   confirm: 'Return ticket',
   keep: 'Keep it',
   offline: 'You need a connection to return a ticket.',

@@ -9,7 +9,7 @@ export const returns: Translation<typeof en.returns> = {
   toTheirBalance: 'A su saldo',
   coinsBack: 'Monedas usadas: vuelven',
   coinsReversed: 'Monedas ganadas: se restan',
-  giftNotice: 'Esta boleta fue un regalo. El reembolso es para %{name}, que la pagó, y no para ti.',
+  giftNotice: 'Esta boleta fue un regalo. El reembolso es para %{name}, que fue quien la pagó.',
   confirm: 'Devolver boleta',
   keep: 'Conservarla',
   offline: 'Necesitas conexión para devolver una boleta.',
