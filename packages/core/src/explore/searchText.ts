@@ -1,4 +1,5 @@
 export const MAX_SEARCH_TEXT_LENGTH = 200;
+export const MAX_ASK_RESULT_COUNT = 10;
 
 /**
  * Splits `text` into lowercase words without accents or punctuation. The server's SQL function

@@ -1,4 +1,5 @@
 export * from './claimCode';
 export * from './contact';
+export * from './giftRules';
 export * from './limits';
 export * from './schemas';

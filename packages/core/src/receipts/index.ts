@@ -6,4 +6,5 @@ export * from './invoiceValues';
 export * from './limits';
 export * from './parseInvoiceQr';
 export * from './parseIssueTime';
+export * from './qrClaim';
 export * from './schemas';

@@ -1,6 +1,7 @@
 import { type Instant, toEpochMs } from '../common/bogotaTime';
+import { ApiError } from '../errors';
 import { isOpenAt } from '../venues/openingHours';
-import type { OpeningHours } from '../venues/schemas';
+import type { ManagedVenue, OpeningHours } from '../venues/schemas';
 
 export const MIN_PARTY_SIZE = 1;
 export const MAX_PARTY_SIZE = 20;
@@ -35,6 +36,20 @@ export function getReservationTimeError(
     return 'reservation_in_past';
   }
   return isOpenAt(hours, dateTime) ? null : 'reservation_outside_hours';
+}
+
+export function assertReservable(
+  venue: Pick<ManagedVenue, 'acceptsReservations' | 'status' | 'hours'>,
+  dateTime: Instant,
+  now: Date,
+): void {
+  if (!venue.acceptsReservations || venue.status !== 'active') {
+    throw new ApiError('reservations_not_accepted');
+  }
+  const timeError = getReservationTimeError(venue.hours, dateTime, now);
+  if (timeError) {
+    throw new ApiError(timeError, { details: { field: 'dateTime' } });
+  }
 }
 
 /** A reservation that is still pending at its time is declined, even before a job stores that. */

@@ -1,4 +1,4 @@
-import { DAY_MS, formatBogotaDateTime, type Language } from '@cocuyo/core';
+import { DAY_MS, formatBogotaDateTime, getGiftExpiryTime, type Language } from '@cocuyo/core';
 import { and, eq, gt, isNotNull, lt } from 'drizzle-orm';
 import type { Mail } from '../../adapters/mailer';
 import type { Executor } from '../../database/connectDatabase';
@@ -9,7 +9,7 @@ import { getUserRow } from '../accounts/users';
 import { enqueueMail } from '../mail/enqueueMail';
 import { createNotificationMail } from '../notifications/notificationMail';
 import { notifyUser } from '../notifications/notifyUser';
-import { getGiftExpiryTime, getGiftRecord, type GiftRecord, toGiftItem } from './giftQueries';
+import { getGiftRecord, type GiftRecord, toGiftItem } from './giftQueries';
 import { gifts } from './tables';
 
 const MAX_DAILY_MAILS_PER_ADDRESS = 10;

@@ -1,11 +1,11 @@
 import {
   createClaimUrl,
+  getGiftExpiryTime,
   type Gift,
   type GiftItem,
   type GiftListQuery,
   type Page,
 } from '@cocuyo/core';
-import { min } from 'date-fns/min';
 import { and, desc, eq, getTableColumns, isNull, ne, or, type SQL } from 'drizzle-orm';
 import type { Executor } from '../../database/connectDatabase';
 import { createPage, isBeforeIdCursor } from '../../database/pagination';
@@ -69,10 +69,6 @@ export async function getGiftRecord(
 ): Promise<GiftRecord> {
   const condition = and(eq(gifts.id, giftId), accessCondition);
   return requireRow(await findGiftRecords(executor, { condition, limit: 1 }));
-}
-
-export function getGiftExpiryTime({ expiresAt, event }: GiftRecord): Date {
-  return event ? min([expiresAt, event.endsAt]) : expiresAt;
 }
 
 export function toGiftItem(gift: GiftRecord): GiftItem {

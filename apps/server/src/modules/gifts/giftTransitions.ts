@@ -1,10 +1,10 @@
-import { ApiError, type GiftStatus } from '@cocuyo/core';
+import { ApiError, getGiftExpiryTime, type GiftStatus } from '@cocuyo/core';
 import { and, eq } from 'drizzle-orm';
 import { requireRow } from '../../database/requireRow';
 import type { Transaction } from '../../database/runTransaction';
 import { notifyUser } from '../notifications/notifyUser';
 import { GIFT_ITEM_HANDLERS } from './giftItemHandlers';
-import { getGiftExpiryTime, type GiftRecord, toGiftItem } from './giftQueries';
+import { type GiftRecord, toGiftItem } from './giftQueries';
 import { type GiftRow, gifts } from './tables';
 
 // Every transition takes a pending gift that was read under its sender's wallet lock.

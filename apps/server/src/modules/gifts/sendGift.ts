@@ -1,8 +1,5 @@
-import { randomInt } from 'node:crypto';
 import {
   ApiError,
-  CLAIM_CODE_ALPHABET,
-  CLAIM_CODE_LENGTH,
   DAY_MS,
   GIFT_LIFETIME_DAYS,
   type GiftRequest,
@@ -17,17 +14,12 @@ import { type IdempotentRequest, runIdempotently } from '../idempotency/runIdemp
 import { consumeRateLimit, type RateLimit } from '../rateLimits/consumeRateLimit';
 import { lockWallet } from '../wallets/walletQueries';
 import { deliverGiftJob } from './deliverGift';
+import { generateClaimCode } from './generateClaimCode';
 import { GIFT_ITEM_HANDLERS } from './giftItemHandlers';
 import { getGiftRecord, type GiftRecord } from './giftQueries';
 import { gifts } from './tables';
 
 const SEND_GIFT_RATE_LIMIT: RateLimit = { name: 'sendGift', maxAttempts: 50, windowMs: DAY_MS };
-
-function generateClaimCode(): string {
-  return Array.from({ length: CLAIM_CODE_LENGTH }, () =>
-    CLAIM_CODE_ALPHABET.charAt(randomInt(CLAIM_CODE_ALPHABET.length)),
-  ).join('');
-}
 
 async function createGift(
   transaction: Transaction,

@@ -1,4 +1,4 @@
-import { ApiError, assertEventOpen } from '@cocuyo/core';
+import { assertTicketGiftable } from '@cocuyo/core';
 import { eq } from 'drizzle-orm';
 import { lockOwnedTicket } from '../tickets/lockOwnedTicket';
 import { generateQrSecret } from '../tickets/qrSecrets';
@@ -9,10 +9,7 @@ import type { GiftItemHandler } from './giftItemHandlers';
 export const ticketGiftHandler: GiftItemHandler = {
   async holdItem(transaction, { itemId, fromUserId, createdAt }) {
     const ticket = await lockOwnedTicket(transaction, { id: itemId, ownerId: fromUserId });
-    assertEventOpen(ticket.event, createdAt);
-    if (ticket.status !== 'active') {
-      throw new ApiError('ticket_not_active');
-    }
+    assertTicketGiftable(ticket, createdAt);
     await transaction
       .update(tickets)
       .set({ status: 'gifted_pending', qrSecret: generateQrSecret() })

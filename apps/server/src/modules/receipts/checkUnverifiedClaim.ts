@@ -1,14 +1,4 @@
-import {
-  ApiError,
-  type ClaimContext,
-  findClaimFailure,
-  getBusinessDate,
-  getIssueInterval,
-  type InvoiceDetails,
-  type InvoiceQr,
-  type IssueInterval,
-  MAX_CLAIM_TOTAL_COP,
-} from '@cocuyo/core';
+import { checkQrClaim, getBusinessDate, type IssueInterval, type QrClaim } from '@cocuyo/core';
 import { and, eq, gte } from 'drizzle-orm';
 import type { Executor } from '../../database/connectDatabase';
 import { venuePayments } from '../venuePayments/tables';
@@ -16,10 +6,8 @@ import { venues } from '../venues/tables';
 import { getVenueRow } from '../venues/venueQueries';
 import type { ReceiptContent } from './receiptInvoices';
 
-export interface Claim extends ClaimContext {
+export interface Claim extends QrClaim {
   userId: string;
-  qr: InvoiceQr;
-  details: InvoiceDetails;
 }
 
 async function findIssuerTaxId(executor: Executor, { qr, details }: Claim): Promise<string | null> {
@@ -70,45 +58,15 @@ async function inferBusinessDate(
   return paymentCount > 0 ? earlierDate : laterDate;
 }
 
-/**
- * Checks a claim whose invoice no venue has uploaded, and returns its pending receipt. The known
- * fields are checked first, so that nobody types details for a claim that must fail.
- */
+/** Checks a claim whose invoice no venue has uploaded, and returns its pending receipt. */
 export async function checkUnverifiedClaim(
   executor: Executor,
   claim: Claim,
 ): Promise<ReceiptContent> {
-  const { qr, details } = claim;
+  const { qr } = claim;
   const issuerTaxId = await findIssuerTaxId(executor, claim);
-  const venue = issuerTaxId === null ? null : await findOldestVenue(executor, issuerTaxId);
-  const issueDate = qr.issueDate ?? details.issueDate ?? null;
-  const issueInterval = getIssueInterval({ issueDate, issuedAt: qr.issuedAt });
-  const buyerId = qr.buyerId ?? details.buyerId ?? null;
-  const totalCop = qr.totalCop ?? details.totalCop ?? null;
-
-  const failureCode = findClaimFailure(
-    {
-      documentType: 'Invoice',
-      isTestEnvironment: qr.isTestEnvironment,
-      currency: 'COP',
-      issueInterval,
-      isIssuerInNetwork: issuerTaxId === null ? null : venue !== null,
-      buyerId,
-    },
-    claim,
-  );
-  if (failureCode) {
-    throw new ApiError(failureCode);
-  }
-  if (venue === null || issueInterval === null || buyerId === null || totalCop === null) {
-    const missingFields = Object.entries({ venueId: venue, issueDate, buyerId, totalCop })
-      .filter(([, value]) => value === null)
-      .map(([field]) => field);
-    throw new ApiError('invoice_details_required', { details: { missingFields } });
-  }
-  if (totalCop > MAX_CLAIM_TOTAL_COP) {
-    throw new ApiError('claim_total_too_large');
-  }
+  const issuer = issuerTaxId === null ? null : await findOldestVenue(executor, issuerTaxId);
+  const { venue, issueInterval, buyerId, totalCop } = checkQrClaim(claim, issuerTaxId, issuer);
 
   return {
     venueId: venue.id,

@@ -4,9 +4,7 @@ import {
   type ClaimReceiptResponse,
   findClaimFailure,
   HOUR_MS,
-  type InvoiceQr,
-  isCreditNoteQr,
-  parseInvoiceQr,
+  readClaimedQr,
 } from '@cocuyo/core';
 import type { Executor } from '../../database/connectDatabase';
 import type { Transaction } from '../../database/runTransaction';
@@ -30,14 +28,6 @@ import { getReceiptDetail } from './receiptQueries';
 
 // Bounds the invented claims with which one account can fill a manager's queue.
 const CLAIM_RATE_LIMIT: RateLimit = { name: 'receiptClaim', maxAttempts: 120, windowMs: HOUR_MS };
-
-function readClaimedQr({ raw, cufe }: ClaimReceiptRequest): InvoiceQr {
-  const result = parseInvoiceQr(cufe ? `${raw}\nCUFE: ${cufe}` : raw);
-  if ('error' in result) {
-    throw new ApiError(isCreditNoteQr(raw) ? 'credit_note' : result.error);
-  }
-  return result;
-}
 
 async function assertCufeIsFree(executor: Executor, cufe: string, userId: string): Promise<void> {
   const receipt = await findReceiptByCufe(executor, cufe);

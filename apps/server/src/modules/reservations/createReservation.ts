@@ -1,9 +1,4 @@
-import {
-  ApiError,
-  getReservationTimeError,
-  type Reservation,
-  type ReservationRequest,
-} from '@cocuyo/core';
+import { assertReservable, type Reservation, type ReservationRequest } from '@cocuyo/core';
 import type { Dependencies } from '../../dependencies';
 import { type IdempotentRequest, runIdempotently } from '../idempotency/runIdempotently';
 import { getVenueRow } from '../venues/venueQueries';
@@ -21,13 +16,7 @@ export function createReservation(
   return runIdempotently(database, request, {
     async execute(transaction, id) {
       const venue = await getVenueRow(transaction, body.venueId);
-      if (!venue.acceptsReservations || venue.status !== 'active') {
-        throw new ApiError('reservations_not_accepted');
-      }
-      const timeError = getReservationTimeError(venue.hours, dateTime, now);
-      if (timeError) {
-        throw new ApiError(timeError, { details: { field: 'dateTime' } });
-      }
+      assertReservable(venue, dateTime, now);
 
       await transaction
         .insert(reservations)

@@ -1,15 +1,21 @@
-import { type AskRequest, type AskResponse, splitSearchWords } from '@cocuyo/core';
+import {
+  type AskRequest,
+  type AskResponse,
+  MAX_ASK_RESULT_COUNT,
+  splitSearchWords,
+} from '@cocuyo/core';
 import { and, eq } from 'drizzle-orm';
 import type { Executor } from '../../database/connectDatabase';
 import type { Dependencies } from '../../dependencies';
 import { extractAreas, listAreas } from '../geocoding/areas';
 import { attachTonightEvents } from '../venues/listVenues';
 import { venues } from '../venues/tables';
-import { getOrigin, normalizeSearchText } from '../venues/venueFilter';
+import { normalizeSearchText } from '../venues/venueFilter';
 import { correctSpelling } from './correctSpelling';
 import { explainFilterMatch, explainKeywordMatch } from './explainMatch';
 import { parseQuestion } from './parseQuestion';
-import { MAX_RESULT_COUNT, type RankedVenue, rankVenues, type VenueSearch } from './rankVenues';
+import { type RankedVenue, rankVenues, type VenueSearch } from './rankVenues';
+import { resolveLocation } from './resolveLocation';
 
 async function createSearch(executor: Executor, request: AskRequest): Promise<VenueSearch> {
   const [words, areas] = await Promise.all([
@@ -17,30 +23,14 @@ async function createSearch(executor: Executor, request: AskRequest): Promise<Ve
     listAreas(executor),
   ]);
   const { namedAreas, remainingWords } = extractAreas(words, areas);
-  const question = parseQuestion(remainingWords);
-  const origin = getOrigin(request);
-
-  // "Open tonight" does not mean open now.
-  if (question.filters.has('tonight')) {
-    question.filters.delete('open_now');
-  }
-  // "Near Usaquén" does not mean near the guest.
-  if (namedAreas.length > 0) {
-    question.filters.delete('nearby');
-  }
-  return { ...question, areas: namedAreas, origin };
+  return resolveLocation(parseQuestion(remainingWords), namedAreas, request);
 }
 
 function isEmptySearch({ keywords, filters, areas, excludedPhrases }: VenueSearch): boolean {
   return [...keywords, ...filters, ...areas, ...excludedPhrases].length === 0;
 }
 
-function applyDefaultCity(search: VenueSearch, city: string | undefined): VenueSearch {
-  const hasLocation = search.areas.length > 0 || (search.filters.has('nearby') && search.origin);
-  return city && !hasLocation ? { ...search, areas: [{ type: 'city', name: city }] } : search;
-}
-
-/** People call a salsa club a "salsa bar", so either word finds both if it finds nothing alone. */
+/** A "salsa bar" can be a club and a "sushi bar" a restaurant, so bar and club are preferences. */
 async function findVenues(
   executor: Executor,
   search: VenueSearch,
@@ -48,10 +38,11 @@ async function findVenues(
 ): Promise<RankedVenue[]> {
   const { filters, keywords } = search;
   const results = await rankVenues(executor, search, now);
-  if (results.length > 0 || keywords.length === 0 || filters.has('bar') === filters.has('club')) {
+  const relaxedFilters = new Set([...filters].filter((name) => name !== 'bar' && name !== 'club'));
+  if (results.length > 0 || keywords.length === 0 || relaxedFilters.size === filters.size) {
     return results;
   }
-  return rankVenues(executor, { ...search, filters: new Set([...filters, 'bar', 'club']) }, now);
+  return rankVenues(executor, { ...search, filters: relaxedFilters }, now);
 }
 
 /** A venue's full name finds it even if the name reads as filters, like "Club Chapinero". */
@@ -60,7 +51,7 @@ async function findVenuesByName(executor: Executor, text: string): Promise<Ranke
     .select()
     .from(venues)
     .where(and(eq(venues.status, 'active'), eq(venues.normalizedName, normalizeSearchText(text))))
-    .limit(MAX_RESULT_COUNT);
+    .limit(MAX_ASK_RESULT_COUNT);
   return rows.map((venue) => ({
     venue,
     match: { source: 'name', content: venue.name, phrase: text },
@@ -75,7 +66,7 @@ export async function answerQuestion(
   const search = await createSearch(database, request);
   const [namedResults, rankedResults] = await Promise.all([
     findVenuesByName(database, request.text),
-    isEmptySearch(search) ? [] : findVenues(database, applyDefaultCity(search, request.city), now),
+    isEmptySearch(search) ? [] : findVenues(database, search, now),
   ]);
 
   // A Map keeps the first position of a venue that is in both lists.
@@ -85,7 +76,7 @@ export async function answerQuestion(
   const venueRows = [...resultsByVenueId.values()].map(({ venue }) => venue);
   const listedVenues = await attachTonightEvents(
     database,
-    venueRows.slice(0, MAX_RESULT_COUNT),
+    venueRows.slice(0, MAX_ASK_RESULT_COUNT),
     now,
   );
 

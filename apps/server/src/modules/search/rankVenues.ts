@@ -3,6 +3,7 @@ import {
   getEventPeriodEnd,
   getMinuteOfWeek,
   HOUR_MS,
+  MAX_ASK_RESULT_COUNT,
   MINUTE_MS,
   SAME_CITY_RADIUS_METERS,
   VENUE_CATEGORIES,
@@ -15,8 +16,6 @@ import { hasEventInPeriod, isNearby, isOpenNow, selectDistanceMeters } from '../
 import { lacksPhrases, selectKeywordMatches } from './keywordMatches';
 import type { ParsedQuestion } from './parseQuestion';
 import type { SearchSource } from './tables';
-
-export const MAX_RESULT_COUNT = 10;
 
 /** The night is the last twelve hours of the business date: 18:00 to 06:00. */
 const NIGHT_DURATION_MS = 12 * HOUR_MS;
@@ -86,7 +85,7 @@ export function rankVenues(
       .from(venues)
       .where(venueCondition)
       .orderBy(...createSortOrder(search, sql`0`, now))
-      .limit(MAX_RESULT_COUNT);
+      .limit(MAX_ASK_RESULT_COUNT);
   }
 
   return executor
@@ -104,5 +103,5 @@ export function rankVenues(
       sql`matches.venue_id = ${venues.id} and matches.is_sufficient`,
     )
     .orderBy(...createSortOrder(search, sql`matches.score`, now))
-    .limit(MAX_RESULT_COUNT);
+    .limit(MAX_ASK_RESULT_COUNT);
 }
