@@ -266,7 +266,9 @@ describe('wallet activity', () => {
 
   it('requests the next page at the end of the first 50 entries', async () => {
     const guest = await fixtures.createTestUser({ balanceCop: 100_000 });
-    await Promise.all(Array.from({ length: 25 }, () => fixtures.postPayment(guest, venue, 1_000)));
+    for (let paymentCount = 0; paymentCount < 25; paymentCount += 1) {
+      await fixtures.postPayment(guest, venue, 1_000);
+    }
     await phone.launchAppAs(guest, '/activity');
     const [firstTitle] = await screen.findAllByText('Payment at La Tumbadora');
 
