@@ -54,7 +54,8 @@ CREATE FUNCTION to_open_minutes(hours jsonb) RETURNS int4multirange
 --> statement-breakpoint
 
 -- Removes plural and gender endings, in Spanish and English alike. PostgreSQL's Spanish stemmer
--- would give 'perro' and 'perrear' one stem. 'indie' keeps its ending, unlike 'india'.
+-- would give 'perro' and 'perrear' one stem. 'indie' and 'playa' keep their endings, which
+-- distinguish them from 'india' and 'play'.
 CREATE FUNCTION stem_search_text(content text) RETURNS text
   LANGUAGE sql IMMUTABLE PARALLEL SAFE
-  RETURN regexp_replace(normalize_search_text(content), '(?<=[a-z]{4})([ao]s?|(?<!i)es?|s)\M', '', 'g');
+  RETURN regexp_replace(normalize_search_text(content), '(?<=[a-z]{4})((?<!y)[ao]s?|(?<!i)es?|s)\M', '', 'g');

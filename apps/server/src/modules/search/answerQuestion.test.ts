@@ -3,8 +3,8 @@ import { eq } from 'drizzle-orm';
 import { beforeEach, describe, expect, it } from 'vitest';
 import { suspendAllVenues } from '../../../test/fixtures/explore';
 import { createDailyHours } from '../../../test/fixtures/reservations';
-import { createTestUser } from '../../../test/fixtures/users';
-import { insertEvent, insertVenue } from '../../../test/fixtures/venues';
+import { createTestAdmin, createTestUser } from '../../../test/fixtures/users';
+import { insertEvent, insertVenue, VENUE_REQUEST } from '../../../test/fixtures/venues';
 import { setUpTestServer } from '../../../test/setUpTestServer';
 import { events } from '../events/tables';
 import { venues } from '../venues/tables';
@@ -13,6 +13,7 @@ const testContext = setUpTestServer();
 
 const ORIGIN = { lat: 4.6, lng: -74.08 };
 const ONE_KM_NORTH = { lat: 4.609, lng: -74.08 };
+const FOUR_KM_NORTH = { lat: 4.636, lng: -74.08 };
 const FIVE_KM_NORTH = { lat: 4.645, lng: -74.08 };
 
 beforeEach(() => suspendAllVenues(testContext));
@@ -43,6 +44,8 @@ describe('keywords', () => {
     ['guaro', 'aguardiente'],
     ['una cervecita', 'beer'],
     ['slasa', 'salsa'],
+    ['servesa', 'cerveza'],
+    ['jaz', 'jazz'],
     ['bolirrana', 'bolirana'],
     ["salsa'); -- & | :*", 'salsa'],
   ])('"%s" finds the tag "%s"', async (text, tag) => {
@@ -52,6 +55,23 @@ describe('keywords', () => {
     expect((await postQuestion(text)).items).toMatchObject([
       { venue: { name: 'Zafiro' }, reasonCode: 'tag', reason: tag },
     ]);
+  });
+
+  it.each([
+    ['sauna', 'comida sana'],
+    ['pato', 'patio'],
+    ['horse', 'house'],
+  ])('does not correct the real word "%s" to match "%s"', async (text, tag) => {
+    await insertNamedVenue('Zafiro', { tags: [tag] });
+
+    expect(await findNames(text)).toEqual([]);
+  });
+
+  it('omits a venue that matches only an incidental word in its description', async () => {
+    await insertNamedVenue('Ámbar', { description: 'Tacos junto a la iglesia.' });
+    await insertNamedVenue('Zafiro', { tags: ['salsa'] });
+
+    expect(await findNames('salsa por la iglesia')).toEqual(['Zafiro']);
   });
 
   it('ranks a tag above a name, an event and a description', async () => {
@@ -83,6 +103,13 @@ describe('keywords', () => {
     expect(await findNames('bailar sin reguetón')).toEqual(['Zafiro']);
   });
 
+  it('omits a venue of a negated category', async () => {
+    await insertNamedVenue('Ámbar', { category: 'club', tags: ['salsa'] });
+    await insertNamedVenue('Zafiro', { category: 'bar', tags: ['salsa'] });
+
+    expect(await findNames('salsa que no sea discoteca')).toEqual(['Zafiro']);
+  });
+
   it('returns 10 of 11 matches', async () => {
     await Promise.all(
       [...'ABCDEFGHIJK'].map((name) => insertNamedVenue(name, { tags: ['salsa'] })),
@@ -109,7 +136,7 @@ describe('filters', () => {
     ['salsa abierto', { hours: createDailyHours('20:00', '03:00') }],
     ['salsa open tonight', { hours: createDailyHours('23:00', '03:00') }],
     ['bares de salsa', { category: 'bar' }],
-    ['salsa cerca de usaquen', { neighborhood: 'Usaquén' }],
+    ['salsa en usaquen', { neighborhood: 'Usaquén' }],
     ['salsa en el pobaldo', { neighborhood: 'El Poblado' }],
     ['salsa in MEDELLIN', { city: 'Medellín' }],
   ])('"%s" keeps only the venue with %j', async (text, overrides) => {
@@ -117,6 +144,28 @@ describe('filters', () => {
     await insertNamedVenue('Zafiro', { tags: ['salsa'], ...FIVE_KM_NORTH, ...overrides });
 
     expect(await findNames(text, ORIGIN)).toEqual(['Zafiro']);
+  });
+
+  it('reads "near" a neighbourhood as within 3 km of it', async () => {
+    await insertNamedVenue('Ámbar', { tags: ['salsa'], ...ONE_KM_NORTH });
+    await insertNamedVenue('Zafiro', { tags: ['salsa'], ...FOUR_KM_NORTH });
+    await insertNamedVenue('Jade', { neighborhood: 'Usaquén', ...FIVE_KM_NORTH });
+
+    expect(await findNames('salsa near Usaquén', ORIGIN)).toEqual(['Zafiro']);
+  });
+
+  it('reads a neighbourhood that two cities have as the one in the selected city', async () => {
+    await insertNamedVenue('Ámbar', { neighborhood: 'San Antonio', city: 'Bogotá' });
+    await insertNamedVenue('Zafiro', { neighborhood: 'San Antonio', city: 'Cali' });
+
+    expect(await findNames('San Antonio', { city: 'Cali' })).toEqual(['Zafiro']);
+  });
+
+  it("reads a city's nickname as the city even if a venue's text has it", async () => {
+    await insertNamedVenue('Ámbar', { tags: ['salsa'], description: 'Como en Medallo.' });
+    await insertNamedVenue('Zafiro', { tags: ['salsa'], city: 'Medellín' });
+
+    expect(await findNames('salsa en medallo')).toEqual(['Zafiro']);
   });
 
   it('explains "esta noche" by the event', async () => {
@@ -145,16 +194,46 @@ describe('filters', () => {
     expect(await findNames(text, { city: 'cali' })).toEqual(expectedNames);
   });
 
-  it('finds a club for "salsa bar" when no bar matches', async () => {
-    await insertNamedVenue('Zafiro', { category: 'club', tags: ['salsa'] });
+  it.each([
+    ['salsa bar', { category: 'club', tags: ['salsa'] }],
+    ['sushi bar', { category: 'restaurant', tags: ['sushi'] }],
+  ])('"%s" finds a venue with %j when no bar matches', async (text, overrides) => {
+    await insertNamedVenue('Zafiro', overrides);
 
-    expect(await findNames('salsa bar')).toEqual(['Zafiro']);
+    expect(await findNames(text)).toEqual(['Zafiro']);
   });
 
   it('finds a restaurant whose name reads as filters', async () => {
     await insertNamedVenue('Club Abierto', { category: 'restaurant' });
 
     expect(await findNames('club abierto')).toEqual(['Club Abierto']);
+  });
+});
+
+describe('a venue that the admin creates with an English tag', () => {
+  it.each([
+    ['música en vivo', 'live music'],
+    ['una terraza', 'rooftop'],
+    ['dónde ver el partido', 'sports bar'],
+    ['algo barato', 'cheap eats'],
+    ['catas de vino', 'wine tasting'],
+    ['micrófono abierto', 'open mic'],
+    ['open mic', 'open mic'],
+    ['barra libre', 'open bar'],
+    ['jugar bolos', 'bowling'],
+    ['ostras', 'oysters'],
+    ['con parqueadero', 'free parking'],
+    ['acceso en silla de ruedas', 'wheelchair accessible'],
+    ['unas polas', 'IPA'],
+    ['tortas', 'cakes'],
+    ['fumar narguile', 'hookah'],
+    ['comida de mar', 'lobster'],
+  ])('is found by "%s" through "%s"', async (text, tag) => {
+    const admin = await createTestAdmin(testContext);
+
+    await admin.post('/admin/venues', { ...VENUE_REQUEST, tags: [tag] });
+
+    expect((await postQuestion(text)).items).toMatchObject([{ reason: tag }]);
   });
 });
 

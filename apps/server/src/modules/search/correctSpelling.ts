@@ -1,6 +1,7 @@
 import { sql } from 'drizzle-orm';
 import type { Executor } from '../../database/connectDatabase';
-import { isTypoOf } from './isTypoOf';
+import { getCommonWords } from './commonWords';
+import { isTypoOf, toPhoneticKey } from './isTypoOf';
 import { CITY_NICKNAMES } from './lexicon/controlPhrases';
 import { findMeaning, LEXICON_WORDS, stemPhrase } from './lexicon/lexicon';
 import { searchEntries, searchWords } from './tables';
@@ -9,8 +10,8 @@ const CANDIDATE_COUNT = 15;
 const MIN_TRIGRAM_SIMILARITY = 0.55;
 const CORRECTABLE_WORD_PATTERN = /^[a-z]{3,30}$/;
 
-// The endings of "vinito", "arepería", "dancers", "grilling" and "breweries".
-const SUFFIX_PATTERN = /(?<=.{3})(?:(?:c?it|eri?)([ao])s?|ers?|ing|es|s)$/;
+// The endings of "vinito", "arepería", "bailando", "dancers", "grilling" and "grilled".
+const SUFFIX_PATTERN = /(?<=.{3})(?:(?:c?it|eri?)([ao])s?|ando|amos|ers?|ing|ed|es|s)$/;
 
 interface Candidate {
   word: string;
@@ -45,27 +46,58 @@ async function findCandidates(
   return new Map(rows.map(({ word, candidates }) => [word, candidates]));
 }
 
-function chooseCorrection(typedWord: string, candidates: Candidate[]): string {
-  const knownWords = [...candidates.map(({ word }) => word), ...LEXICON_WORDS];
-  const baseWord = typedWord.replace(SUFFIX_PATTERN, '$1');
+function removeSuffix(word: string): string {
+  return word.replace(SUFFIX_PATTERN, '$1');
+}
+
+/** Finds the known word from which `typedWord` derives, or that sounds the same. */
+function findEquivalentWord(typedWord: string, knownWords: string[]): string | undefined {
+  const baseWord = removeSuffix(typedWord);
+  const stem = stemPhrase(baseWord);
+  const phoneticKey = toPhoneticKey(baseWord);
   return (
-    CITY_NICKNAMES.get(typedWord) ??
-    knownWords.find((knownWord) => stemPhrase(knownWord) === stemPhrase(baseWord)) ??
+    knownWords.find((knownWord) => stemPhrase(knownWord) === stem) ??
+    knownWords.find((knownWord) => toPhoneticKey(knownWord) === phoneticKey)
+  );
+}
+
+function findMistypedWord(typedWord: string, knownWords: string[]): string | undefined {
+  const baseWord = removeSuffix(typedWord);
+  return (
     knownWords.find((knownWord) => isTypoOf(typedWord, knownWord)) ??
-    knownWords.find((knownWord) => isTypoOf(baseWord, knownWord)) ??
+    knownWords.find((knownWord) => isTypoOf(baseWord, knownWord))
+  );
+}
+
+/** A common word is not a typo: "pato" is one edit from "patio", but it means duck. */
+function chooseCorrection(
+  typedWord: string,
+  candidates: Candidate[],
+  commonWords: Set<string>,
+): string {
+  const knownWords = [...candidates.map(({ word }) => word), ...LEXICON_WORDS];
+  return (
+    findEquivalentWord(typedWord, knownWords) ??
+    (commonWords.has(typedWord) ? undefined : findMistypedWord(typedWord, knownWords)) ??
     candidates.find(({ similarity }) => similarity >= MIN_TRIGRAM_SIMILARITY)?.word ??
     typedWord
   );
 }
 
-/** Replaces typos and derived forms among the words that neither lexicon nor venues have. */
-export async function correctSpelling(executor: Executor, words: string[]): Promise<string[]> {
+/** Replaces city nicknames, and the typos and derived forms that neither lexicon nor venues have. */
+export async function correctSpelling(executor: Executor, typedWords: string[]): Promise<string[]> {
+  const words = typedWords.map((word) => CITY_NICKNAMES.get(word) ?? word);
   const candidatesByWord = await findCandidates(
     executor,
     [...new Set(words)].filter(isCorrectable),
   );
+  if (candidatesByWord.size === 0) {
+    return words;
+  }
+
+  const commonWords = await getCommonWords();
   return words.map((word) => {
     const candidates = candidatesByWord.get(word);
-    return candidates ? chooseCorrection(word, candidates) : word;
+    return candidates ? chooseCorrection(word, candidates, commonWords) : word;
   });
 }

@@ -25,3 +25,13 @@ export function isTypoOf(typedWord: string, knownWord: string): boolean {
     [...typedWord].every((letter) => knownWord.includes(letter));
   return isEditAllowed && isWithinOneEdit(typedWord, knownWord);
 }
+
+/** Gives one spelling to letters that sound alike in Colombia: "servesa" and "cerveza". */
+export function toPhoneticKey(word: string): string {
+  return word
+    .replace(/z|c(?=[ei])/g, 's')
+    .replace(/k|qu/g, 'c')
+    .replace(/v/g, 'b')
+    .replace(/(?<!c)h/g, '')
+    .replace(/([cfst])\1/g, '$1');
+}

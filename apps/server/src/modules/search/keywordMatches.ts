@@ -20,13 +20,10 @@ interface SearchTerm {
   phrase: string;
   relation: keyof typeof PHRASE_WEIGHTS;
   weight: number;
-  /** Whether matching this term alone puts a venue in the results. */
-  isSufficient: boolean;
+  keywordType: Keyword['type'];
 }
 
 function createSearchTerms(keywords: Keyword[]): SearchTerm[] {
-  const hasSpecificKeyword = keywords.some(({ type }) => type === 'specific');
-
   return keywords.flatMap((keyword, keywordIndex) => {
     const otherSynonyms = keyword.synonyms.filter((phrase) => phrase !== keyword.phrase);
     return [
@@ -37,9 +34,21 @@ function createSearchTerms(keywords: Keyword[]): SearchTerm[] {
       ...term,
       keywordIndex,
       weight: PHRASE_WEIGHTS[term.relation] * KEYWORD_WEIGHTS[keyword.type],
-      isSufficient: keyword.type !== 'generic' || !hasSpecificKeyword,
+      keywordType: keyword.type,
     }));
   });
+}
+
+/**
+ * The condition on a match: it alone puts its venue in the results. If the question has a specific
+ * keyword, a generic keyword only adds to the score, as does a plain one in a description.
+ */
+function isSufficientMatch(keywords: Keyword[]): SQL {
+  if (!keywords.some(({ type }) => type === 'specific')) {
+    return sql`true`;
+  }
+  return sql`("keywordType" = 'specific'
+    or "keywordType" = 'plain' and ${searchEntries.source} <> 'description')`;
 }
 
 /**
@@ -69,11 +78,12 @@ export function selectKeywordMatches(
       select term.*, row_number() over () as term_index,
         phraseto_tsquery('simple', stem_search_text(phrase)) as query
       from jsonb_to_recordset(${JSON.stringify(createSearchTerms(keywords))})
-        as term ("keywordIndex" integer, phrase text, relation text, weight real, "isSufficient" boolean)
+        as term ("keywordIndex" integer, phrase text, relation text, weight real, "keywordType" text)
     ),
     best_matches as (
       select distinct on (${venueId}, "keywordIndex")
-        ${venueId}, ${source}, ${content}, phrase, "keywordIndex", "isSufficient",
+        ${venueId}, ${source}, ${content}, phrase, "keywordIndex",
+        ${isSufficientMatch(keywords)} as is_sufficient,
         weight * case ${source} ${sql.join(sourceWeightCases)} end as weight
       from terms
       join ${searchEntries} on ${vector} @@ query
@@ -85,19 +95,19 @@ export function selectKeywordMatches(
     select distinct on (venue_id)
       venue_id, source, content, phrase,
       sum(weight) over venue as score,
-      bool_or("isSufficient") over venue as is_sufficient
+      bool_or(is_sufficient) over venue as is_sufficient
     from best_matches
     window venue as (partition by venue_id)
     order by venue_id, weight desc, "keywordIndex"`;
 }
 
-/** The condition on `venues`: neither the name nor a tag has any of `phrases`. */
+/** The condition on `venues`: none of `phrases` is in the name, a tag or the category. */
 export function lacksPhrases(phrases: string[]): SQL {
   return sql`${venues.id} not in (
     select ${searchEntries.venueId}
     from unnest(${sql.param(phrases)}::text[]) as phrase
     join ${searchEntries}
       on ${searchEntries.vector} @@ phraseto_tsquery('simple', stem_search_text(phrase))
-    where ${searchEntries.source} in ('name', 'tag')
+    where ${searchEntries.source} in ('name', 'tag', 'category')
   )`;
 }

@@ -8,8 +8,10 @@ import {
   NEGATION_PHRASES,
 } from './controlPhrases';
 import { DRINK_CONCEPTS, FOOD_CONCEPTS } from './menuConcepts';
-import { MUSIC_CONCEPTS } from './musicConcepts';
-import { ATMOSPHERE_CONCEPTS, GENERIC_CONCEPTS } from './outingConcepts';
+import { ARTIST_CONCEPTS, MUSIC_CONCEPTS } from './musicConcepts';
+import { AMENITY_CONCEPTS, ATMOSPHERE_CONCEPTS, GENERIC_CONCEPTS } from './outingConcepts';
+
+export const MAX_PHRASE_WORD_COUNT = 3;
 
 export type Meaning =
   | { type: 'filler' | 'negation' }
@@ -18,12 +20,14 @@ export type Meaning =
 
 const SPECIFIC_CONCEPTS = [
   ...MUSIC_CONCEPTS,
+  ...ARTIST_CONCEPTS,
   ...DRINK_CONCEPTS,
   ...FOOD_CONCEPTS,
   ...ATMOSPHERE_CONCEPTS,
+  ...AMENITY_CONCEPTS,
 ];
 
-const DEFINITIONS: (Meaning & { phraseList: string })[] = [
+export const DEFINITIONS: (Meaning & { phraseList: string })[] = [
   { type: 'filler', phraseList: splitSearchWords(FILLER_WORDS).join() },
   { type: 'filler', phraseList: FILLER_PHRASES },
   { type: 'negation', phraseList: NEGATION_PHRASES },
@@ -52,7 +56,7 @@ export function splitPhrases(phraseList = ''): string[] {
 
 /** Removes plural and gender endings, as the SQL function stem_search_text does. */
 export function stemPhrase(phrase: string): string {
-  return phrase.replace(/(?<=[a-z]{4})([ao]s?|(?<!i)es?|s)\b/g, '');
+  return phrase.replace(/(?<=[a-z]{4})((?<!y)[ao]s?|(?<!i)es?|s)\b/g, '');
 }
 
 const MEANINGS_BY_STEM = new Map<string, Meaning>(

@@ -14,6 +14,7 @@ export const MUSIC_CONCEPTS: Concept[] = [
   { synonyms: 'electrónica, electronic, electro, edm, rave', related: 'techno, house, trance' },
   { synonyms: 'techno, tecno', related: 'electrónica' },
   { synonyms: 'house' },
+  { synonyms: 'trance, psytrance, dubstep, drum and bass, minimal', related: 'electrónica' },
   { synonyms: 'dj, djs, deejay' },
   { synonyms: 'rock, rockero, roquero', related: 'metal, punk, indie' },
   { synonyms: 'metal, metalero', related: 'rock' },
@@ -41,11 +42,45 @@ export const MUSIC_CONCEPTS: Concept[] = [
   { synonyms: 'karaoke, cantar, sing, singing' },
   { synonyms: 'vinilo, vinyl, acetato, records' },
   {
-    synonyms: 'en vivo, música en vivo, live, live music, concierto, concert, gig',
+    synonyms:
+      'en vivo, música en vivo, grupo en vivo, live, live music, concierto, concert, gig, toque',
     related: 'orquesta, banda',
   },
   { synonyms: 'orquesta, orchestra, banda, band, bands', related: 'en vivo' },
+  { synonyms: 'micrófono abierto, open mic', related: 'karaoke' },
+  {
+    synonyms: 'bailar en pareja, bailar pegado, partner dancing',
+    related: 'salsa, bachata, tango, viejoteca',
+  },
+  { synonyms: 'tambor, drum, percusión, percussion', related: 'cumbia, currulao' },
+  { synonyms: 'acústico, acoustic, guitarra, guitar', related: 'en vivo' },
+  { synonyms: 'brasileño, brazilian, samba, bossa nova' },
+  { synonyms: "no sé bailar, can't dance", related: 'clase' },
   { synonyms: 'show, espectáculo, performance' },
   { synonyms: 'comedia, comedy, stand up' },
   { synonyms: 'clase, class, classes, lección, lesson, aprender, learn, principiante, beginner' },
+];
+
+/** An artist stands for their genre. */
+export const ARTIST_CONCEPTS: Concept[] = [
+  {
+    synonyms: `lavoe, grupo niche, joe arroyo, fania, celia cruz, willie colón, rubén blades, fruko,
+      gran combo, marc anthony, richie ray`,
+    related: 'salsa',
+  },
+  {
+    synonyms: `bad bunny, karol g, balvin, feid, ferxxo, maluma, daddy yankee, don omar, ryan castro,
+      blessd`,
+    related: 'reguetón',
+  },
+  { synonyms: 'diomedes, silvestre dangond, carlos vives, binomio de oro', related: 'vallenato' },
+  {
+    synonyms: 'soda stereo, cerati, caifanes, aterciopelados, beatles, metallica, nirvana',
+    related: 'rock',
+  },
+  { synonyms: 'vicente fernández, darío gómez, yeison jiménez, jessi uribe', related: 'despecho' },
+  { synonyms: 'pastor lópez, lucho bermúdez, rodolfo aicardi', related: 'tropical, viejoteca' },
+  { synonyms: 'juan luis guerra, romeo santos', related: 'bachata, merengue' },
+  { synonyms: 'gardel, piazzolla', related: 'tango' },
+  { synonyms: 'marley', related: 'reggae, dancehall' },
 ];

@@ -8,8 +8,11 @@ export const ATMOSPHERE_CONCEPTS: Concept[] = [
     related: 'terraza, patio, jardín, rooftop',
   },
   { synonyms: 'jardín, garden', related: 'patio' },
-  { synonyms: 'vista, view, mirador, panorámico, skyline', related: 'rooftop' },
-  { synonyms: 'atardecer, sunset, puesta de sol', related: 'rooftop' },
+  { synonyms: 'vista, view, mirador, panorámico, skyline, overlooking', related: 'rooftop' },
+  {
+    synonyms: 'atardecer, sunset, sundown, sundowner, golden hour, puesta de sol, tardear',
+    related: 'rooftop',
+  },
   { synonyms: 'piscina, pool, swimming pool' },
   { synonyms: 'playa, beach' },
   { synonyms: 'chimenea, fireplace' },
@@ -19,17 +22,38 @@ export const ATMOSPHERE_CONCEPTS: Concept[] = [
   },
   { synonyms: 'novio, girlfriend, boyfriend, esposo, wife, husband', related: 'romántico' },
   {
-    synonyms: 'tranquilo, tranqui, quiet, calm, chill, relajado, relaxed, conversar, charlar, talk',
+    synonyms: `tranquilo, tranqui, calmado, quiet, calm, chill, relajado, relaxed, laid back, low key,
+      conversar, charlar, hablar, talk, chat, conversation`,
     related: 'íntimo, lounge',
   },
   { synonyms: 'íntimo, intimate, acogedor, cozy, cosy', related: 'tranquilo' },
-  { synonyms: 'económico, barato, cheap, budget, affordable, no muy caro, not expensive' },
+  {
+    synonyms:
+      'económico, barato, cheap, budget, affordable, inexpensive, buen precio, poca plata, sin plata',
+  },
+  { synonyms: 'caro, costoso, expensive, pricey', related: 'elegante', antonym: 'económico' },
+  { synonyms: 'ruido, ruidoso, bulla, loud, noise, noisy', related: 'club', antonym: 'tranquilo' },
+  { synonyms: 'lleno, crowded, packed, animado, lively', related: 'club', antonym: 'tranquilo' },
+  { synonyms: 'lejos, far', antonym: 'cerca' },
   { synonyms: 'gratis, sin cover, no cover, entrada libre, free entry', related: 'económico' },
   {
     synonyms: 'elegante, fancy, upscale, lujo, luxury, exclusivo, fine dining',
     related: 'de autor',
   },
   { synonyms: 'familiar, familia, family, niño, kids, children, hijo' },
+  { synonyms: 'mamá, papá, suegro, mom, mum, dad, mother, father, parents', related: 'familiar' },
+  {
+    synonyms: 'abuelo, adulto mayor, gente mayor, grandparents, grandma, grandpa, older, seniors',
+    related: 'viejoteca',
+  },
+  {
+    synonyms: 'propose, proposal, pedir matrimonio, pedir la mano, honeymoon',
+    related: 'romántico',
+  },
+  {
+    synonyms: 'despedida de soltero, bachelor, bachelorette, stag, hen party',
+    related: 'vip, cumpleaños, club',
+  },
   { synonyms: 'amigos, friends, parche, parchar, parcero, grupo, group' },
   { synonyms: 'cumpleaños, cumple, birthday, celebrar, celebrate, celebración, celebration' },
   { synonyms: 'vip, palco, bottle service' },
@@ -44,8 +68,26 @@ export const ATMOSPHERE_CONCEPTS: Concept[] = [
   { synonyms: 'bohemio, bohemian, artsy' },
   { synonyms: 'underground, clandestino, speakeasy' },
   { synonyms: 'bodega, warehouse' },
+];
+
+export const AMENITY_CONCEPTS: Concept[] = [
   { synonyms: 'juegos de mesa, board games' },
   { synonyms: 'billar, billiards, pool table' },
+  { synonyms: 'bolos, bowling' },
+  { synonyms: 'dardos, darts' },
+  { synonyms: 'videojuegos, video games, arcade' },
+  { synonyms: 'trivia, quiz' },
+  { synonyms: 'intercambio de idiomas, language exchange' },
+  { synonyms: 'arte, art, galería de arte, gallery', related: 'bohemio' },
+  { synonyms: 'poesía, poetry', related: 'bohemio' },
+  { synonyms: 'cine, cinema, película, movie, film' },
+  { synonyms: 'pantalla, screen, televisor, tv', related: 'fútbol' },
+  { synonyms: 'barra libre, open bar, bottomless' },
+  { synonyms: 'narguile, narguila, hookah, shisha' },
+  { synonyms: 'fumar, fumadores, smoke, smoking' },
+  { synonyms: 'parqueadero, parquear, estacionamiento, parking, valet' },
+  { synonyms: 'silla de ruedas, wheelchair, accesible, accessible' },
+  { synonyms: 'wifi, wi fi, coworking, laptop', related: 'café' },
 ];
 
 /** These are not enough for a match when the question also has a more specific concept. */
