@@ -108,7 +108,7 @@ export async function settleCardPayment(
 export const settleCardPaymentJob: Job<{ paymentId: string }> = {
   name: 'settleCardPayment',
   workerPool: 'paymentGateway',
-  // After other jobs, so that lookups at a stalled processor do not delay mail or expiry.
+  // After refunds, so that a backlog of lookups does not delay them.
   priority: 1,
   run: settleCardPayment,
 };
