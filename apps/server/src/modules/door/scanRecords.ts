@@ -6,6 +6,7 @@ import {
   type RejectionCode,
 } from '@cocuyo/core';
 import { eq } from 'drizzle-orm';
+import { prepareInsert } from '../../database/prepareInsert';
 import { requireRow } from '../../database/requireRow';
 import type { Transaction } from '../../database/runTransaction';
 import type { Actor } from '../accounts/sessions';
@@ -44,20 +45,24 @@ function toScanResult({ rejectionCode, ticket }: ScanDecision): DoorScanResult {
   return createScanResult(rejectionCode, ticket && toTicketSummary(ticket));
 }
 
+const insertDoorScans = prepareInsert(doorScans);
+
 export async function recordScan(
   transaction: Transaction,
   scanId: string,
   decision: ScanDecision,
   { staffId, staffVenueId, now }: ScanContext,
 ): Promise<DoorScanResult> {
-  await transaction.insert(doorScans).values({
-    id: scanId,
-    venueId: staffVenueId,
-    staffId,
-    ticketId: decision.ticket?.id,
-    rejectionCode: decision.rejectionCode,
-    scannedAt: now,
-  });
+  await insertDoorScans(transaction, [
+    {
+      id: scanId,
+      venueId: staffVenueId,
+      staffId,
+      ticketId: decision.ticket?.id ?? null,
+      rejectionCode: decision.rejectionCode,
+      scannedAt: now,
+    },
+  ]);
   return toScanResult(decision);
 }
 

@@ -5,6 +5,7 @@ import {
   findScanRejection,
   parseRotatingCode,
 } from '@cocuyo/core';
+import { runPipeline } from '../../database/runPipeline';
 import type { Transaction } from '../../database/runTransaction';
 import type { Dependencies } from '../../dependencies';
 import { type IdempotentRequest, runIdempotently } from '../idempotency/runIdempotently';
@@ -19,7 +20,7 @@ import {
   toScanRequest,
 } from './scanRecords';
 
-async function admitByPayload(
+async function decideScan(
   transaction: Transaction,
   payload: string,
   context: AdmissionContext,
@@ -35,12 +36,7 @@ async function admitByPayload(
 
   const isSignatureValid = verifyCodeSignature(ticket.qrSecret, code);
   const rejectionCode = findScanRejection(ticket, { ...code, isSignatureValid }, context);
-  if (rejectionCode !== null) {
-    return { rejectionCode, ticket };
-  }
-
-  await admitTicket(transaction, ticket, context.now);
-  return { rejectionCode: null, ticket: { ...ticket, usedAt: context.now } };
+  return { rejectionCode, ticket };
 }
 
 export function scanTicket(
@@ -52,8 +48,16 @@ export function scanTicket(
 
   return runIdempotently(database, request, {
     async execute(transaction, scanId) {
-      const decision = await admitByPayload(transaction, body.payload, context);
-      return recordScan(transaction, scanId, decision, context);
+      const decision = await decideScan(transaction, body.payload, context);
+      if (decision.rejectionCode !== null || !decision.ticket) {
+        return recordScan(transaction, scanId, decision, context);
+      }
+      const ticket = { ...decision.ticket, usedAt: context.now };
+      const [, result] = await runPipeline(transaction, () => [
+        admitTicket(transaction, ticket, context.now),
+        recordScan(transaction, scanId, { rejectionCode: null, ticket }, context),
+      ]);
+      return result;
     },
     replay: getScanResult,
   });
