@@ -7,7 +7,7 @@ import axios from 'axios';
 /** Friday at 20:00 in Bogotá. */
 export const START_TIME = '2030-01-11T20:00:00-05:00';
 
-/** The real server, on a database of its own, in a child process. */
+/** The real server, on a database of its own, or the in-memory API, in a child process. */
 export class TestServer {
   url = '';
   /** The server's time, which stands still until a test moves it. Test phones follow it. */
@@ -29,8 +29,8 @@ export class TestServer {
 
   private childProcess;
 
-  async start() {
-    this.childProcess = fork(path.join(__dirname, 'serverProcess.mts'), {
+  async start(entryFileName) {
+    this.childProcess = fork(path.join(__dirname, entryFileName), {
       execArgv: ['--import', 'tsx'],
       env: { ...process.env, TZ: 'UTC' },
     });
