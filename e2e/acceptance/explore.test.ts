@@ -149,6 +149,18 @@ describe('the city selector', () => {
     await waitForVenueNames(['Zafiro']);
   });
 
+  it('keeps the selected city when Nearby finds no position', async () => {
+    await insertVenues({ zafiro: { city: 'Cali' } });
+    await launchApp('/explore', { status: 'granted', coordinates: null });
+    await pressButton('All cities');
+    await pressButton('Cali');
+
+    await pressButton('Nearby');
+
+    await screen.findByText('We cannot find you');
+    expect(screen.getByText('Cali')).toBeOnTheScreen();
+  });
+
   it('finds a neighbourhood that is typed without its accent', async () => {
     await insertVenues({ zafiro: { neighborhood: 'Usaquén' } });
     await launchApp('/explore');

@@ -26,8 +26,14 @@ export function FilterChips({ filters }: { filters: ExploreFilters }): ReactNode
   const toggles = TOGGLES.filter(({ name }) => name !== 'nearby' || !isLocationDenied);
 
   function toggleFilter(name: ToggleName): void {
-    changeSelection({ [name]: !selection[name] });
     if (name === 'nearby' && !coordinates) setIsLocationSheetOpen(true);
+    else changeSelection({ [name]: !selection[name] });
+  }
+
+  // Nearby replaces the selected area, so it is selected only once there is a position.
+  function closeLocationSheet(): void {
+    setIsLocationSheetOpen(false);
+    if (coordinates) changeSelection({ nearby: true });
   }
 
   return (
@@ -57,7 +63,7 @@ export function FilterChips({ filters }: { filters: ExploreFilters }): ReactNode
           />
         ))}
       </ChipRow>
-      <LocationSheet isOpen={isLocationSheetOpen} onClose={() => setIsLocationSheetOpen(false)} />
+      <LocationSheet isOpen={isLocationSheetOpen} onClose={closeLocationSheet} />
     </Column>
   );
 }
