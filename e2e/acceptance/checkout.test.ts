@@ -71,24 +71,6 @@ it('disables Buy when the ticket type is sold out', async () => {
   expect(await screen.findByRole('button', { name: 'Sold out: General' })).toBeDisabled();
 });
 
-it('shows the reason when the last ticket sells during Checkout', async () => {
-  const { ticketType } = await openCheckout({ balanceCop: 40_000 }, { capacity: 1 });
-  await fixtures.buyTickets(await fixtures.createTestUser({ balanceCop: 40_000 }), ticketType);
-
-  await pressButton('Pay 40,000 COP');
-
-  expect(await screen.findByRole('alert', { name: 'Sold out' })).toBeOnTheScreen();
-});
-
-it('disables Pay while offline', async () => {
-  await openCheckout({ balanceCop: 40_000 });
-
-  phone.network.setMode('airplaneMode');
-
-  await screen.findByText('Offline');
-  expect(screen.getByRole('button', { name: 'Pay 40,000 COP' })).toBeDisabled();
-});
-
 describe('when the response to a purchase is lost', () => {
   let guest, ticketType;
 

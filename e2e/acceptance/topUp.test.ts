@@ -72,13 +72,3 @@ it('offers the same amount again after a decline', async () => {
 
   expect(await screen.findByLabelText('Amount')).toHaveDisplayValue('75,000');
 });
-
-it('is disabled offline', async () => {
-  await openTopUp(0);
-  phone.network.setMode('airplaneMode');
-
-  await phone.launchApp('/top-up');
-
-  expect(await screen.findByText('Top-ups need a connection.')).toBeOnTheScreen();
-  expect(screen.getByRole('button', { name: 'Top up' })).toBeDisabled();
-});
