@@ -1,4 +1,5 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { FlatList } from 'react-native';
 import { createQrPayload } from '../../apps/server/test/fixtures/tickets';
 import { fillField, pressButton, readQrCode, setUpAcceptanceTest, toggleSwitch } from './harness';
 
@@ -264,7 +265,7 @@ describe('wallet activity', () => {
     expect(screen.getByText('−30,000 COP')).toBeOnTheScreen();
   });
 
-  it('requests the next page at the end of the first 50 entries', async () => {
+  it('loads the next page at the end of the first 50 entries', async () => {
     const guest = await fixtures.createTestUser({ balanceCop: 100_000 });
     for (let paymentCount = 0; paymentCount < 25; paymentCount += 1) {
       await fixtures.postPayment(guest, venue, 1_000);
@@ -272,8 +273,10 @@ describe('wallet activity', () => {
     await phone.launchAppAs(guest, '/activity');
     const [firstTitle] = await screen.findAllByText('Payment at La Tumbadora');
 
-    fireEvent(firstTitle, 'endReached');
-
-    await waitFor(() => expect(phone.network.countRequests('GET /wallet/ledger')).toBe(2));
+    // The list renders only its first rows here, so its data shows that the oldest entry arrived.
+    await waitFor(() => {
+      fireEvent(firstTitle, 'endReached');
+      expect(screen.UNSAFE_getByType(FlatList).props.data.at(-1)).toMatchObject({ kind: 'topUp' });
+    });
   });
 });
