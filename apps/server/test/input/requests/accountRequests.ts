@@ -1,0 +1,65 @@
+import { randomUUID } from 'node:crypto';
+import {
+  createSessionClient,
+  generateEmail,
+  postGoogleSignIn,
+  readEmailCode,
+  signUpTestUser,
+  TEST_PASSWORD,
+} from '../../fixtures/accounts';
+import { defineRequests } from '../requestBuilder';
+
+const NEW_PASSWORD = 'battery staple';
+const PROFILE = {
+  name: 'Valentina Rojas',
+  idType: 'CC',
+  idNumber: '1020304050',
+  phone: '+573001234567',
+  acceptedTerms: true,
+};
+
+export const ACCOUNT_REQUESTS = [
+  ...defineRequests(() => ({ email: generateEmail('gmail.com'), sub: randomUUID() }), {
+    'POST /auth/signup': (user, { email }) =>
+      user.post('/auth/signup', { ...PROFILE, email, password: TEST_PASSWORD }),
+    'POST /auth/google': async (user, claims, { identityProvider }) =>
+      user.post('/auth/google', { idToken: await identityProvider.issueGoogleIdToken(claims) }),
+    'POST /auth/apple': async (user, claims, { identityProvider }) =>
+      user.post('/auth/apple', await identityProvider.issueAppleCredential(claims)),
+  }),
+
+  ...defineRequests(async (testContext) => ({ caller: await signUpTestUser(testContext) }), {
+    'POST /auth/login': (user, { caller }) =>
+      user.post('/auth/login', { email: caller.email, password: TEST_PASSWORD }),
+    'POST /auth/password-reset/code': (user, { caller }) =>
+      user.post('/auth/password-reset/code', { email: caller.email }),
+    'POST /auth/password-reset': async (user, { caller }, testContext) => {
+      const { email } = caller;
+      await caller.post('/auth/password-reset/code', { email });
+      const code = await readEmailCode(testContext, email);
+      return user.post('/auth/password-reset', { email, code, newPassword: NEW_PASSWORD });
+    },
+    'PATCH /me': (user) => user.patch('/me', { name: 'Sara Gil' }),
+    'POST /me/password': (user) =>
+      user.post('/me/password', { currentPassword: TEST_PASSWORD, newPassword: NEW_PASSWORD }),
+    'POST /me/email-verification': async (user, { caller }, testContext) =>
+      user.post('/me/email-verification', { code: await readEmailCode(testContext, caller.email) }),
+    'POST /me/email-change/code': (user) =>
+      user.post('/me/email-change/code', {
+        currentPassword: TEST_PASSWORD,
+        newEmail: generateEmail(),
+      }),
+    'POST /me/email-change': async (user, { caller }, testContext) => {
+      const newEmail = generateEmail();
+      await caller.post('/me/email-change/code', { currentPassword: TEST_PASSWORD, newEmail });
+      return user.post('/me/email-change', { code: await readEmailCode(testContext, newEmail) });
+    },
+  }),
+
+  ...defineRequests(
+    async (testContext) => ({
+      caller: createSessionClient(testContext, (await postGoogleSignIn(testContext)).body),
+    }),
+    { 'POST /me/complete-profile': (user) => user.post('/me/complete-profile', PROFILE) },
+  ),
+];
