@@ -21,7 +21,7 @@ import { revokeAppleTokenJob } from '../modules/identities/unlinkIdentities';
 import { deleteUndeliveredMailJob, sendMailJob } from '../modules/mail/enqueueMail';
 import { deleteOldNotificationsJob } from '../modules/notifications/inbox';
 import { deleteEndedRateLimitWindowsJob } from '../modules/rateLimits/consumeRateLimit';
-import { settleRecentVisitsJob } from '../modules/receipts/settleRecentVisits';
+import { settleLateVisitsJob, settleRecentVisitsJob } from '../modules/receipts/settleRecentVisits';
 import { declineOverdueReservationsJob } from '../modules/reservations/declineOverdueReservations';
 import { deleteEndedSearchEntriesJob } from '../modules/search/deleteEndedSearchEntries';
 import { deleteOldVoucherScansJob } from '../modules/vouchers/deleteOldVoucherScans';
@@ -65,6 +65,7 @@ export const RECURRING_JOBS: RecurringJob[] = [
   limitRetryDelaysJob,
   pollCardPaymentsJob,
   resumeCancellationsJob,
+  settleLateVisitsJob,
   settleRecentVisitsJob,
   unlockAbandonedJobsJob,
 ];
