@@ -41,9 +41,11 @@ export function allocateReceiptCoins(
   let allocatedCoins = 0;
 
   for (const receipt of [...receipts].sort(compareReceipts)) {
-    const purchaseIndex = unmatchedPurchaseTotals.indexOf(receipt.totalCop);
+    const netCop = Math.max(0, receipt.totalCop - receipt.creditedCop);
+    // A cancelled invoice matches no purchase, or the invoice that replaces it would earn.
+    const purchaseIndex = netCop > 0 ? unmatchedPurchaseTotals.indexOf(receipt.totalCop) : -1;
     if (purchaseIndex === -1) {
-      invoicedCop += Math.max(0, receipt.totalCop - receipt.creditedCop);
+      invoicedCop += netCop;
     } else {
       unmatchedPurchaseTotals.splice(purchaseIndex, 1);
     }

@@ -1,10 +1,18 @@
-import { checkQrClaim, getBusinessDate, type IssueInterval, type QrClaim } from '@cocuyo/core';
-import { and, eq, gte } from 'drizzle-orm';
+import {
+  checkQrClaim,
+  getBusinessDate,
+  getBusinessDateInterval,
+  type IssueInterval,
+  type QrClaim,
+} from '@cocuyo/core';
+import { and, eq, gte, lt } from 'drizzle-orm';
 import type { Executor } from '../../database/connectDatabase';
+import { purchases } from '../purchases/tables';
 import { venuePayments } from '../venuePayments/tables';
 import { venues } from '../venues/tables';
 import { getVenueRow } from '../venues/venueQueries';
 import type { ReceiptContent } from './receiptInvoices';
+import { IS_FULFILLED_PURCHASE } from './reconcileReceiptCoins';
 
 export interface Claim extends QrClaim {
   userId: string;
@@ -33,12 +41,12 @@ async function findOldestVenue(
 
 /**
  * A calendar day spans two business dates. The earlier one applies if the claim was made before it
- * ended, or if the user paid through the app at the venue in its hours after midnight.
+ * ended, or if its hours after midnight have a venue payment or a purchase of `totalCop`.
  */
 async function inferBusinessDate(
   executor: Executor,
   { userId, claimedAt }: Claim,
-  venueId: string,
+  { venueId, totalCop }: Pick<ReceiptContent, 'venueId' | 'totalCop'>,
   { earliest, latest }: IssueInterval,
 ): Promise<string> {
   const earlierDate = getBusinessDate(earliest);
@@ -55,7 +63,18 @@ async function inferBusinessDate(
       gte(venuePayments.createdAt, earliest),
     ),
   );
-  return paymentCount > 0 ? earlierDate : laterDate;
+  const purchaseCount = await executor.$count(
+    purchases,
+    and(
+      eq(purchases.userId, userId),
+      eq(purchases.venueId, venueId),
+      gte(purchases.createdAt, earliest),
+      lt(purchases.createdAt, getBusinessDateInterval(earlierDate).end),
+      eq(purchases.totalCop, totalCop),
+      IS_FULFILLED_PURCHASE,
+    ),
+  );
+  return paymentCount + purchaseCount > 0 ? earlierDate : laterDate;
 }
 
 /** Checks a claim whose invoice no venue has uploaded, and returns its pending receipt. */
@@ -67,17 +86,17 @@ export async function checkUnverifiedClaim(
   const issuerTaxId = await findIssuerTaxId(executor, claim);
   const issuer = issuerTaxId === null ? null : await findOldestVenue(executor, issuerTaxId);
   const { venue, issueInterval, buyerId, totalCop } = checkQrClaim(claim, issuerTaxId, issuer);
+  const sale = { venueId: venue.id, totalCop };
 
   return {
-    venueId: venue.id,
+    ...sale,
     cufe: qr.cufe,
     invoiceNumber: qr.invoiceNumber,
     issuerTaxId: venue.taxId,
     buyerId,
     issuedAt: issueInterval.latest,
     hasIssueTime: qr.issuedAt !== null,
-    businessDate: await inferBusinessDate(executor, claim, venue.id, issueInterval),
-    totalCop,
+    businessDate: await inferBusinessDate(executor, claim, sale, issueInterval),
     claimStatus: 'pending',
   };
 }

@@ -1,4 +1,4 @@
-import { DAY_MS } from '@cocuyo/core';
+import { DAY_MS, HOUR_MS } from '@cocuyo/core';
 import { eq } from 'drizzle-orm';
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
@@ -121,6 +121,31 @@ describe('an invoice for exactly a ticket purchase of 40,000', () => {
     await admitGuest(testContext, guest, venue);
 
     expect((await postClaim(guest, invoice)).body.coins).toBe(0);
+  });
+
+  it('earns nothing without a time, if the purchase was at 00:45 on its date', async () => {
+    testContext.clock.setTime('2027-01-09T00:45:00-05:00');
+    const { venue, guest, invoice } = await createTestSale(testContext, { totalCop: 40_000 });
+    await admitGuest(testContext, guest, venue);
+    testContext.clock.setTime('2027-01-09T14:00:00-05:00');
+
+    const { body } = await guest.post('/receipts/claim', {
+      raw: createPartialQr(invoice, ['HorFac']),
+    });
+
+    expect(body.coins).toBe(0);
+  });
+
+  it('earns nothing when it is cancelled and issued again', async () => {
+    const { venue, guest, invoice } = await createTestSale(testContext, { totalCop: 40_000 });
+    await admitGuest(testContext, guest, venue);
+    await uploadInvoice(venue, invoice);
+    await uploadInvoice(venue, createCreditNote(invoice, 40_000));
+    testContext.clock.advanceTime(HOUR_MS);
+
+    await uploadInvoice(venue, createTestInvoice(testContext, venue, guest, { totalCop: 40_000 }));
+
+    expect(await getReceipts(guest)).toMatchObject([{ coinsAwarded: 0 }, { coinsAwarded: 0 }]);
   });
 
   it('loses its coins if the purchase comes later', async () => {
