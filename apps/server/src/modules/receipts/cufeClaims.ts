@@ -1,6 +1,7 @@
 import type { ClaimContext } from '@cocuyo/core';
 import { and, eq, sql } from 'drizzle-orm';
 import type { Executor } from '../../database/connectDatabase';
+import { requireRow } from '../../database/requireRow';
 import type { Transaction } from '../../database/runTransaction';
 import { type ReceiptRow, receipts } from './tables';
 
@@ -16,6 +17,14 @@ export async function lockCufes(transaction: Transaction, cufes: string[]): Prom
   for (const cufe of cufes.toSorted()) {
     await transaction.execute(sql`select pg_advisory_xact_lock(hashtextextended(${cufe}, 0))`);
   }
+}
+
+/** Takes the lock of `lockCufes` only if it is free, which is safe after a wallet lock. */
+export async function tryLockCufe(transaction: Transaction, cufe: string): Promise<boolean> {
+  const { rows } = await transaction.execute<{ isLocked: boolean }>(
+    sql`select pg_try_advisory_xact_lock(hashtextextended(${cufe}, 0)) as "isLocked"`,
+  );
+  return requireRow(rows).isLocked;
 }
 
 /** Returns the pending or confirmed receipt that holds `cufe`. */

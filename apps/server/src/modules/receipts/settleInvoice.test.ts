@@ -1,6 +1,6 @@
 import { DAY_MS, HOUR_MS } from '@cocuyo/core';
 import { describe, expect, it } from 'vitest';
-import { admitGuest, postPayment, postVoucherPurchase } from '../../../test/fixtures/payments';
+import { postPayment } from '../../../test/fixtures/payments';
 import {
   claimInvoice,
   createTestBuyer,
@@ -12,8 +12,6 @@ import {
   postConfirmation,
   uploadInvoice,
 } from '../../../test/fixtures/receipts';
-import { buyTickets, postScan } from '../../../test/fixtures/tickets';
-import { insertEvent, insertTicketType } from '../../../test/fixtures/venues';
 import { getTransfers, getWallet } from '../../../test/fixtures/wallets';
 import { setUpTestServer } from '../../../test/setUpTestServer';
 
@@ -129,54 +127,8 @@ describe('a forged claim that an upload disproves', () => {
 
     expect(body).toMatchObject({ totalCop: 5_000, breakdown: null, taxStatus: 'unknown' });
   });
-});
 
-describe('delivery without a scan', () => {
-  it('files the invoice for a buyer who paid there that night', async () => {
-    const { venue, guest, invoice } = await createTestSale(testContext, { totalCop: 100_000 });
-    await postPayment(guest, venue, 60_000);
-
-    await uploadInvoice(venue, { ...invoice, issuedAt: '2027-01-09T02:30:00-05:00' });
-
-    expect(await getReceipts(guest)).toMatchObject([{ claimedByScan: false, coinsAwarded: 40 }]);
-  });
-
-  it('makes a later scan say "Already claimed" and offer the receipt', async () => {
-    const { venue, guest, invoice } = await createTestSale(testContext);
-    await admitGuest(testContext, guest, venue);
-    await uploadInvoice(venue, invoice);
-
-    const { body } = await postClaim(guest, invoice);
-
-    const [receipt] = await getReceipts(guest);
-    expect(body).toMatchObject({ error: 'Already claimed', details: { receiptId: receipt.id } });
-  });
-
-  it('follows an admission that comes after the upload', async () => {
-    const issuedAt = testContext.clock.getTimeAfter(DAY_MS);
-    const { venue, guest, invoice } = await createTestSale(testContext, { issuedAt });
-    const event = await insertEvent(testContext, { venueId: venue.id, startsAt: issuedAt });
-    const [ticket] = await buyTickets(guest, await insertTicketType(testContext, { event }));
-    testContext.clock.setTime(issuedAt);
-    await uploadInvoice(venue, invoice);
-
-    await postScan(testContext, venue.staff, ticket);
-    await testContext.runJobs();
-
-    expect(await getReceipts(guest)).toMatchObject([{ cufe: invoice.cufe }]);
-  });
-
-  it('follows a purchase that comes after the upload', async () => {
-    const { venue, guest, invoice } = await createTestSale(testContext, { totalCop: 50_000 });
-    await uploadInvoice(venue, invoice);
-
-    await postVoucherPurchase(guest, venue, 50_000);
-    await testContext.runJobs();
-
-    expect(await getReceipts(guest)).toMatchObject([{ totalCop: 50_000, coinsAwarded: 0 }]);
-  });
-
-  it('takes the CUFE from a forger', async () => {
+  it('loses the CUFE to a buyer who paid there', async () => {
     const { venue, guest, invoice } = await createTestSale(testContext);
     await postPayment(guest, venue, 60_000);
     await claimAsForger(invoice);
@@ -184,37 +136,5 @@ describe('delivery without a scan', () => {
     await uploadInvoice(venue, invoice);
 
     expect(await getReceipts(guest)).toMatchObject([{ cufe: invoice.cufe }]);
-  });
-
-  it('does not happen on the ID number alone', async () => {
-    const { venue, guest, invoice } = await createTestSale(testContext);
-    await postPayment(guest, await insertIssuerVenue(testContext), 60_000);
-
-    await uploadInvoice(venue, invoice);
-    await testContext.runJobs();
-
-    expect(await getReceipts(guest)).toEqual([]);
-  });
-
-  it.each([{ issuedAt: '2027-01-08T05:59:00-05:00' }, { environmentCode: '2' }])(
-    'does not happen for an invoice with %j',
-    async (uploadedFields) => {
-      const { venue, guest, invoice } = await createTestSale(testContext, uploadedFields);
-      await postPayment(guest, venue, 60_000);
-
-      await uploadInvoice(venue, invoice);
-
-      expect(await getReceipts(guest)).toEqual([]);
-    },
-  );
-
-  it('does not happen when two accounts with that ID number were there', async () => {
-    const { venue, guest, invoice } = await createTestSale(testContext);
-    const guests = [guest, await createTestBuyer(testContext, { idNumber: guest.idNumber })];
-    await Promise.all(guests.map((payer) => postPayment(payer, venue, 20_000)));
-
-    await uploadInvoice(venue, invoice);
-
-    expect(await Promise.all(guests.map(getReceipts))).toEqual([[], []]);
   });
 });

@@ -1,8 +1,14 @@
-import { addBusinessDates, getBusinessDate, getBusinessDateInterval } from '@cocuyo/core';
+import {
+  addBusinessDates,
+  DAY_MS,
+  getBusinessDate,
+  getBusinessDateInterval,
+  MAX_OFFLINE_SCAN_AGE_MS,
+} from '@cocuyo/core';
 import { and, eq, gte, lt, notExists, sql } from 'drizzle-orm';
 import { runTransaction } from '../../database/runTransaction';
 import type { Dependencies } from '../../dependencies';
-import type { RecurringJob } from '../../jobs/job';
+import { EVERY_DAY, type RecurringJob } from '../../jobs/job';
 import { findInvoice } from '../invoices/findInvoice';
 import { purchases } from '../purchases/tables';
 import { lockWallet } from '../wallets/walletQueries';
@@ -70,6 +76,16 @@ async function reconcilePurchases(
   }
 }
 
+/** Settles the current business date and the `pastDateCount` dates before it. */
+async function settleVisits(dependencies: Dependencies, pastDateCount: number): Promise<void> {
+  const currentDate = getBusinessDate(dependencies.clock.getNow());
+  for (let offset = -pastDateCount; offset <= 0; offset += 1) {
+    const businessDate = addBusinessDates(currentDate, offset);
+    await deliverInvoices(dependencies, businessDate);
+    await reconcilePurchases(dependencies, businessDate);
+  }
+}
+
 /**
  * Applies purchases and admissions to receipts. It is a job so that those two request paths, which
  * carry the peak load, run no statement for receipts.
@@ -77,11 +93,12 @@ async function reconcilePurchases(
 export const settleRecentVisitsJob: RecurringJob = {
   name: 'settleRecentVisits',
   schedule: EVERY_FIVE_MINUTES,
-  async run(dependencies) {
-    const currentDate = getBusinessDate(dependencies.clock.getNow());
-    for (const businessDate of [addBusinessDates(currentDate, -1), currentDate]) {
-      await deliverInvoices(dependencies, businessDate);
-      await reconcilePurchases(dependencies, businessDate);
-    }
-  },
+  run: (dependencies) => settleVisits(dependencies, 1),
+};
+
+/** Covers the admissions that an offline scanner uploads days later. */
+export const settleLateVisitsJob: RecurringJob = {
+  name: 'settleLateVisits',
+  schedule: EVERY_DAY,
+  run: (dependencies) => settleVisits(dependencies, MAX_OFFLINE_SCAN_AGE_MS / DAY_MS + 1),
 };

@@ -3,7 +3,7 @@ import type { Transaction } from '../../database/runTransaction';
 import { type CoverCredit, createCreditTransfers } from '../coverCredit/coverCredits';
 import { createTenderTransfers } from '../ledger/createTenderTransfers';
 import { postTransfers } from '../ledger/postTransfers';
-import { reconcileReceiptCoins } from '../receipts/reconcileReceiptCoins';
+import { applyPaymentToReceipts } from '../receipts/applyPaymentToReceipts';
 import { grantStamp, NO_STAMP } from '../stamps/grantStamp';
 import type { VenueRow } from '../venues/tables';
 import type { VoucherRow } from '../vouchers/tables';
@@ -60,6 +60,6 @@ export async function recordVenuePayment(
     // Staff see a bill or a redemption on their own screen, so it cannot be presented again as new.
     verifiedAt: kind === 'typed_amount' ? null : createdAt,
   });
-  await reconcileReceiptCoins(transaction, { userId, venueId, businessDate }, createdAt);
+  await applyPaymentToReceipts(transaction, { userId, venueId, businessDate }, createdAt);
   return getVenuePaymentById(transaction, id);
 }
