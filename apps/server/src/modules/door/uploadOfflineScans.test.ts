@@ -76,6 +76,14 @@ describe('a scan whose live request timed out', () => {
     },
   );
 
+  it('is no conflict if it committed and its staff member has left the team', async () => {
+    const { venue, staff, manager, scan } = await setUpQueuedScan(testContext.clock.getNow());
+    await postLiveScan(staff, scan);
+    await manager.delete(`/manage/venues/${venue.id}/staff/${staff.id}`);
+
+    expect(await uploadOfflineScans(manager, [scan])).toEqual(['admitted']);
+  });
+
   it('answers ADMIT to a live request that arrives after the upload', async () => {
     const { staff, scan } = await setUpQueuedScan();
     await uploadOfflineScans(staff, [scan]);

@@ -5,10 +5,11 @@ import {
   type OfflineScanBatchResult,
   type OfflineScanOutcome,
 } from '@cocuyo/core';
-import { eq } from 'drizzle-orm';
+import { and, eq } from 'drizzle-orm';
 import type { Dependencies } from '../../dependencies';
 import type { Actor } from '../accounts/sessions';
 import { users } from '../accounts/tables';
+import { idempotencyKeys } from '../idempotency/tables';
 import { applyOfflineScan } from './applyOfflineScan';
 
 /** Applies each scan in a transaction of its own, so that one failure does not affect the others. */
@@ -25,10 +26,22 @@ export async function uploadOfflineScans(
     .from(users)
     .where(eq(users.staffVenueId, venueId));
 
+  /**
+   * A phone's queue outlives a session, so it can hold a colleague's scans. The scan of a former
+   * colleague becomes the uploader's, unless its key shows that the server already received it.
+   */
+  async function resolveStaffId({ staffId, idempotencyKey }: OfflineScan): Promise<string> {
+    if (teamMembers.some(({ id }) => id === staffId)) return staffId;
+    const keyCount = await database.$count(
+      idempotencyKeys,
+      and(eq(idempotencyKeys.userId, staffId), eq(idempotencyKeys.key, idempotencyKey)),
+    );
+    return keyCount > 0 ? staffId : uploader.id;
+  }
+
   async function uploadScan(scan: OfflineScan): Promise<OfflineScanOutcome> {
-    // A phone's queue outlives a session, so it can hold a colleague's scans.
-    const staffId = teamMembers.find(({ id }) => id === scan.staffId)?.id ?? uploader.id;
     try {
+      const staffId = await resolveStaffId(scan);
       return await applyOfflineScan(database, uploader, { ...scan, staffId }, clock.getNow());
     } catch (error) {
       if (error instanceof ApiError && error.code === 'idempotency_key_reused') {
