@@ -54,3 +54,16 @@ export const tickets = pgTable(
   ],
 );
 export type TicketRow = typeof tickets.$inferSelect;
+
+/** The secret that a ticket had when it was sent as a gift. Offline scanners reject its codes. */
+export const revokedTicketSecrets = pgTable(
+  'revoked_ticket_secrets',
+  {
+    id: uuid().primaryKey().$defaultFn(generateId),
+    ticketId: uuid()
+      .notNull()
+      .references(() => tickets.id),
+    qrSecret: text().notNull(),
+  },
+  (table) => [index('revoked_ticket_secrets_ticket_index').on(table.ticketId, table.id)],
+);
