@@ -307,6 +307,12 @@ CREATE TABLE "payouts" (
 	"reversed_at" timestamp (3) with time zone
 );
 --> statement-breakpoint
+CREATE TABLE "revoked_ticket_secrets" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"ticket_id" uuid NOT NULL,
+	"qr_secret" text NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "tickets" (
 	"id" uuid PRIMARY KEY NOT NULL,
 	"ticket_type_id" uuid NOT NULL,
@@ -470,6 +476,7 @@ ALTER TABLE "search_entries" ADD CONSTRAINT "search_entries_venue_id_venues_id_f
 ALTER TABLE "search_entries" ADD CONSTRAINT "search_entries_event_id_events_id_fk" FOREIGN KEY ("event_id") REFERENCES "public"."events"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "past_commission_rates" ADD CONSTRAINT "past_commission_rates_venue_id_venues_id_fk" FOREIGN KEY ("venue_id") REFERENCES "public"."venues"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "payouts" ADD CONSTRAINT "payouts_venue_id_venues_id_fk" FOREIGN KEY ("venue_id") REFERENCES "public"."venues"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "revoked_ticket_secrets" ADD CONSTRAINT "revoked_ticket_secrets_ticket_id_tickets_id_fk" FOREIGN KEY ("ticket_id") REFERENCES "public"."tickets"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "tickets" ADD CONSTRAINT "tickets_ticket_type_id_ticket_types_id_fk" FOREIGN KEY ("ticket_type_id") REFERENCES "public"."ticket_types"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "tickets" ADD CONSTRAINT "tickets_owner_id_users_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "tickets" ADD CONSTRAINT "tickets_purchase_id_purchases_id_fk" FOREIGN KEY ("purchase_id") REFERENCES "public"."purchases"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -529,6 +536,7 @@ CREATE INDEX "search_entries_event_index" ON "search_entries" USING btree ("even
 CREATE INDEX "search_words_trigram_index" ON "search_words" USING gist ("word" gist_trgm_ops);--> statement-breakpoint
 CREATE INDEX "past_commission_rates_venue_index" ON "past_commission_rates" USING btree ("venue_id","ended_at","id");--> statement-breakpoint
 CREATE INDEX "payouts_venue_index" ON "payouts" USING btree ("venue_id","id");--> statement-breakpoint
+CREATE INDEX "revoked_ticket_secrets_ticket_index" ON "revoked_ticket_secrets" USING btree ("ticket_id","id");--> statement-breakpoint
 CREATE INDEX "tickets_owner_index" ON "tickets" USING btree ("owner_id","id");--> statement-breakpoint
 CREATE INDEX "tickets_event_index" ON "tickets" USING btree ("event_id","id");--> statement-breakpoint
 CREATE INDEX "tickets_purchase_index" ON "tickets" USING btree ("purchase_id");--> statement-breakpoint
