@@ -43,7 +43,7 @@ export const paymentsApi = api.injectEndpoints({
         await cachePayment(payment, queryApi);
         return { data: payment };
       },
-      invalidatesTags: ['Payments', 'Tickets', 'Vouchers', 'Wallet'],
+      invalidatesTags: ['Payments', 'Receipts', 'Tickets', 'Vouchers', 'Wallet'],
     }),
     getRecentPayments: build.query<VenuePayment[], void>({
       query: () => ({ url: '/payments', params: { limit: RECENT_PAYMENT_COUNT } }),
