@@ -5,6 +5,7 @@ const EL_POBLADO = { lat: 6.2088, lng: -75.5679 };
 const CENTRAL_CALI = { lat: 3.4516, lng: -76.532 };
 
 const SALSA = ['La Tumbadora', 'Pachanga del Obrero', 'Clave y Campana', 'El Bongó de la 70'];
+const VIEJOTECAS = ['Salón Azucena', 'Viejoteca Los Acetatos'];
 const REGGAETON = ['Mango Biche Club', 'Neón Chontaduro', 'Bajo Candela'];
 const TECHNO = ['Sótano 2600', 'Subestación Norte', 'Telar Nueve'];
 const ROOFTOPS = ['Terraza Frailejón', 'Brisa de las Cinco', 'Mirador Guayacán Alto'];
@@ -75,8 +76,58 @@ export const ASK_QUESTIONS = [
   ['old-school boleros', ['Salón Azucena', 'Viejoteca Los Acetatos', 'Bandoneón de Arrabal']],
 ];
 
-/** The lexicon and the weights are not tuned to these. Replace any question that guides a change. */
-export const HELD_OUT_QUESTIONS = [
+/** Colloquial questions whose misses have guided changes to the matcher. */
+export const TUNING_QUESTIONS = [
+  [
+    'dónde me tomo unas frías viendo el partido de la selección',
+    ['Cervecería El Copetón', 'Cervecería La Chicharra'],
+  ],
+  [
+    'un sitio chévere pa azotar baldosa en Cali',
+    ['Pachanga del Obrero', 'Clave y Campana', 'Viejoteca Los Acetatos'],
+  ],
+  ['quiero llevar a mi mamá a almorzar el domingo', ['Fogón de Niebla', 'La Arriera Mayor']],
+  [
+    'algo para celebrar el aniversario con mi esposa',
+    ['Brasa y Cubio', 'Terraza Frailejón', 'Botica Sereno'],
+    CHAPINERO,
+  ],
+  ['donde rematar despues de las 3', ['Sótano 2600', 'Neón Chontaduro', 'Bajo Candela']],
+  ['rumba gay en medallo', ['Telar Nueve']],
+  ['no quiero reggaeton ni electronica, algo para bailar en pareja', [...SALSA, ...VIEJOTECAS]],
+  ['un lugar que no sea muy caro con grupo en vivo', ['El Zaguán Torcido', 'El Bongó de la 70']],
+  ['se me antojó una cazuela de camarones', ['Piangua y Coco']],
+  ['q hay pa hacer hoy x la zona t', ['Mango Biche Club']],
+  [
+    'bar donde se pueda hablar sin tanto ruido',
+    ['Botica Sereno', 'Musgo y Mezcal', 'Bandoneón de Arrabal'],
+  ],
+  ['regueton viejito', REGGAETON],
+  [
+    'puedo ir con mi perrita?',
+    ['Cervecería El Copetón', 'Huerta Curuba', 'Cervecería Loma Arriba'],
+  ],
+  ['restaurante sin carne', ['Huerta Curuba']],
+  ['despedida de soltera en el poblado', ['Bajo Candela', 'Mirador Guayacán Alto']],
+  ['música de Héctor Lavoe y Grupo Niche', [...SALSA, 'Viejoteca Los Acetatos']],
+  ["I've never danced salsa, where can beginners learn?", ['La Tumbadora', 'Clave y Campana']],
+  ['sundowners overlooking the city', ROOFTOPS],
+  ['good ribeye and a bottle of malbec', ['Brasa y Cubio']],
+  ['warehouse rave in Medellin', ['Telar Nueve']],
+  [
+    "I'm hungry, what's still serving food around here",
+    ['Fogón de Niebla', 'Brasa y Cubio', 'Huerta Curuba', 'Cervecería El Copetón'],
+    CHAPINERO,
+  ],
+  ['cozy speakeasy for a first date', ['Botica Sereno', 'Musgo y Mezcal']],
+  ['plant-based breakfast', ['Huerta Curuba']],
+  ['IPA on tap', BREWERIES],
+  ['afro-colombian folk music in Cali', ['Marimba de Luna']],
+  ['somewhere my grandparents would enjoy dancing', VIEJOTECAS],
+  ["clubs that don't play reggaeton", [...SALSA, ...TECHNO, ...VIEJOTECAS, 'Picó La Marea']],
+  ['burritos or quesadillas', ['Maíz Trueno']],
+  ['salsa near Parque Lleras', ['El Bongó de la 70'], EL_POBLADO],
+  ['cocktails near Zona T on Saturday', ['Botica Sereno', 'Terraza Frailejón']],
   ['unos coctelitos con vista a la ciudad', ROOFTOPS],
   ['dónde echar paso con orquesta en Cali', ['Clave y Campana']],
   ['hamburgesa y pola por la soledad', ['Cervecería El Copetón']],
@@ -97,4 +148,57 @@ export const HELD_OUT_QUESTIONS = [
   ['they play Bad Bunny', REGGAETON],
   ['vegitarian resturant', ['Huerta Curuba']],
   ['rock pub within walking distance', ['Cervecería El Copetón'], CHAPINERO],
+  ['ando despechado, dónde tomo guaro', ['Salón Azucena', 'El Bongó de la 70']],
+  ['un parche relajado pa tomar vinito con amigas', ['Bandoneón de Arrabal', 'Brasa y Cubio']],
+  ['quiero ver bailarines profesionales de salsa', ['Clave y Campana']],
+  ['comida de negocios con un cliente importante', ['Brasa y Cubio'], CHAPINERO],
+  ['dónde venden frijolada en medellin', ['La Arriera Mayor']],
+  [
+    'está haciendo mucho frío, algo calientico',
+    ['El Zaguán Torcido', 'Fogón de Niebla', 'Botica Sereno'],
+  ],
+  ['guaracha y aleteo', [...TECHNO, ...REGGAETON]],
+  ['rumbiar en cali pero q no pongan salsa', ['Subestación Norte']],
+  ['algo pal guayabo', ['Fogón de Niebla', 'La Arriera Mayor', 'Huerta Curuba', 'Piangua y Coco']],
+  ['sitio bonito pa tomar fotos desde lo alto', ROOFTOPS],
+  ['my sister is vegan, where can we have lunch', ['Huerta Curuba']],
+  [
+    'where can I catch the Champions League game',
+    ['Cervecería El Copetón', 'Cervecería La Chicharra'],
+  ],
+  ['hi-fi listening bar', ['Musgo y Mezcal']],
+  ['dance till sunrise', ['Sótano 2600', 'Neón Chontaduro', 'Bajo Candela']],
+  [
+    'authentic local dishes, nothing touristy',
+    ['Fogón de Niebla', 'La Arriera Mayor', 'Piangua y Coco'],
+  ],
+  ['microbrewry with pizza', ['Cervecería Loma Arriba']],
+  ['saxophone and a good whisky', ['Botica Sereno']],
+  ['queer-friendly electronic night', ['Subestación Norte', 'Telar Nueve']],
+  ['dinner close to Provenza', ['Maíz Trueno']],
+  ['table with bottle service for my 30th', ['Mango Biche Club', 'Bajo Candela']],
+  ['almuerzo con los pelados y la abuela en Bogotá', ['Fogón de Niebla']],
+];
+
+/** The matcher is not tuned to these. Move one that guides a change to `TUNING_QUESTIONS`. */
+export const HELD_OUT_QUESTIONS = [
+  ['quiero sandunguear hasta el piso', REGGAETON],
+  ['dónde hacen buenos mojitos en Cali', ['Brisa de las Cinco']],
+  ['plan para sorprender a mi novia en Medellín', ['Musgo y Mezcal', 'Mirador Guayacán Alto']],
+  ['corrientazo bueno y barato', ['La Arriera Mayor']],
+  ['un chuzo de rock pa echar pola', BREWERIES],
+  ['me enseñan a bailar?', ['La Tumbadora', 'Clave y Campana']],
+  ['música como la del Petronio', ['Marimba de Luna']],
+  ['discoteca donde pongan de todo un poquito', ['Neón Chontaduro', 'Picó La Marea']],
+  ['vallenatico y whisky', ['Picó La Marea']],
+  ['best ceviche in town', ['Piangua y Coco']],
+  ['Berlin-style club, dark and sweaty', TECHNO],
+  ['I want to see the city lights with a drink', ROOFTOPS],
+  ['no loud music please, just wine', ['Bandoneón de Arrabal', 'Brasa y Cubio']],
+  ['big brass band playing latin music', ['La Tumbadora', 'Clave y Campana', 'El Bongó de la 70']],
+  ['can I bring my puppy to brunch', ['Huerta Curuba']],
+  ['somewhere to go for a swim and a cocktail', ['Mirador Guayacán Alto']],
+  ['tasting menu for a special occasion', ['Brasa y Cubio', 'Fogón de Niebla']],
+  ['student night on a shoestring', ['El Zaguán Torcido', 'El Bongó de la 70']],
+  ['chiken wings and beer', ['Cervecería La Chicharra']],
 ];

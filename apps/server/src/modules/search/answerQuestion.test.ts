@@ -43,6 +43,7 @@ describe('keywords', () => {
     ['una pola', 'craft beer'],
     ['guaro', 'aguardiente'],
     ['una cervecita', 'beer'],
+    ['frijolada', 'fríjoles'],
     ['slasa', 'salsa'],
     ['servesa', 'cerveza'],
     ['jaz', 'jazz'],
@@ -65,6 +66,13 @@ describe('keywords', () => {
     await insertNamedVenue('Zafiro', { tags: [tag] });
 
     expect(await findNames(text)).toEqual([]);
+  });
+
+  it('corrects "sasla" to "salsa" rather than "sala"', async () => {
+    await insertNamedVenue('Ámbar', { tags: ['sala'] });
+    await insertNamedVenue('Zafiro', { tags: ['salsa'] });
+
+    expect(await findNames('sasla')).toEqual(['Zafiro']);
   });
 
   it('omits a venue that matches only an incidental word in its description', async () => {

@@ -10,8 +10,9 @@ const CANDIDATE_COUNT = 15;
 const MIN_TRIGRAM_SIMILARITY = 0.55;
 const CORRECTABLE_WORD_PATTERN = /^[a-z]{3,30}$/;
 
-// The endings of "vinito", "arepería", "bailando", "dancers", "grilling" and "grilled".
-const SUFFIX_PATTERN = /(?<=.{3})(?:(?:c?it|eri?)([ao])s?|ando|amos|ers?|ing|ed|es|s)$/;
+// The endings of "vinito", "tintico", "arepería", "frijolada", "bailando", "dancers" and "grilled".
+const SUFFIX_PATTERN =
+  /(?<=.{3})(?:(?:c?it|(?<=t)ic|eri?)([ao])s?|ad[ao]s?|ando|amos|ers?|ing|ed|es|s)$/;
 
 interface Candidate {
   word: string;
@@ -61,10 +62,17 @@ function findEquivalentWord(typedWord: string, knownWords: string[]): string | u
   );
 }
 
+function sortLetters(word: string): string {
+  return [...word].sort().join('');
+}
+
 function findMistypedWord(typedWord: string, knownWords: string[]): string | undefined {
   const baseWord = removeSuffix(typedWord);
+  const matchingWords = knownWords.filter((knownWord) => isTypoOf(typedWord, knownWord));
   return (
-    knownWords.find((knownWord) => isTypoOf(typedWord, knownWord)) ??
+    // A transposition takes precedence: "sasla" is "salsa", not "sala".
+    matchingWords.find((word) => sortLetters(word) === sortLetters(typedWord)) ??
+    matchingWords[0] ??
     knownWords.find((knownWord) => isTypoOf(baseWord, knownWord))
   );
 }

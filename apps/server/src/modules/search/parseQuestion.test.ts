@@ -18,6 +18,7 @@ it.each([
   ['a table for 6 on Saturday at 9pm, pizza', ['pizza'], []],
   ['un bar sin tanto ruido', ['tranquilo'], ['bar']],
   ['not too expensive and not far', ['economico'], ['nearby']],
+  ['un parche con amigos', ['parche'], []],
   ['no reggaeton, salsa please', ['salsa'], []],
   ['no quiero música electrónica', [], []],
   ['¿no hay salsa cerca?', ['salsa'], ['nearby']],

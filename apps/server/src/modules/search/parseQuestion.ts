@@ -77,6 +77,12 @@ function isNegated(tokens: Token[], index: number): boolean {
   return previousToken.meaning?.type === 'negation';
 }
 
+/** Two words for one concept ("parche con amigos") would double its score. */
+function isRepeatedConcept(tokens: Token[], index: number): boolean {
+  const meaning = tokens[index]?.meaning;
+  return meaning !== undefined && tokens.findIndex((token) => token.meaning === meaning) < index;
+}
+
 function addToken(question: ParsedQuestion, token: Token): void {
   const keyword = toKeyword(token);
   if (keyword) {
@@ -109,7 +115,7 @@ export function parseQuestion(words: string[]): ParsedQuestion {
   for (const [index, token] of tokens.entries()) {
     if (isNegated(tokens, index)) {
       addNegatedToken(question, token);
-    } else {
+    } else if (!isRepeatedConcept(tokens, index)) {
       addToken(question, token);
     }
   }

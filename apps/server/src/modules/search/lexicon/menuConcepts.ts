@@ -20,12 +20,12 @@ export const DRINK_CONCEPTS: Concept[] = [
   { synonyms: 'vermut, vermouth' },
   { synonyms: 'champaña, champagne, espumoso, prosecco', related: 'vino' },
   { synonyms: 'ron, rones, rum' },
-  { synonyms: 'vino, wine, vinoteca', related: 'sangría, malbec' },
+  { synonyms: 'vino, vino tinto, wine, vinoteca', related: 'sangría, malbec' },
   { synonyms: 'malbec, cabernet, merlot, chardonnay, sauvignon', related: 'vino' },
   { synonyms: 'jugo, juice, batido, smoothie', related: 'saludable' },
-  { synonyms: 'bebida caliente, hot drink', related: 'canelazo, café' },
+  { synonyms: 'bebida caliente, algo caliente, hot drink', related: 'canelazo, café' },
   { synonyms: 'cata, tasting, degustación, maridaje' },
-  { synonyms: 'café, coffee, cafetería, un tinto, espresso, capuchino, cappuccino, latte' },
+  { synonyms: 'café, coffee, cafetería, tinto, espresso, capuchino, cappuccino, latte' },
   { synonyms: 'sin alcohol, mocktail, alcohol free, non alcoholic' },
 ];
 
@@ -35,7 +35,10 @@ export const FOOD_CONCEPTS: Concept[] = [
     synonyms: 'colombiano, colombian, típico, typical, comida criolla, local food',
     related: 'tradicional, paisa, ajiaco',
   },
-  { synonyms: 'tradicional, traditional', related: 'típico' },
+  {
+    synonyms: 'tradicional, traditional, auténtico, authentic, casero, homemade',
+    related: 'típico',
+  },
   { synonyms: 'italiano, italian, trattoria', related: 'pasta, pizza' },
   { synonyms: 'pizza, pizzería', related: 'italiano' },
   { synonyms: 'pasta, lasaña, lasagna, espagueti, spaghetti', related: 'italiano' },
@@ -87,7 +90,8 @@ export const FOOD_CONCEPTS: Concept[] = [
   { synonyms: 'queso, cheese' },
   { synonyms: 'fríjol, bean' },
   { synonyms: 'costilla, ribs', related: 'parrilla' },
-  { synonyms: 'sopa, soup', related: 'ajiaco, sancocho' },
+  { synonyms: 'guayabo, resaca, hangover, hungover', related: 'sopa, ajiaco, desayuno, ceviche' },
+  { synonyms: 'sopa, caldo, soup', related: 'ajiaco, sancocho' },
   {
     synonyms: 'vegetariano, vegetarian, veggie, sin carne, meatless',
     related: 'vegano',

@@ -15,6 +15,8 @@ export const MUSIC_CONCEPTS: Concept[] = [
   { synonyms: 'techno, tecno', related: 'electrónica' },
   { synonyms: 'house' },
   { synonyms: 'trance, psytrance, dubstep, drum and bass, minimal', related: 'electrónica' },
+  { synonyms: 'aleteo, zapateo', related: 'electrónica, guaracha' },
+  { synonyms: 'hi fi, hifi, listening bar, audiophile, melómano', related: 'vinilo' },
   { synonyms: 'dj, djs, deejay' },
   { synonyms: 'rock, rockero, roquero', related: 'metal, punk, indie' },
   { synonyms: 'metal, metalero', related: 'rock' },

@@ -20,7 +20,6 @@ export const ATMOSPHERE_CONCEPTS: Concept[] = [
     synonyms: 'romántico, romantic, cita, date, pareja, couple, aniversario, anniversary',
     related: 'íntimo, velas',
   },
-  { synonyms: 'novio, girlfriend, boyfriend, esposo, wife, husband', related: 'romántico' },
   {
     synonyms: `tranquilo, tranqui, calmado, quiet, calm, chill, relajado, relaxed, laid back, low key,
       conversar, charlar, hablar, talk, chat, conversation`,
@@ -41,11 +40,6 @@ export const ATMOSPHERE_CONCEPTS: Concept[] = [
     related: 'de autor',
   },
   { synonyms: 'familiar, familia, family, niño, kids, children, hijo' },
-  { synonyms: 'mamá, papá, suegro, mom, mum, dad, mother, father, parents', related: 'familiar' },
-  {
-    synonyms: 'abuelo, adulto mayor, gente mayor, grandparents, grandma, grandpa, older, seniors',
-    related: 'viejoteca',
-  },
   {
     synonyms: 'propose, proposal, pedir matrimonio, pedir la mano, honeymoon',
     related: 'romántico',
@@ -54,12 +48,15 @@ export const ATMOSPHERE_CONCEPTS: Concept[] = [
     synonyms: 'despedida de soltero, bachelor, bachelorette, stag, hen party',
     related: 'vip, cumpleaños, club',
   },
-  { synonyms: 'amigos, friends, parche, parchar, parcero, grupo, group' },
   { synonyms: 'cumpleaños, cumple, birthday, celebrar, celebrate, celebración, celebration' },
   { synonyms: 'vip, palco, bottle service' },
   { synonyms: 'lgbt, lgbtq, lgbti, lgbtiq, gay, queer, lesbian, lesbiana', related: 'drag' },
   { synonyms: 'pet friendly, pet, pets, mascota, perro, dog, dogs' },
-  { synonyms: 'fútbol, football, soccer, partido, deporte, sports', related: 'pantalla' },
+  {
+    synonyms: `fútbol, football, soccer, partido, el clásico, deporte, sports, the game, match,
+      champions, libertadores, mundial, world cup, nba, nfl`,
+    related: 'pantalla',
+  },
   {
     synonyms:
       'hasta tarde, abierto hasta tarde, late, open late, after, after party, remate, rematar, amanecer, madrugada',
@@ -97,7 +94,11 @@ export const GENERIC_CONCEPTS: Concept[] = [
     related: 'bailar, club',
   },
   { synonyms: 'bailar, baile, bailadero, azotar baldosa, dance, dancing', related: 'rumba, club' },
-  { synonyms: 'comida, comer, cocina, hambre, food, eat, cuisine, hungry', related: 'restaurant' },
+  {
+    synonyms:
+      'comida, comer, cocina, hambre, plato, food, eat, eats, cuisine, hungry, meal, dishes, bite',
+    related: 'restaurant',
+  },
   { synonyms: 'cena, cenar, dinner, dine', related: 'restaurant' },
   { synonyms: 'almuerzo, almorzar, lunch', related: 'restaurant' },
   {
@@ -105,4 +106,13 @@ export const GENERIC_CONCEPTS: Concept[] = [
     related: 'bar, coctel, cerveza',
   },
   { synonyms: 'música, music', related: 'dj' },
+
+  // Who comes along matters less than what is requested.
+  { synonyms: 'amigos, friends, parche, parchar, parcero, grupo, group' },
+  { synonyms: 'novio, girlfriend, boyfriend, esposo, wife, husband', related: 'romántico' },
+  { synonyms: 'mamá, papá, suegro, mom, mum, dad, mother, father, parents', related: 'familiar' },
+  {
+    synonyms: 'abuelo, adulto mayor, gente mayor, grandparents, grandma, grandpa, older, seniors',
+    related: 'viejoteca',
+  },
 ];
