@@ -21,7 +21,7 @@ export async function captureScreens({ phone, api, t }: ScenarioContext): Promis
   await phone.scanCode(createQrPayload(newTicket, new Date()));
   await phone.captureScreen('door-offline-unverifiable');
   await phone.pressButton(t('door.scanNext'));
-  await phone.scanCode(createQrPayload({ ...newTicket, id: ticket.id }, new Date()));
+  await phone.scanCode(createQrPayload(ticket, new Date()));
   await phone.captureScreen('door-offline-reject');
   await phone.pressButton(t('door.scanNext'));
 

@@ -23,12 +23,6 @@ export function DoorResultOverlay({
   onDismiss,
 }: DoorResultOverlayProps): ReactNode {
   const { t, formatCop, formatDateTime } = useTranslation();
-  // A gift that was accepted after the last refresh has a secret that the manifest lacks.
-  const giftHint = source === 'manifest' && code === 'invalid_signature' && (
-    <Text color="onMedia" align="center">
-      {t('door.offline.recentGiftHint')}
-    </Text>
-  );
 
   return (
     <ScanResultOverlay
@@ -42,7 +36,7 @@ export function DoorResultOverlay({
         </>
       }
     >
-      {ticket ? (
+      {ticket && (
         <>
           <Text variant="headline" color="onMedia" align="center">
             {ticket.holderName}
@@ -59,8 +53,6 @@ export function DoorResultOverlay({
             </Text>
           )}
         </>
-      ) : (
-        giftHint
       )}
     </ScanResultOverlay>
   );

@@ -34,9 +34,9 @@ export const door = {
     queued: { one: '1 scan queued', other: '%{count} scans queued' },
     unverifiable: 'Cannot verify offline',
     unverifiableHint:
-      "This ticket is not on this phone's list. It may be a recent purchase, or for another night or venue. Retry when you have a signal.",
-    recentGiftHint:
-      'If the guest just received it as a gift, scan it again when you have a signal.',
+      'It may be a recent purchase or gift, or a ticket for another night or venue. Ask the guest to wait, and retry when you have a signal.',
+    signOutWarning:
+      'You’re offline. If you sign out, this phone cannot scan or show tickets until the connection is back.',
     retained: {
       one: "1 door scan is not uploaded yet. It stays on this phone until someone on the venue's team signs in with a connection.",
       other:

@@ -37,8 +37,9 @@ export const door: Translation<typeof en.door> = {
     queued: { one: '1 en cola', other: '%{count} en cola' },
     unverifiable: 'No se puede verificar sin conexión',
     unverifiableHint:
-      'No está en la lista de este celular. Puede ser una compra reciente, o de otra noche u otro sitio. Reintenta cuando haya señal.',
-    recentGiftHint: 'Si se la acaban de regalar, escanéala de nuevo cuando haya señal.',
+      'Puede ser una compra o un regalo reciente, o de otra noche u otro sitio. Pídele que espere y reintenta cuando haya señal.',
+    signOutWarning:
+      'Estás sin conexión. Si cierras sesión, este celular no podrá escanear ni mostrar boletas hasta que vuelva la señal.',
     retained: {
       one: 'Falta subir 1 ingreso. Queda en este celular hasta que alguien del equipo del sitio inicie sesión con conexión.',
       other:

@@ -5,6 +5,7 @@ import {
   findScanRejection,
   type OfflineScan,
   parseRotatingCode,
+  type RotatingCode,
 } from '@cocuyo/core';
 import type { Crypto } from '../device/crypto';
 import { signTimeStep } from '../signing/hmac';
@@ -23,9 +24,21 @@ function toTicketSummary({ event, ...ticket }: LocalTicket): DoorTicketSummary {
   };
 }
 
+async function findSigningSecret(
+  crypto: Pick<Crypto, 'digestSha256'>,
+  ticket: LocalTicket | undefined,
+  code: RotatingCode,
+): Promise<string | undefined> {
+  const secrets = ticket ? [ticket.qrSecret, ...ticket.revokedQrSecrets] : [];
+  for (const secret of secrets) {
+    if ((await signTimeStep(crypto, secret, code.timeStep)) === code.signature) return secret;
+  }
+  return undefined;
+}
+
 /**
  * Decides a scan from the manifest, and queues an admission before it resolves. The result is
- * `null` for a ticket that is not in the manifest.
+ * `null` if the manifest lacks the code's secret, as after a recent purchase or gift.
  */
 export async function decideOffline(
   crypto: Pick<Crypto, 'digestSha256'>,
@@ -35,15 +48,14 @@ export async function decideOffline(
   const code = parseRotatingCode(scan.payload);
   if (!code) return createScanResult('malformed_code');
 
-  const qrSecret = manifest.findTicket(code.itemId)?.qrSecret;
-  const expectedSignature = qrSecret && (await signTimeStep(crypto, qrSecret, code.timeStep));
+  const signingSecret = await findSigningSecret(crypto, manifest.findTicket(code.itemId), code);
   // Read after the `await`, so that nothing can change the ticket between its check and admission.
   const ticket = manifest.findTicket(code.itemId);
-  if (!ticket || !expectedSignature) return null;
+  if (!ticket || !signingSecret) return null;
 
   const rejectionCode = findScanRejection(
     ticket,
-    { timeStep: code.timeStep, isSignatureValid: code.signature === expectedSignature },
+    { timeStep: code.timeStep, isSignatureValid: signingSecret === ticket.qrSecret },
     { staffVenueId: venueId, now: new Date(scan.scannedAt) },
   );
   if (rejectionCode) return createScanResult(rejectionCode, toTicketSummary(ticket));

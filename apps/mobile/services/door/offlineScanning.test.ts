@@ -11,6 +11,7 @@ import { decideOffline } from './decideOffline';
 import { refreshManifest, uploadQueuedScans } from './doorSync';
 
 const NOW = new Date('2030-01-11T22:30:00-05:00');
+const REVOKED_SECRET = 'ab'.repeat(32);
 const EVENT = {
   id: 'event-1',
   status: 'scheduled',
@@ -39,6 +40,7 @@ async function setUpDoor(ticketCount = 1) {
     eventId: EVENT.id,
     status: 'active',
     qrSecret: randomBytes(32).toString('hex'),
+    revokedQrSecrets: [REVOKED_SECRET],
   }));
   const door = await createAppStorage(services).door.open('venue-1');
   await refreshManifest(createManifestApi(tickets), door, NOW);
@@ -78,12 +80,18 @@ describe('decideOffline', () => {
     expect(door.manifest.findTicket(ticket.id).status).toBe('active');
   });
 
-  it('rejects a code that another secret signed, and names nobody', async () => {
+  it('rejects a code that a revoked secret signed, and names nobody', async () => {
     const { door, ticket } = await setUpDoor();
 
-    const result = await scanTicket(door, { ...ticket, qrSecret: '00'.repeat(32) });
+    const result = await scanTicket(door, { ...ticket, qrSecret: REVOKED_SECRET });
 
     expect(result).toMatchObject({ code: 'invalid_signature', ticket: undefined });
+  });
+
+  it('does not decide a code that an unknown secret signed', async () => {
+    const { door, ticket } = await setUpDoor();
+
+    expect(await scanTicket(door, { ...ticket, qrSecret: '00'.repeat(32) })).toBeNull();
   });
 
   it('rejects a code that is 60 seconds old', async () => {

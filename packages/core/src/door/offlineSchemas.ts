@@ -36,6 +36,7 @@ const manifestTicketSchema = z.object({
   status: z.enum(TICKET_STATUSES),
   usedAt: timestampSchema.nullable(),
   qrSecret: z.string(),
+  revokedQrSecrets: z.array(z.string()).describe('The secrets that its latest gifts replaced'),
   holderName: z.string(),
   creditCop: z.int(),
 });
@@ -43,7 +44,7 @@ export type ManifestTicket = z.infer<typeof manifestTicketSchema>;
 
 export const syncTokenSchema = z
   .string()
-  .regex(/^[1-9]\d{0,17}$/, 'must be the syncToken of a previous response');
+  .regex(/^\d{1,18}\.[1-9]\d{0,17}$/, 'must be the syncToken of a previous response');
 
 export const manifestPageQuerySchema = pageQuerySchema.extend({
   since: syncTokenSchema.optional().describe('The syncToken of the last complete download'),

@@ -30,6 +30,7 @@ it("holds the holder's name and no other personal data", async () => {
       status: 'active',
       usedAt: null,
       qrSecret: door.ticket.qrSecret,
+      revokedQrSecrets: [],
       holderName: 'Sara Gil',
       creditCop: 30_000,
     },
@@ -86,6 +87,15 @@ it('includes the new secret of a gifted ticket', async () => {
   expect(ticket.qrSecret).not.toBe(door.ticket.qrSecret);
 });
 
+it("includes the sender's revoked secret of a gifted ticket", async () => {
+  const door = await createOpenDoor(testContext);
+
+  await postTicketGift(door.guest, door.ticket, 'mateo@example.com');
+
+  const { items } = await getManifestPage(door);
+  expect(items).toMatchObject([{ revokedQrSecrets: [door.ticket.qrSecret] }]);
+});
+
 it("includes a holder's new name", async () => {
   const door = await createOpenDoor(testContext);
   const { syncToken } = await getManifestPage(door);
@@ -96,11 +106,13 @@ it("includes a holder's new name", async () => {
   expect(items).toMatchObject([{ holderName: 'Sara Gil Mora' }]);
 });
 
-it("lists every ticket for a token that is ahead of the database's transactions", async () => {
+it('lists every ticket for a token from before PostgreSQL was last started', async () => {
   const door = await createOpenDoor(testContext);
   const { syncToken } = await getManifestPage(door);
+  const [startTime, transactionId] = syncToken.split('.').map(Number);
 
-  const { items } = await getManifestPage(door, { since: Number(syncToken) + 10_000_000 });
+  const since = `${startTime - 3_600}.${transactionId + 1_000_000}`;
+  const { items } = await getManifestPage(door, { since });
 
   expect(items).toHaveLength(1);
 });

@@ -13,11 +13,21 @@ import { createPage, decodeCursor } from '../../database/pagination';
 import { requireRow } from '../../database/requireRow';
 import { users } from '../accounts/tables';
 import { events, ticketTypes } from '../events/tables';
-import { tickets } from '../tickets/tables';
+import { revokedTicketSecrets, tickets } from '../tickets/tables';
 import { countRecentConflicts } from './conflictQueries';
 import { matchDoorEvents } from './matchDoorEvents';
 
 const cursorSchema = z.object({ lastId: idSchema, syncToken: syncTokenSchema });
+
+// Bounds the signatures that a scanner computes for one code.
+const MAX_REVOKED_SECRET_COUNT = 10;
+
+const REVOKED_QR_SECRETS = sql<string[]>`array(
+  select qr_secret from ${revokedTicketSecrets} revoked
+  where revoked.ticket_id = ${tickets.id}
+  order by revoked.id desc
+  limit ${MAX_REVOKED_SECRET_COUNT}
+)`;
 
 /** Returns tonight's events in full, so that each refresh carries cancellations and new times. */
 export async function getManifestIndex(
@@ -48,23 +58,29 @@ export async function getManifestIndex(
 }
 
 /**
- * Returns the id of the oldest transaction that is still running. Any change that a later statement
- * cannot see has this id or a higher one, however late it commits. A timestamp or a sequence value
- * gives no such guarantee, because it is assigned before COMMIT.
+ * Returns `<PostgreSQL's start time>.<id of the oldest running transaction>`. Any change that a later
+ * statement cannot see has that id or a higher one, however late it commits. A timestamp or a
+ * sequence value gives no such guarantee, because it is assigned before COMMIT.
  */
 async function createSyncToken(executor: Executor): Promise<string> {
-  const { rows } = await executor.execute<{ token: string }>(
-    sql`select pg_snapshot_xmin(pg_current_snapshot())::text as token`,
-  );
-  return requireRow(rows).token;
+  const { rows } = await executor.execute<{ startTime: string; transactionId: string }>(sql`
+    select extract(epoch from pg_postmaster_start_time())::bigint::text as "startTime",
+      pg_snapshot_xmin(pg_current_snapshot())::text as "transactionId"`);
+  const { startTime, transactionId } = requireRow(rows);
+  return `${startTime}.${transactionId}`;
 }
 
 /**
  * The system column `xmin` is the transaction that last wrote a row, so writers keep no change log.
- * `age` orders its 32-bit values across wraparound.
+ * `age` orders its 32-bit values across wraparound. A restore or a failover reuses transaction ids,
+ * so a token with another start time matches every row.
  */
-function matchChangedSince(syncToken: string): SQL {
-  return sql`least(age(${tickets}.xmin), age(${users}.xmin)) <= age(${syncToken}::xid8::xid)`;
+function matchChangedSince(previousToken: string, currentToken: string): SQL | undefined {
+  const [startTime, transactionId] = previousToken.split('.');
+  if (!currentToken.startsWith(`${startTime}.`)) {
+    return undefined;
+  }
+  return sql`least(age(${tickets}.xmin), age(${users}.xmin)) <= age(${transactionId}::xid8::xid)`;
 }
 
 /** Lists an event's tickets. With `since`, it lists every changed one and may repeat others. */
@@ -83,8 +99,6 @@ export async function listManifestTickets(
   // Every page repeats the first page's token, so a change behind the cursor is in the next refresh.
   const position = decodeCursor(cursor, cursorSchema);
   const syncToken = position?.syncToken ?? (await createSyncToken(executor));
-  // Transaction ids restart when the database is restored into another cluster.
-  const isIncremental = since !== undefined && BigInt(since) <= BigInt(syncToken);
 
   const rows = await executor
     .select({
@@ -94,6 +108,7 @@ export async function listManifestTickets(
       status: tickets.status,
       usedAt: tickets.usedAt,
       qrSecret: tickets.qrSecret,
+      revokedQrSecrets: REVOKED_QR_SECRETS,
       holderName: users.name,
       creditCop: tickets.creditCop,
     })
@@ -103,7 +118,7 @@ export async function listManifestTickets(
       and(
         eq(tickets.eventId, eventId),
         position && gt(tickets.id, position.lastId),
-        isIncremental ? matchChangedSince(since) : undefined,
+        since ? matchChangedSince(since, syncToken) : undefined,
       ),
     )
     .orderBy(tickets.id)

@@ -2,7 +2,7 @@ import { assertTicketGiftable } from '@cocuyo/core';
 import { eq } from 'drizzle-orm';
 import { lockOwnedTicket } from '../tickets/lockOwnedTicket';
 import { generateQrSecret } from '../tickets/qrSecrets';
-import { tickets } from '../tickets/tables';
+import { revokedTicketSecrets, tickets } from '../tickets/tables';
 import type { GiftItemHandler } from './giftItemHandlers';
 
 /** Both steps replace `qrSecret`, which revokes every copy that a phone has cached. */
@@ -10,6 +10,9 @@ export const ticketGiftHandler: GiftItemHandler = {
   async holdItem(transaction, { itemId, fromUserId, createdAt }) {
     const ticket = await lockOwnedTicket(transaction, { id: itemId, ownerId: fromUserId });
     assertTicketGiftable(ticket, createdAt);
+    await transaction
+      .insert(revokedTicketSecrets)
+      .values({ ticketId: itemId, qrSecret: ticket.qrSecret });
     await transaction
       .update(tickets)
       .set({ status: 'gifted_pending', qrSecret: generateQrSecret() })
