@@ -126,6 +126,14 @@ describe('in airplane mode', () => {
     expect(screen.queryByText('REJECT')).not.toBeOnTheScreen();
   });
 
+  it('warns that signing out stops the scanner', async () => {
+    await phone.launchApp('/profile');
+
+    await pressButton('Sign out');
+
+    expect(await screen.findByText(/this phone cannot scan/)).toBeOnTheScreen();
+  });
+
   it("keeps a guest's name and secret out of unencrypted storage", async () => {
     await scanTicket(door.ticket, 'Sara Gil');
 
@@ -162,6 +170,32 @@ describe('in airplane mode', () => {
     await phone.launchAppAs(door.manager);
 
     await waitForTickets(door.guest, [{ status: 'used' }]);
+  });
+});
+
+describe('offline, a gifted ticket', () => {
+  /** Gives the door's ticket to a new user, and returns it with the recipient's secret. */
+  async function transferTicket() {
+    const recipient = await fixtures.createTestUser();
+    const { body: gift } = await fixtures.postTicketGift(door.guest, door.ticket, recipient.email);
+    await server.sendRequest(recipient, 'POST', `/gifts/${gift.id}/accept`, {});
+    return (await fixtures.getTickets(recipient))[0];
+  }
+
+  it("is rejected with the sender's code if the gift preceded the last refresh", async () => {
+    await transferTicket();
+    await openScanner(door);
+    phone.network.setMode('airplaneMode');
+
+    expect(await scanTicket(door.ticket, 'REJECT')).toBeOnTheScreen();
+  });
+
+  it("is not rejected with the recipient's code if the gift followed the last refresh", async () => {
+    await openScanner(door);
+    phone.network.setMode('airplaneMode');
+    const giftedTicket = await transferTicket();
+
+    expect(await scanTicket(giftedTicket, 'Cannot verify offline')).toBeOnTheScreen();
   });
 });
 

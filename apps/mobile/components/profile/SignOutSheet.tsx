@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { useAppDispatch, useIsOnline, useTranslation } from '../../hooks';
+import { useAppDispatch, useCurrentUser, useIsOnline, useTranslation } from '../../hooks';
 import { signOut } from '../../store/sessionThunks';
 import { QueuedScansNotice } from '../door/QueuedScansNotice';
 import { ConfirmationSheet, Notice, type SheetProps } from '../ui';
@@ -8,6 +8,8 @@ export function SignOutSheet(props: Omit<SheetProps, 'title'>): ReactNode {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const isOnline = useIsOnline();
+  const isVenueStaff = Boolean(useCurrentUser()?.staffVenueId);
+  const offlineWarning = t(isVenueStaff ? 'door.offline.signOutWarning' : 'profile.signOutOffline');
   return (
     <ConfirmationSheet
       {...props}
@@ -17,9 +19,7 @@ export function SignOutSheet(props: Omit<SheetProps, 'title'>): ReactNode {
       variant="destructive"
       onConfirm={() => dispatch(signOut())}
     >
-      {!isOnline && (
-        <Notice tone="accent" icon="cloud-off-outline" message={t('profile.signOutOffline')} />
-      )}
+      {!isOnline && <Notice tone="accent" icon="cloud-off-outline" message={offlineWarning} />}
       <QueuedScansNotice />
     </ConfirmationSheet>
   );
