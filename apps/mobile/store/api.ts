@@ -32,6 +32,9 @@ export const TAGS_CHANGED_BY_ORDER: Tag[] = [
 
 const STALE_AFTER_SECONDS = 30;
 
+// A response that takes longer was held while the app was suspended, so its time is outdated.
+const MAX_CLOCK_SYNC_ROUND_TRIP_MS = 15_000;
+
 /** Query options for a screen whose amounts must be current when it opens. */
 export const ALWAYS_REFETCH = { refetchOnMountOrArgChange: true };
 
@@ -49,14 +52,16 @@ const baseQuery: BaseQueryFn<ApiRequest, unknown, RequestError> = async (
   const getToken = (): string | null => (getState() as { session: SessionState }).session.token;
 
   const token = getToken();
+  const sentAtMs = services.clock.getTimeMs();
   const { data, error, serverTimeMs } = await apiClient.sendRequest(request, token);
   if (signal.aborted || getToken() !== token) {
     return { error: { kind: 'discarded' } };
   }
 
   dispatch(connectivityChanged(error && isConnectivityError(error) ? 'offline' : 'online'));
-  if (serverTimeMs) {
-    dispatch(clockOffsetMeasured(serverTimeMs - services.clock.getTimeMs()));
+  const receivedAtMs = services.clock.getTimeMs();
+  if (serverTimeMs && receivedAtMs - sentAtMs <= MAX_CLOCK_SYNC_ROUND_TRIP_MS) {
+    dispatch(clockOffsetMeasured(serverTimeMs - receivedAtMs));
   }
   if (token && hasErrorCode(error, 'invalid_session')) {
     dispatch(sessionEnded('expired'));
