@@ -10,7 +10,7 @@ export type ScanSource = 'server' | 'manifest';
 
 export type ScanOutcome =
   | { status: 'checked'; result: DoorScanResult; source: ScanSource }
-  /** The server did not answer, and the ticket is not in the manifest. */
+  /** The server did not answer, and the manifest cannot decide. */
   | { status: 'unverifiable' };
 
 function isServerUnavailable(error: unknown): boolean {
@@ -37,8 +37,9 @@ function scanOnServer(
     if (!result) throw error;
 
     door.unconfirmedKeys.delete(ticketId);
-    // A replayed REJECT can be outdated, such as for a code that expired in transit.
-    if (previousKey && result.result === 'REJECT') return dispatch(scanOnServer(door, payload));
+    // A replayed result can be outdated: a code that expired in transit, or a reversed admission.
+    const isAdmitted = result.result === 'ADMIT' && Boolean(result.ticket?.usedAt);
+    if (previousKey && !isAdmitted) return dispatch(scanOnServer(door, payload));
     if (result.ticket?.usedAt) door.manifest.markUsed(ticketId, result.ticket.usedAt);
     return result;
   };
@@ -47,16 +48,15 @@ function scanOnServer(
 function scanInManifest(
   { door, staffId, now }: DoorContext,
   payload: string,
-): AppThunk<Promise<ScanOutcome>> {
-  return async (_dispatch, _getState, { services: { crypto } }) => {
+): AppThunk<Promise<DoorScanResult | null>> {
+  return (_dispatch, _getState, { services: { crypto } }) => {
     const unconfirmedKey = door.unconfirmedKeys.entries.get(getCodeId(payload));
-    const result = await decideOffline(crypto, door, {
+    return decideOffline(crypto, door, {
       payload,
       staffId,
       idempotencyKey: unconfirmedKey ?? crypto.createUuid(),
       scannedAt: now.toISOString(),
     });
-    return result ? { status: 'checked', result, source: 'manifest' } : { status: 'unverifiable' };
   };
 }
 
@@ -68,14 +68,24 @@ export function scanTicket(
   return (dispatch) =>
     dispatch(
       runDoorOperation<ScanOutcome>(async (context) => {
-        const code = parseRotatingCode(payload);
+        const { door } = context;
+        const codeId = getCodeId(payload);
+        const hasUnconfirmedScan = door.unconfirmedKeys.entries.has(codeId);
         // The server would admit a ticket whose admission is still queued.
-        const canServerDecide = code && !context.door.queuedScans.entries.has(code.itemId);
+        const canServerDecide = parseRotatingCode(payload) && !door.queuedScans.entries.has(codeId);
         if (preferredSource === 'server' && canServerDecide) {
-          const result = await dispatch(scanOnServer(context.door, payload));
+          const result = await dispatch(scanOnServer(door, payload));
           if (result) return { status: 'checked', result, source: 'server' };
         }
-        return dispatch(scanInManifest(context, payload));
+
+        const result = await dispatch(scanInManifest(context, payload));
+        if (!result) return { status: 'unverifiable' };
+        if (result.code === 'already_used') {
+          // That use may be this phone's earlier request, whose ADMIT staff never saw.
+          if (hasUnconfirmedScan) return { status: 'unverifiable' };
+          door.unconfirmedKeys.delete(codeId);
+        }
+        return { status: 'checked', result, source: 'manifest' };
       }),
     );
 }
