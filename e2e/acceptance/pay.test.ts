@@ -248,6 +248,19 @@ describe('cover credit', () => {
     expect(await screen.findByText('You will earn 50 coins')).toBeOnTheScreen();
     expect(await fixtures.getWallet(guest)).toMatchObject({ balanceCop: 100_000 });
   });
+
+  it('is not replaced by the voucher if it lapses while Pay is open', async () => {
+    const guest = await fixtures.createTestUser({ balanceCop: 90_000 });
+    const ticket = await admitGuest(guest);
+    await fixtures.postVoucherPurchase(guest, venue, 50_000);
+    await typeAmount(guest, '50000');
+    await server.setTime(ticket.event.endsAt);
+
+    await pressButton('Pay 50,000 COP');
+
+    expect(await screen.findByText(/Your credit or voucher has changed/)).toBeOnTheScreen();
+    expect(await fixtures.getVoucher(guest, venue)).toMatchObject({ balanceCop: 50_000 });
+  });
 });
 
 describe('wallet activity', () => {

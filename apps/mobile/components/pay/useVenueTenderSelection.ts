@@ -32,8 +32,7 @@ export function useVenueTenderSelection(funds: VenueFunds): VenueTenderSelection
 
   function getAgreedTenders(totalCop: number): VenuePaymentRequest {
     const { paidBalance, paidCoins, paidVoucher } = allocateTenders(totalCop);
-    // A voucher that the preview did not use must not silently replace credit that lapsed since.
-    return { paidBalance, paidCoins, useVoucher: paidVoucher > 0 };
+    return { paidBalance, paidCoins, paidVoucher, useVoucher: isUsingVoucher };
   }
 
   return {

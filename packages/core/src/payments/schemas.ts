@@ -32,6 +32,9 @@ export const venuePaymentRequestSchema = z
     paidBalance: amountCopSchema.default(0).describe('The balance that the guest agreed to pay'),
     paidCoins: amountCopSchema.default(0).describe('Number of coins spent'),
     useVoucher: z.boolean().default(true),
+    paidVoucher: amountCopSchema
+      .optional()
+      .describe('The voucher amount that the guest agreed to pay. If omitted, any is accepted.'),
   })
   .transform(({ venueId, totalCop, billId, ...tenders }, context) => {
     if (billId && !venueId && !totalCop) {

@@ -42,15 +42,19 @@ export function allocateVenueTenders(totalCop: number, funds: OfferedFunds): Ven
   return { totalCop, paidCredit, paidVoucher, paidCoins, paidBalance, coinsEarned };
 }
 
-/** Allocates the tenders, and throws unless they take exactly the agreed balance and coins. */
+/** Allocates the tenders, and throws unless they take exactly the amounts in `agreed`. */
 export function resolveVenueTenders(
   totalCop: number,
   funds: Omit<OfferedFunds, 'coins'>,
-  agreed: Pick<VenueTenders, 'paidBalance' | 'paidCoins'>,
+  agreed: { paidBalance: number; paidCoins: number; paidVoucher?: number },
 ): VenueTenders {
   assertWithinCoinLimit(totalCop, agreed.paidCoins);
   const tenders = allocateVenueTenders(totalCop, { ...funds, coins: agreed.paidCoins });
-  if (tenders.paidBalance !== agreed.paidBalance || tenders.paidCoins !== agreed.paidCoins) {
+  const isAsAgreed =
+    tenders.paidBalance === agreed.paidBalance &&
+    tenders.paidCoins === agreed.paidCoins &&
+    (agreed.paidVoucher === undefined || tenders.paidVoucher === agreed.paidVoucher);
+  if (!isAsAgreed) {
     throw new ApiError('payment_changed', { details: { ...tenders } });
   }
   return tenders;

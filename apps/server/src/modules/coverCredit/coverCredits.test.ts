@@ -5,6 +5,7 @@ import {
   getVenueFunds,
   insertStaffedVenue,
   postPayment,
+  postVoucherPurchase,
 } from '../../../test/fixtures/payments';
 import { buyTickets, getTickets } from '../../../test/fixtures/tickets';
 import { createTestUser } from '../../../test/fixtures/users';
@@ -64,6 +65,18 @@ describe('at endsAt', () => {
 
     expect(body).toMatchObject({ code: 'payment_changed', details: { paidBalance: 50_000 } });
     expect(await getWallet(guest)).toMatchObject({ balanceCop: 160_000 });
+  });
+
+  it('refuses to take 50,000 from a voucher that the guest agreed would pay 20,000', async () => {
+    await postVoucherPurchase(guest, venue, 50_000);
+
+    const { body } = await postPayment(guest, venue, 50_000, {
+      paidVoucher: 20_000,
+      paidBalance: 0,
+    });
+
+    expect(body).toMatchObject({ code: 'payment_changed', details: { paidVoucher: 50_000 } });
+    expect(await getVenueFunds(guest, venue)).toMatchObject({ voucherCop: 50_000 });
   });
 
   it('shows no credit on the ticket, before the job has run', async () => {
