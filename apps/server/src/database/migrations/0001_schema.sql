@@ -10,6 +10,7 @@ CREATE TABLE "users" (
 	"email" text NOT NULL,
 	"email_verified_at" timestamp (3) with time zone,
 	"password_hash" text,
+	"known_device_hash" text,
 	"phone" text,
 	"id_type" text,
 	"id_number" text,
