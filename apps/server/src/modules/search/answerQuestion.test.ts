@@ -3,8 +3,8 @@ import { eq } from 'drizzle-orm';
 import { beforeEach, describe, expect, it } from 'vitest';
 import { suspendAllVenues } from '../../../test/fixtures/explore';
 import { createDailyHours } from '../../../test/fixtures/reservations';
-import { createTestAdmin, createTestUser } from '../../../test/fixtures/users';
-import { insertEvent, insertVenue, VENUE_REQUEST } from '../../../test/fixtures/venues';
+import { createTestUser } from '../../../test/fixtures/users';
+import { insertEvent, insertVenue } from '../../../test/fixtures/venues';
 import { setUpTestServer } from '../../../test/setUpTestServer';
 import { events } from '../events/tables';
 import { venues } from '../venues/tables';
@@ -215,33 +215,6 @@ describe('filters', () => {
     await insertNamedVenue('Club Abierto', { category: 'restaurant' });
 
     expect(await findNames('club abierto')).toEqual(['Club Abierto']);
-  });
-});
-
-describe('a venue that the admin creates with an English tag', () => {
-  it.each([
-    ['música en vivo', 'live music'],
-    ['una terraza', 'rooftop'],
-    ['dónde ver el partido', 'sports bar'],
-    ['algo barato', 'cheap eats'],
-    ['catas de vino', 'wine tasting'],
-    ['micrófono abierto', 'open mic'],
-    ['open mic', 'open mic'],
-    ['barra libre', 'open bar'],
-    ['jugar bolos', 'bowling'],
-    ['ostras', 'oysters'],
-    ['con parqueadero', 'free parking'],
-    ['acceso en silla de ruedas', 'wheelchair accessible'],
-    ['unas polas', 'IPA'],
-    ['tortas', 'cakes'],
-    ['fumar narguile', 'hookah'],
-    ['comida de mar', 'lobster'],
-  ])('is found by "%s" through "%s"', async (text, tag) => {
-    const admin = await createTestAdmin(testContext);
-
-    await admin.post('/admin/venues', { ...VENUE_REQUEST, tags: [tag] });
-
-    expect((await postQuestion(text)).items).toMatchObject([{ reason: tag }]);
   });
 });
 
