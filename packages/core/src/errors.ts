@@ -1,7 +1,7 @@
-import { z } from 'zod';
 import { ACCOUNT_ERRORS } from './accounts/errors';
 import { BACK_OFFICE_ERRORS } from './backOffice/errors';
 import { COMMON_ERRORS } from './common/errors';
+import type { ErrorResponse } from './common/schemas';
 import { DOOR_ERRORS } from './door/errors';
 import { EVENT_ERRORS } from './events/errors';
 import { GIFT_ERRORS } from './gifts/errors';
@@ -31,16 +31,6 @@ export const API_ERRORS = {
 };
 
 export type ErrorCode = keyof typeof API_ERRORS;
-
-export const errorResponseSchema = z.object({
-  error: z.string().describe('English text'),
-  code: z.string().describe('Stable identifier that clients translate'),
-  details: z
-    .record(z.string(), z.union([z.string(), z.number(), z.array(z.string())]))
-    .optional()
-    .describe('Values for the translated message, such as `field` or `totalCop`'),
-});
-export type ErrorResponse = z.infer<typeof errorResponseSchema>;
 
 interface ApiErrorOptions {
   /** Replaces the default English text of the code. */

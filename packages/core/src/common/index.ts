@@ -2,5 +2,6 @@ export * from './bogotaTime';
 export * from './errors';
 export * from './language';
 export * from './money';
+export * from './pagination';
 export * from './rotatingCode';
 export * from './schemas';

@@ -1,8 +1,6 @@
 import { z } from 'zod';
 import { MAX_AMOUNT_COP } from './money';
-
-export const DEFAULT_PAGE_SIZE = 50;
-export const MAX_PAGE_SIZE = 200;
+import { DEFAULT_PAGE_SIZE, MAX_PAGE_SIZE } from './pagination';
 
 export const idSchema = z.uuid().toLowerCase();
 export const idParamsSchema = z.object({ id: idSchema });
@@ -75,3 +73,13 @@ export function createPageSchema<Item extends z.ZodType>(
 ): z.ZodObject<{ items: z.ZodArray<Item>; nextCursor: z.ZodNullable<z.ZodString> }> {
   return z.object({ items: z.array(itemSchema), nextCursor: z.string().nullable() });
 }
+
+export const errorResponseSchema = z.object({
+  error: z.string().describe('English text'),
+  code: z.string().describe('Stable identifier that clients translate'),
+  details: z
+    .record(z.string(), z.union([z.string(), z.number(), z.array(z.string())]))
+    .optional()
+    .describe('Values for the translated message, such as `field` or `totalCop`'),
+});
+export type ErrorResponse = z.infer<typeof errorResponseSchema>;

@@ -1,7 +1,8 @@
 import { z } from 'zod';
 import { createTextSchema, idSchema, pageQuerySchema } from '../common/schemas';
 import { venueEventSchema } from '../events/schemas';
-import { latitudeSchema, longitudeSchema, VENUE_CATEGORIES, venueSchema } from '../venues/schemas';
+import { VENUE_CATEGORIES } from '../venues/categories';
+import { latitudeSchema, longitudeSchema, venueSchema } from '../venues/schemas';
 import { EVENT_PERIODS } from './eventPeriods';
 import { MAX_SEARCH_TEXT_LENGTH } from './searchText';
 

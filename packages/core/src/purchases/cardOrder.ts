@@ -1,6 +1,3 @@
-import { z } from 'zod';
-import { idSchema, pageQuerySchema, timestampSchema } from '../common/schemas';
-
 export const PAYMENT_HOLD_MINUTES = 15;
 
 /** The deep link to which the processor's hosted page returns the guest. */
@@ -23,19 +20,3 @@ export const ORDER_FAILURE_CODES = [
   'unfulfillable',
 ] as const;
 export type OrderFailureCode = (typeof ORDER_FAILURE_CODES)[number];
-
-/** The fields shared by the orders that a card can pay: purchases and top-ups. */
-export const cardOrderSchema = z.object({
-  id: idSchema,
-  status: z.enum(ORDER_STATUSES),
-  failureCode: z.enum(ORDER_FAILURE_CODES).nullable(),
-  checkoutUrl: z.string().optional().describe('The hosted payment page, while pending'),
-  expiresAt: timestampSchema.optional().describe('When the hold is released, while pending'),
-  createdAt: timestampSchema,
-});
-export type CardOrder = z.infer<typeof cardOrderSchema>;
-
-export const orderListQuerySchema = pageQuerySchema.extend({
-  status: z.enum(ORDER_STATUSES).optional(),
-});
-export type OrderListQuery = z.infer<typeof orderListQuerySchema>;

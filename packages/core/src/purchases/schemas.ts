@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { amountCopSchema, createIntegerSchema, idSchema } from '../common/schemas';
 import { ticketSchema } from '../tickets/schemas';
-import { cardOrderSchema, orderListQuerySchema } from './cardOrder';
+import { cardOrderSchema, orderListQuerySchema } from './cardOrderSchemas';
 import { MAX_TICKETS_PER_PURCHASE } from './ticketSale';
 
 export const purchaseRequestSchema = z.object({

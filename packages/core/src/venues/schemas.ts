@@ -6,9 +6,7 @@ import {
   idSchema,
   timestampSchema,
 } from '../common/schemas';
-
-export const VENUE_CATEGORIES = ['club', 'bar', 'restaurant'] as const;
-export type VenueCategory = (typeof VENUE_CATEGORIES)[number];
+import { VENUE_CATEGORIES } from './categories';
 
 export const VENUE_STATUSES = ['active', 'suspended'] as const;
 

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { createIntegerSchema, idSchema, timestampSchema } from '../common/schemas';
-import { cardOrderSchema, PAYMENT_METHODS } from '../purchases/cardOrder';
+import { PAYMENT_METHODS } from '../purchases/cardOrder';
+import { cardOrderSchema } from '../purchases/cardOrderSchemas';
 import { LEDGER_ENTRY_TYPES, LEDGER_REF_TYPES } from './ledgerTypes';
 import { MAX_TOP_UP_COP, MIN_TOP_UP_COP } from './limits';
 
