@@ -20,6 +20,8 @@ export class TestNetwork {
   private listeners = new Set();
   private droppedRequests = new Set();
   private stalledRequests = new Set();
+  private heldResponses = new Map();
+  private firstFailingRequestLine;
   private lastRequestLine;
   private proxy = http.createServer((request, response) => this.handleRequest(request, response));
 
@@ -34,6 +36,7 @@ export class TestNetwork {
 
   setMode(mode: 'online' | keyof typeof FAILURE_HANDLERS) {
     this.mode = mode;
+    this.firstFailingRequestLine = undefined;
     this.listeners.forEach((listener) => listener(mode !== 'airplaneMode'));
   }
 
@@ -45,6 +48,18 @@ export class TestNetwork {
   /** The server handles the next `requestLine`, and the phone waits until it times out. */
   stallNextResponse(requestLine) {
     this.stalledRequests.add(requestLine);
+  }
+
+  /** Delays the responses to `requestLine` until the returned function is called. */
+  holdResponses(requestLine) {
+    let releaseResponses;
+    this.heldResponses.set(requestLine, new Promise((resolve) => (releaseResponses = resolve)));
+    return releaseResponses;
+  }
+
+  /** The next `requestLine` never reaches the server, and neither does any later request. */
+  disconnectBefore(requestLine) {
+    this.firstFailingRequestLine = requestLine;
   }
 
   /** The next `requestLine` gets its response, and every later request fails. */
@@ -72,16 +87,19 @@ export class TestNetwork {
     this.requests.push(requestLine);
     // A reused connection could time out while the test process is busy.
     response.shouldKeepAlive = false;
+    if (requestLine === this.firstFailingRequestLine) this.mode = 'airplaneMode';
     if (this.mode !== 'online') return FAILURE_HANDLERS[this.mode](response);
 
     const options = { method, headers: { ...headers, connection: 'close' } };
-    const serverRequest = http.request(this.server.url + url, options, (serverResponse) => {
+    const serverRequest = http.request(this.server.url + url, options, async (serverResponse) => {
+      await this.heldResponses.get(requestLine);
       if (this.stalledRequests.delete(requestLine)) return serverResponse.resume();
-      if (this.droppedRequests.delete(requestLine) || this.mode === 'airplaneMode') {
+      const isDropped = this.droppedRequests.delete(requestLine) || this.mode === 'airplaneMode';
+      if (requestLine === this.lastRequestLine) this.mode = 'airplaneMode';
+      if (isDropped) {
         serverResponse.resume();
         return response.destroy();
       }
-      if (requestLine === this.lastRequestLine) this.mode = 'airplaneMode';
       // A test may have moved the clock while this response was in flight.
       const responseHeaders = { ...serverResponse.headers };
       responseHeaders['x-server-time'] &&= String(this.server.timeMs);
