@@ -6,10 +6,12 @@ import {
   IDENTITY_PROVIDERS,
   loginRequestSchema,
   type Session,
+  sessionRevocationRequestSchema,
   sessionSchema,
   signUpRequestSchema,
   userSchema,
 } from '@cocuyo/core';
+import { hashToken } from '@cocuyo/server/modules/accounts/sessions';
 import type { SignInIdentity } from '@cocuyo/server/modules/identities/resolveIdentityUser';
 import type { FakeRoutePlugin } from '../dependencies';
 import { createSession, getBearerToken, insertUser } from '../sessions';
@@ -73,6 +75,17 @@ export const accountRoutes: FakeRoutePlugin = async (server, dependencies) => {
     store.usersByToken.delete(getBearerToken(headers));
     return reply.status(204).send();
   });
+
+  server.post(
+    '/auth/revoke-session',
+    { config, schema: { body: sessionRevocationRequestSchema } },
+    ({ body }, reply) => {
+      for (const token of store.usersByToken.keys()) {
+        if (hashToken(token) === body.tokenHash) store.usersByToken.delete(token);
+      }
+      return reply.status(204).send();
+    },
+  );
 
   server.get('/auth/options', { config, schema: { response: { 200: authOptionsSchema } } }, () => ({
     ...settings,

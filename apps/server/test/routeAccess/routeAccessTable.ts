@@ -13,6 +13,7 @@ export const ROUTE_ACCESS_TABLE = [
       'POST /auth/login',
       'POST /auth/password-reset',
       'POST /auth/password-reset/code',
+      'POST /auth/revoke-session',
       'POST /auth/signup',
       'GET /backoffice',
       'GET /backoffice/*',

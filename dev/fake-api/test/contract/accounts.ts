@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { describe, expect, it } from 'vitest';
+import { hashToken } from '../../../../apps/server/src/modules/accounts/sessions';
 import { createApiClient } from '../../../../apps/server/test/createApiClient';
 import {
   createSessionClient,
@@ -108,6 +109,15 @@ export function describeAccountRoutes(driver) {
         expectError(await createApiClient(driver).get(url), 401, 'invalid_session');
       },
     );
+
+    it('ends when the hash of its token is revoked', async () => {
+      const guest = await driver.createUser();
+      const tokenHash = hashToken(guest.token);
+
+      await createApiClient(driver).post('/auth/revoke-session', { tokenHash });
+
+      expectError(await guest.get('/wallet'), 401, 'invalid_session');
+    });
 
     it('ends at logout', async () => {
       const guest = await driver.createUser();

@@ -3,7 +3,7 @@ import { DEFAULT_LANGUAGE, LANGUAGES } from '../common/language';
 import { createParsedTextSchema, createTextSchema } from '../common/schemas';
 import { EMAIL_CODE_LENGTH, parseEmailCode } from './emailCode';
 import { MAX_NAME_LENGTH, MAX_PASSWORD_LENGTH } from './limits';
-import { emailSchema, passwordSchema } from './schemas';
+import { deviceIdSchema, emailSchema, passwordSchema } from './schemas';
 
 export const IDENTITY_PROVIDERS = ['google', 'apple'] as const;
 export type IdentityProviderName = (typeof IDENTITY_PROVIDERS)[number];
@@ -38,12 +38,14 @@ export type AppleSignInRequest = z.infer<typeof appleSignInRequestSchema>;
 
 export const emailCodeRequestSchema = z.object({ code: emailCodeSchema });
 
-export const resetCodeRequestSchema = z.object({ email: emailSchema });
+export const resetCodeRequestSchema = z.object({ email: emailSchema, deviceId: deviceIdSchema });
+export type ResetCodeRequest = z.infer<typeof resetCodeRequestSchema>;
 
 export const passwordResetRequestSchema = z.object({
   email: emailSchema,
   code: emailCodeSchema,
   newPassword: passwordSchema,
+  deviceId: deviceIdSchema,
 });
 export type PasswordResetRequest = z.infer<typeof passwordResetRequestSchema>;
 

@@ -17,6 +17,9 @@ export type Role = (typeof ROLES)[number];
 export const emailSchema = createParsedTextSchema(parseEmail, 'must be an email address');
 export const phoneSchema = createParsedTextSchema(parsePhone, 'must be a valid phone number');
 export const passwordSchema = z.string().min(MIN_PASSWORD_LENGTH).max(MAX_PASSWORD_LENGTH);
+export const deviceIdSchema = idSchema
+  .optional()
+  .describe("A random id of the app's installation, for rate limits");
 
 /** A Zod transform that validates `idNumber` against `idType` and makes it canonical. */
 export function transformIdNumber<Input extends { idType: IdType; idNumber: string }>(
@@ -66,6 +69,7 @@ export const signUpRequestSchema = profileFieldsSchema
     password: passwordSchema,
     language: z.enum(LANGUAGES).default(DEFAULT_LANGUAGE),
     giftClaimCode: claimCodeSchema.optional(),
+    deviceId: deviceIdSchema,
   })
   .transform(transformIdNumber);
 export type SignUpRequest = z.infer<typeof signUpRequestSchema>;
@@ -73,8 +77,14 @@ export type SignUpRequest = z.infer<typeof signUpRequestSchema>;
 export const loginRequestSchema = z.object({
   email: emailSchema,
   password: z.string().min(1).max(MAX_PASSWORD_LENGTH),
+  deviceId: deviceIdSchema,
 });
 export type LoginRequest = z.infer<typeof loginRequestSchema>;
 
 export const sessionSchema = z.object({ token: z.string(), user: userSchema });
 export type Session = z.infer<typeof sessionSchema>;
+
+export const sessionRevocationRequestSchema = z.object({
+  tokenHash: z.hash('sha256').toLowerCase().describe("The hex SHA-256 of the session's token"),
+});
+export type SessionRevocationRequest = z.infer<typeof sessionRevocationRequestSchema>;

@@ -32,6 +32,7 @@ async function anonymizeUser(transaction: Transaction, userId: string, now: Date
     email: `erased:${userId}`,
     emailVerifiedAt: null,
     passwordHash: null,
+    knownDeviceHash: null,
     phone: null,
     idType: null,
     idNumber: null,

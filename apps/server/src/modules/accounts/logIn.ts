@@ -2,11 +2,12 @@ import { ApiError, type LoginRequest, MINUTE_MS, type Session } from '@cocuyo/co
 import { runTransaction } from '../../database/runTransaction';
 import type { Dependencies } from '../../dependencies';
 import { consumeRateLimit, type RateLimit, resetRateLimit } from '../rateLimits/consumeRateLimit';
+import { getAttemptSubject, getKnownDeviceHash } from './knownDevice';
 import { verifyPassword } from './passwords';
 import { createSession } from './sessions';
-import { findUserByEmail, lockUser } from './users';
+import { findUserByEmail, lockUser, updateUser } from './users';
 
-/** Its subject is the address, whether or not that has an account. */
+/** Its subject is from `getAttemptSubject`, whether or not the address has an account. */
 export const LOGIN_RATE_LIMIT: RateLimit = {
   name: 'login',
   maxAttempts: 10,
@@ -15,11 +16,12 @@ export const LOGIN_RATE_LIMIT: RateLimit = {
 
 export async function logIn(
   dependencies: Dependencies,
-  { email, password }: LoginRequest,
+  { email, password, deviceId }: LoginRequest,
 ): Promise<Session> {
   const { database, clock } = dependencies;
-  await consumeRateLimit(dependencies, LOGIN_RATE_LIMIT, email);
   const user = await findUserByEmail(database, email);
+  const attemptSubject = getAttemptSubject(user, { email, deviceId });
+  await consumeRateLimit(dependencies, LOGIN_RATE_LIMIT, attemptSubject);
   const isPasswordValid = await verifyPassword(user?.passwordHash, password);
   if (!user || !isPasswordValid) {
     throw new ApiError('invalid_credentials');
@@ -31,7 +33,9 @@ export async function logIn(
     if (lockedUser.passwordHash !== user.passwordHash) {
       throw new ApiError('invalid_credentials');
     }
-    await resetRateLimit(transaction, LOGIN_RATE_LIMIT, email);
+    await resetRateLimit(transaction, LOGIN_RATE_LIMIT, attemptSubject);
+    const knownDeviceHash = getKnownDeviceHash(deviceId, lockedUser);
+    await updateUser(transaction, user.id, { knownDeviceHash });
     return createSession(transaction, lockedUser, clock.getNow());
   });
 }

@@ -2,6 +2,7 @@ import {
   loginRequestSchema,
   profileCompletionRequestSchema,
   profileUpdateRequestSchema,
+  sessionRevocationRequestSchema,
   sessionSchema,
   signUpRequestSchema,
   userSchema,
@@ -50,6 +51,22 @@ export const accountRoutes: RoutePlugin = async (server, { dependencies }) => {
     },
     async (request, reply) => {
       await deleteSession(dependencies.database, request.actor.sessionTokenHash);
+      return reply.status(204).send();
+    },
+  );
+
+  server.post(
+    '/auth/revoke-session',
+    {
+      config: { access: 'public' },
+      schema: {
+        summary: 'Revoke a session whose token the client has already deleted',
+        body: sessionRevocationRequestSchema,
+        response: { 204: z.undefined() },
+      },
+    },
+    async ({ body }, reply) => {
+      await deleteSession(dependencies.database, body.tokenHash);
       return reply.status(204).send();
     },
   );

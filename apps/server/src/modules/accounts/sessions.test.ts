@@ -1,7 +1,9 @@
 import { DAY_MS } from '@cocuyo/core';
 import { expect, it } from 'vitest';
+import { createApiClient } from '../../../test/createApiClient';
 import { createTestUser } from '../../../test/fixtures/users';
 import { setUpTestServer } from '../../../test/setUpTestServer';
+import { hashToken } from './sessions';
 import { sessions } from './tables';
 
 const testContext = setUpTestServer();
@@ -39,4 +41,21 @@ it('revokes the session on logout', async () => {
   await guest.post('/auth/logout');
 
   expect((await guest.get('/me')).status).toBe(401);
+});
+
+it('revokes a session by the hash of its token', async () => {
+  const guest = await createTestUser(testContext);
+  const tokenHash = hashToken(guest.token);
+
+  await createApiClient(testContext).post('/auth/revoke-session', { tokenHash });
+
+  expect((await guest.get('/me')).status).toBe(401);
+});
+
+it('does not accept the hash of a token as a token', async () => {
+  const guest = await createTestUser(testContext);
+
+  const response = await createApiClient(testContext, hashToken(guest.token)).get('/me');
+
+  expect(response.status).toBe(401);
 });

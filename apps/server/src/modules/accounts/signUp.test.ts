@@ -1,6 +1,8 @@
-import { describe, expect, it } from 'vitest';
+import { randomUUID } from 'node:crypto';
+import { describe, expect, it, vi } from 'vitest';
 import { createApiClient } from '../../../test/createApiClient';
 import { postSignUp } from '../../../test/fixtures/accounts';
+import { createTestUser } from '../../../test/fixtures/users';
 import { getWallet } from '../../../test/fixtures/wallets';
 import { setUpTestServer } from '../../../test/setUpTestServer';
 
@@ -40,6 +42,25 @@ describe('POST /auth/signup', () => {
     const response = await postSignUp(testContext, { email: 'TAKEN@example.com' });
 
     expect(response).toMatchObject({ status: 409, body: { code: 'email_taken' } });
+  });
+
+  it("refuses a device's 11th sign-up in an hour", async () => {
+    const deviceId = randomUUID();
+    await Promise.all(Array.from({ length: 10 }, () => postSignUp(testContext, { deviceId })));
+
+    expect((await postSignUp(testContext, { deviceId })).status).toBe(429);
+    expect((await postSignUp(testContext, { deviceId: randomUUID() })).status).toBe(201);
+  });
+
+  it('mails a password reset code before the codes of earlier sign-ups', async () => {
+    const { email } = await createTestUser(testContext);
+    await postSignUp(testContext);
+    await createApiClient(testContext).post('/auth/password-reset/code', { email });
+    const sendMail = vi.spyOn(testContext.mailer, 'sendMail');
+
+    await testContext.runJobs();
+
+    expect(sendMail).toHaveBeenNthCalledWith(1, expect.objectContaining({ to: email }));
   });
 
   it.each([

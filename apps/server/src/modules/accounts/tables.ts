@@ -12,6 +12,8 @@ export const users = pgTable(
     email: text().notNull().unique(),
     emailVerifiedAt: createTimestampColumn(),
     passwordHash: text(),
+    /** The hash of the `deviceId` that last signed in with the password. */
+    knownDeviceHash: text(),
     phone: text(),
     idType: text({ enum: ID_TYPES }),
     // Not unique: an ID number is unverified, so registering one must not lock out its holder.

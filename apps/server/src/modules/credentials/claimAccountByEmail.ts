@@ -26,6 +26,7 @@ export async function claimAccountByEmail(
   await replaceVoucherSecrets(transaction, user);
   const claimedUser = await updateUser(transaction, user.id, {
     passwordHash: null,
+    knownDeviceHash: null,
     phone: null,
     idType: null,
     idNumber: null,

@@ -61,6 +61,7 @@ describe('a reset', () => {
 
   it('verifies the address and drops the profile entered before that', async () => {
     const { email } = await signUpTestUser(testContext);
+    await testContext.runJobs();
 
     const { body } = await postReset(email, await requestCode(email));
 

@@ -1,7 +1,8 @@
-import type { PasswordResetRequest, Session } from '@cocuyo/core';
+import type { PasswordResetRequest, ResetCodeRequest, Session } from '@cocuyo/core';
 import { runTransaction } from '../../database/runTransaction';
 import type { Dependencies } from '../../dependencies';
 import { enqueueJob, type Job } from '../../jobs/job';
+import { getAttemptSubject, getKnownDeviceHash } from '../accounts/knownDevice';
 import { LOGIN_RATE_LIMIT } from '../accounts/logIn';
 import { hashPassword } from '../accounts/passwords';
 import { createSession, deleteUserSessions } from '../accounts/sessions';
@@ -37,33 +38,42 @@ export const issueResetCodeJob: Job<{ userId: string | null }> = {
 /** Runs the same statements for an unknown address, so that timing reveals no account. */
 export async function requestPasswordReset(
   dependencies: Dependencies,
-  email: string,
+  request: ResetCodeRequest,
 ): Promise<void> {
-  await consumeRateLimit(dependencies, getCodeRequestRateLimit('reset_password'), email);
-  const user = await findUserByEmail(dependencies.database, email);
+  const user = await findUserByEmail(dependencies.database, request.email);
+  const attemptSubject = getAttemptSubject(user, request);
+  await consumeRateLimit(dependencies, getCodeRequestRateLimit('reset_password'), attemptSubject);
   await enqueueJob(dependencies.database, issueResetCodeJob, { userId: user?.id ?? null });
 }
 
 /** Sets the password, and replaces all of the user's sessions with the one that it returns. */
 export async function resetPassword(
   dependencies: Dependencies,
-  { email, code, newPassword }: PasswordResetRequest,
+  { email, code, newPassword, deviceId }: PasswordResetRequest,
 ): Promise<Session> {
   const { database, clock } = dependencies;
   const now = clock.getNow();
-  const account = (await findUserByEmail(database, email)) ?? { email };
-  const emailCode = await checkEmailCode(dependencies, account, 'reset_password', code);
+  const account = await findUserByEmail(database, email);
+  const attemptSubject = getAttemptSubject(account, { email, deviceId });
+  const emailCode = await checkEmailCode(
+    dependencies,
+    account ?? { email },
+    'reset_password',
+    code,
+    attemptSubject,
+  );
   const passwordHash = await hashPassword(newPassword);
 
   return runTransaction(database, async (transaction) => {
     const user = await lockUser(transaction, emailCode.userId);
     await consumeEmailCode(transaction, emailCode);
-    await claimAccountByEmail(transaction, user, now);
+    const claimedUser = await claimAccountByEmail(transaction, user, now);
     await deleteUserSessions(transaction, user);
     await deleteEmailCodes(transaction, user);
     await replaceVoucherSecrets(transaction, user);
-    await resetRateLimit(transaction, LOGIN_RATE_LIMIT, email);
-    const updatedUser = await updateUser(transaction, user.id, { passwordHash });
+    await resetRateLimit(transaction, LOGIN_RATE_LIMIT, attemptSubject);
+    const knownDeviceHash = getKnownDeviceHash(deviceId, claimedUser);
+    const updatedUser = await updateUser(transaction, user.id, { passwordHash, knownDeviceHash });
     return createSession(transaction, updatedUser, now);
   });
 }

@@ -34,7 +34,7 @@ export const credentialRoutes: RoutePlugin = async (server, { dependencies }) =>
       },
     },
     async ({ body }, reply) => {
-      await requestPasswordReset(dependencies, body.email);
+      await requestPasswordReset(dependencies, body);
       return reply.status(204).send();
     },
   );

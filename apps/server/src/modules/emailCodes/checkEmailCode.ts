@@ -29,8 +29,9 @@ export async function checkEmailCode(
   account: CodeAccount,
   purpose: EmailCodePurpose,
   code: string,
+  attemptSubject = account.email,
 ): Promise<EmailCodeRow> {
-  await consumeRateLimit(dependencies, getGuessRateLimit(purpose), account.email);
+  await consumeRateLimit(dependencies, getGuessRateLimit(purpose), attemptSubject);
 
   // The attempt is counted before the comparison, so concurrent requests share the limit.
   const [emailCode] = await dependencies.database

@@ -27,7 +27,6 @@ function generateEmailCode(): string {
 export const sendEmailCodeJob: Job<{ emailCodeId: string }> = {
   name: 'sendEmailCode',
   workerPool: 'mail',
-  priority: -1,
   async run({ database, mailer, clock }, { emailCodeId }) {
     const code = generateEmailCode();
     // A password hash, because a fast hash of six digits is reversed by enumeration.
@@ -62,7 +61,9 @@ export async function issueEmailCode(
     .insert(emailCodes)
     .values(emailCode)
     .onConflictDoUpdate({ target: [emailCodes.userId, emailCodes.purpose], set: emailCode });
-  await enqueueJob(transaction, sendEmailCodeJob, { emailCodeId: emailCode.id });
+  // Every sign-up sends a verification code, and a burst of those must not delay a sign-in.
+  const priority = request.purpose === 'verify_email' ? 0 : -1;
+  await enqueueJob(transaction, { ...sendEmailCodeJob, priority }, { emailCodeId: emailCode.id });
 }
 
 /** Issues a code, within the rate limit of its address. */

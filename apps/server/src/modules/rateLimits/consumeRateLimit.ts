@@ -19,7 +19,7 @@ function hashKey(rateLimit: RateLimit, subject: string): string {
 }
 
 /**
- * Counts one attempt by `subject` (a user id or an email address), or throws `rate_limited`.
+ * Counts one attempt by `subject` (a user, an address or a device), or throws `rate_limited`.
  * IP addresses are not subjects: a whole venue shares one.
  *
  * Call it before opening a transaction. It commits on its own connection, so a failed attempt

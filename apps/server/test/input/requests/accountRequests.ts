@@ -18,6 +18,13 @@ const PROFILE = {
   acceptedTerms: true,
 };
 
+/** Also delivers the verification code, so that the next code is the newest mail. */
+async function signUpCaller(testContext) {
+  const caller = await signUpTestUser(testContext);
+  await testContext.runJobs();
+  return { caller };
+}
+
 export const ACCOUNT_REQUESTS = [
   ...defineRequests(() => ({ email: generateEmail('gmail.com'), sub: randomUUID() }), {
     'POST /auth/signup': (user, { email }) =>
@@ -28,7 +35,7 @@ export const ACCOUNT_REQUESTS = [
       user.post('/auth/apple', await identityProvider.issueAppleCredential(claims)),
   }),
 
-  ...defineRequests(async (testContext) => ({ caller: await signUpTestUser(testContext) }), {
+  ...defineRequests(signUpCaller, {
     'POST /auth/login': (user, { caller }) =>
       user.post('/auth/login', { email: caller.email, password: TEST_PASSWORD }),
     'POST /auth/password-reset/code': (user, { caller }) =>
@@ -39,6 +46,8 @@ export const ACCOUNT_REQUESTS = [
       const code = await readEmailCode(testContext, email);
       return user.post('/auth/password-reset', { email, code, newPassword: NEW_PASSWORD });
     },
+    'POST /auth/revoke-session': (user) =>
+      user.post('/auth/revoke-session', { tokenHash: 'a'.repeat(64) }),
     'PATCH /me': (user) => user.patch('/me', { name: 'Sara Gil' }),
     'POST /me/password': (user) =>
       user.post('/me/password', { currentPassword: TEST_PASSWORD, newPassword: NEW_PASSWORD }),
