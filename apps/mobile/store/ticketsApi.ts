@@ -39,14 +39,15 @@ export const { useGetUpcomingTicketsQuery, useGetPastTicketsInfiniteQuery } = ti
 /**
  * Makes `tickets` available offline without another request. A `queryFn` that receives new tickets
  * awaits this before it returns, so that no screen reports success before they are stored.
+ * The caller then invalidates `Tickets`, to repeat the sync that this aborts.
  */
 export async function cacheTickets(
   tickets: Ticket[],
   { dispatch, getState, extra }: BaseQueryApi,
 ): Promise<void> {
   if (tickets.length === 0) return;
-  // A sync that started before the tickets were issued would otherwise delete them.
-  await dispatch(ticketsApi.util.getRunningQueryThunk('getUpcomingTickets', undefined));
+  // A sync that started before the tickets were issued would delete them, and it may be hanging.
+  dispatch(ticketsApi.util.getRunningQueryThunk('getUpcomingTickets', undefined))?.abort();
 
   const { storage } = extra as StoreDependencies;
   await storage.secrets.write(TICKET_SECRET_NAMESPACE, collectQrSecrets(tickets));
