@@ -22,6 +22,10 @@ async function chooseGoogleAccount(claims = {}) {
   await pressButton(/Continue with Google/i);
 }
 
+async function getSessionStatus(user) {
+  return (await server.sendRequest(user, 'GET', '/me')).status;
+}
+
 function readPhoneStorage() {
   const { keyValueStore, secureStore } = phone.services;
   return JSON.stringify([...keyValueStore.entries, ...secureStore.entries]);
@@ -122,6 +126,20 @@ it('opens a link that arrived while signed out, after the sign-in', async () => 
   expect(await screen.findByText('My details')).toBeOnTheScreen();
 });
 
+it("signs in again on the same phone after a stranger's 10 wrong passwords", async () => {
+  const { email } = await fixtures.signUpTestUser();
+  await phone.launchApp('/sign-in');
+  await signInWithPassword(email);
+  await openTab('Profile');
+  await pressButton('Sign out');
+  await pressButton('Yes, sign out');
+  await Promise.all(Array.from({ length: 10 }, () => fixtures.postLogin(email, 'wrong password')));
+
+  await signInWithPassword(email);
+
+  expect(await screen.findByText('Hi, Valentina')).toBeOnTheScreen();
+});
+
 it('stores no password on the phone', async () => {
   const guest = await fixtures.signUpTestUser({ password: 'salsa-brava' });
   await phone.launchApp('/sign-in');
@@ -167,9 +185,35 @@ describe('sign-out', () => {
     await pressButton('Sign out');
     await pressButton('Yes, sign out');
 
-    await waitFor(async () =>
-      expect((await server.sendRequest(guest, 'GET', '/me')).status).toBe(401),
-    );
+    await waitFor(async () => expect(await getSessionStatus(guest)).toBe(401));
+  });
+
+  describe('in airplane mode', () => {
+    let guest;
+
+    beforeEach(async () => {
+      guest = await fixtures.createTestUser();
+      phone.network.setMode('airplaneMode');
+      await phone.launchAppAs(guest, '/profile');
+      await pressButton('Sign out');
+      await pressButton('Yes, sign out');
+      await waitFor(() => expect(phone.network.requests).toContain('POST /auth/revoke-session'));
+    });
+
+    it('revokes the session on reconnect', async () => {
+      phone.network.setMode('online');
+
+      await waitFor(async () => expect(await getSessionStatus(guest)).toBe(401));
+    });
+
+    it('revokes the session at the next launch', async () => {
+      phone.closeApp();
+      phone.network.setMode('online');
+
+      await phone.launchApp();
+
+      await waitFor(async () => expect(await getSessionStatus(guest)).toBe(401));
+    });
   });
 
   it('warns when offline, and still clears the phone', async () => {

@@ -4,7 +4,7 @@ import { api } from '../store/api';
 import type { AppThunk } from '../store/createStore';
 import { notificationsApi, TAGS_CHANGED_BY_NOTIFICATION } from '../store/notificationsApi';
 import { flattenPages } from '../store/pagination';
-import { restoreSessionInBackground } from '../store/sessionThunks';
+import { restoreSession } from '../store/sessionThunks';
 import { ticketsApi } from '../store/ticketsApi';
 import { getNotificationRoute } from './notificationRoutes';
 import { planReminders } from './planReminders';
@@ -30,7 +30,7 @@ function getCurrentTranslator(): AppThunk<Translator> {
 export function fetchNewMessages(): AppThunk<Promise<InboxNotification[]>> {
   return async (dispatch, getState, { storage }) => {
     // After a background launch, no screen has restored the session.
-    if (getState().session.status === 'restoring') await dispatch(restoreSessionInBackground());
+    if (getState().session.status === 'restoring') await dispatch(restoreSession());
     const { user } = getState().session;
     if (!user) return [];
 

@@ -4,9 +4,9 @@ import type { RequestError } from '../services/api/requestError';
 
 export type Cursor = string | null;
 
-type QueryResult<Data> =
+export type QueryResult<Data> =
   { data: Data; error?: undefined } | { data?: undefined; error: RequestError };
-type SendRequest = (
+export type SendRequest = (
   request: ApiRequest,
 ) => QueryResult<unknown> | PromiseLike<QueryResult<unknown>>;
 

@@ -3,6 +3,7 @@ import { api } from './api';
 import { offerLock } from './appLockThunks';
 import type { AppThunk } from './createStore';
 import { restoreOfflineQueries } from './offlineQueries';
+import { revokeSession } from './sessionRevocation';
 import { sessionEnded, sessionStarted } from './sessionSlice';
 
 const SESSION_NAMESPACE = 'session';
@@ -16,12 +17,15 @@ export function startSession(session: Session): AppThunk<Promise<void>> {
   };
 }
 
-/** Resumes the stored session and its cache without a request. */
+/**
+ * Resumes the stored session and its cache without a request. If the secure store is unreadable, it
+ * rejects and deletes nothing, since Android's Keystore and a locked iOS keychain fail temporarily.
+ */
 export function restoreSession(): AppThunk<Promise<void>> {
   return async (dispatch, _getState, { storage }) => {
     // After a reinstall on iOS the token exists and the user does not, so the secrets are cleared.
     const user = storage.installation.read('user') as User | null | undefined;
-    const token = await storage.secrets.read(SESSION_NAMESPACE, 'token').catch(() => null);
+    const token = user && (await storage.secrets.read(SESSION_NAMESPACE, 'token'));
     if (user && token) {
       dispatch(restoreOfflineQueries(user.id));
       dispatch(sessionStarted({ token, user }));
@@ -31,19 +35,12 @@ export function restoreSession(): AppThunk<Promise<void>> {
   };
 }
 
-/** Like `restoreSession`, but rejects instead of signing out if the secure store is unreadable. */
-export function restoreSessionInBackground(): AppThunk<Promise<void>> {
-  return async (dispatch, _getState, { storage }) => {
-    await storage.secrets.read(SESSION_NAMESPACE, 'token');
-    await dispatch(restoreSession());
-  };
-}
-
-/** Signs out at once, also offline. Revoking the token on the server is best effort. */
+/** Signs out at once, also offline. */
 export function signOut(): AppThunk {
-  return (dispatch, getState, { apiClient }) => {
-    void apiClient.sendRequest({ url: '/auth/logout', method: 'POST' }, getState().session.token);
+  return (dispatch, getState) => {
+    const { token } = getState().session;
     dispatch(sessionEnded('signedOut'));
+    if (token) void dispatch(revokeSession(token));
   };
 }
 

@@ -5,6 +5,7 @@ import { api } from './api';
 import { connectivityChanged } from './connectivitySlice';
 import type { AppStore } from './createStore';
 import { observeState } from './observeState';
+import { sendQueuedRevocations } from './sessionRevocation';
 
 const OFFLINE_PROBE_INTERVAL_MS = 5_000;
 // Keeps a flapping connection from refetching in a tight loop.
@@ -38,6 +39,11 @@ export function registerSyncTriggers(store: AppStore): () => void {
     (dispatch, { onFocus, onFocusLost, onOnline, onOffline }) => {
       let reconnectTimer: ReturnType<typeof setTimeout> | undefined;
 
+      function handleReconnect(): void {
+        dispatch(onOnline());
+        void store.dispatch(sendQueuedRevocations());
+      }
+
       const appStateSubscription = AppState.addEventListener('change', (appState) => {
         dispatch(appState === 'active' ? onFocus() : onFocusLost());
       });
@@ -46,8 +52,7 @@ export function registerSyncTriggers(store: AppStore): () => void {
         (state) => state.connectivity.isOnline,
         (isOnline) => {
           clearTimeout(reconnectTimer);
-          if (isOnline)
-            reconnectTimer = setTimeout(() => dispatch(onOnline()), RECONNECT_DEBOUNCE_MS);
+          if (isOnline) reconnectTimer = setTimeout(handleReconnect, RECONNECT_DEBOUNCE_MS);
           else dispatch(onOffline());
         },
       );

@@ -12,6 +12,14 @@ function encodeHex(bytes: Uint8Array): string {
   return Array.from(bytes, (byte) => byte.toString(16).padStart(2, '0')).join('');
 }
 
+/** Returns the hex SHA-256 of `text`. */
+export async function calculateSha256(
+  crypto: Pick<Crypto, 'digestSha256'>,
+  text: string,
+): Promise<string> {
+  return encodeHex(new Uint8Array(await crypto.digestSha256(new TextEncoder().encode(text))));
+}
+
 /** Returns the hex HMAC-SHA256 (RFC 2104) of `message`. expo-crypto provides only digests. */
 export async function calculateHmacSha256(
   crypto: Pick<Crypto, 'digestSha256'>,

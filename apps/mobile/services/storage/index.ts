@@ -1,10 +1,11 @@
+import type { SessionRevocationRequest } from '@cocuyo/core';
 import type { Services } from '../device';
 import { createDoorStorage, type DoorStorage } from '../door/doorStorage';
 import { createJsonStorage, type JsonStorage } from './jsonStorage';
+import { migrateStorage } from './migrateStorage';
 import { createSecretStorage, type SecretStorage } from './secretStorage';
+import { loadStoredMap, type StoredMap } from './storedMap';
 
-/** Increment when a cached value changes shape incompatibly: older entries are then ignored. */
-const CACHE_FORMAT_VERSION = 1;
 const USER_KEY_PREFIX = 'user.';
 
 export interface AppStorage {
@@ -12,21 +13,31 @@ export interface AppStorage {
   installation: JsonStorage;
   secrets: SecretStorage;
   door: DoorStorage;
+  /** Sign-outs that the API has not confirmed, by token hash. */
+  queuedRevocations: StoredMap<SessionRevocationRequest>;
+  /** Returns the installation's random id, which outlives a session. */
+  getDeviceId(): string;
   getUserCache(userId: string): JsonStorage;
   /** Deletes every user cache, every secret and the door's manifest. */
   clearUserData(): Promise<void>;
 }
 
 export function createAppStorage(services: Services): AppStorage {
-  const { keyValueStore, secureStore } = services;
+  const { crypto, keyValueStore, secureStore } = services;
+  migrateStorage(keyValueStore);
+  const installation = createJsonStorage(keyValueStore, 'installation.');
   const secrets = createSecretStorage(secureStore);
   const door = createDoorStorage(services, secrets);
   return {
-    installation: createJsonStorage(keyValueStore, 'installation.'),
+    installation,
     secrets,
     door,
-    getUserCache: (userId) =>
-      createJsonStorage(keyValueStore, `${USER_KEY_PREFIX}${userId}.v${CACHE_FORMAT_VERSION}.`),
+    queuedRevocations: loadStoredMap(keyValueStore, 'revocationQueue.'),
+    getDeviceId() {
+      if (!installation.read('deviceId')) installation.write('deviceId', crypto.createUuid());
+      return installation.read('deviceId') as string;
+    },
+    getUserCache: (userId) => createJsonStorage(keyValueStore, `${USER_KEY_PREFIX}${userId}.`),
     clearUserData() {
       createJsonStorage(keyValueStore, USER_KEY_PREFIX).clear();
       door.clearManifest();
