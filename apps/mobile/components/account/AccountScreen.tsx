@@ -1,6 +1,5 @@
 import { formatPhone } from '@cocuyo/core';
 import { router } from 'expo-router';
-import type { FormikHelpers } from 'formik';
 import type { ReactNode } from 'react';
 import { object } from 'yup';
 import { useCurrentUser, useTranslation } from '../../hooks';
@@ -33,13 +32,8 @@ export function AccountScreen(): ReactNode {
   const { name, phone } = createAccountRules(t);
   if (!user?.phone || !user.idType || !user.idNumber) return null;
 
-  async function handleSubmit(
-    values: AccountValues,
-    { resetForm }: FormikHelpers<AccountValues>,
-  ): Promise<void> {
+  async function handleSubmit(values: AccountValues): Promise<void> {
     await updateProfile(values).unwrap();
-    // Navigation can happen after the submission ends, when the guard must see no changes.
-    resetForm({ values });
     showToast('success', t('account.saved'));
     navigateBack();
   }

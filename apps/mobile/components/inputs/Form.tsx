@@ -1,12 +1,17 @@
 import type { ErrorCode } from '@cocuyo/core';
 import { Formik, type FormikHelpers, type FormikValues, useFormikContext } from 'formik';
-import type { ReactNode } from 'react';
+import { createContext, type ReactNode, use, useState } from 'react';
 import { Keyboard } from 'react-native';
 import type { AnyObjectSchema } from 'yup';
 import { useTranslation } from '../../hooks';
 import { isRequestError } from '../../services/api/requestError';
 import { Button, type ButtonProps } from '../buttons/Button';
 import { Notice } from '../feedback/Notice';
+
+/** What an `onSubmit` that shows its own errors resolves to. Any other result means `saved`. */
+export type SubmitOutcome = 'saved' | 'unsaved';
+
+const SavedValuesContext = createContext<FormikValues | null>(null);
 
 interface FormProps<Values> {
   initialValues: Values;
@@ -25,11 +30,13 @@ export function Form<Values extends FormikValues>({
   ...formikProps
 }: FormProps<Values>): ReactNode {
   const { translateError } = useTranslation();
+  const [savedValues, setSavedValues] = useState<Values | null>(null);
 
   async function handleSubmit(values: Values, helpers: FormikHelpers<Values>): Promise<void> {
     helpers.setStatus(undefined);
     try {
-      await onSubmit(values, helpers);
+      const outcome = await onSubmit(values, helpers);
+      if (outcome !== 'unsaved') setSavedValues(values);
     } catch (error) {
       const isApiError = isRequestError(error) && error.kind === 'api';
       const field = isApiError && errorFields[error.code as ErrorCode];
@@ -40,9 +47,16 @@ export function Form<Values extends FormikValues>({
 
   return (
     <Formik {...formikProps} onSubmit={handleSubmit}>
-      <>{children}</>
+      <SavedValuesContext value={savedValues}>{children}</SavedValuesContext>
     </Formik>
   );
+}
+
+/** Whether the enclosing `Form` has changes that are neither saved nor being submitted. */
+export function useHasUnsavedChanges(): boolean {
+  const { dirty, isSubmitting, values } = useFormikContext();
+  const savedValues = use(SavedValuesContext);
+  return dirty && !isSubmitting && values !== savedValues;
 }
 
 /** Submits the enclosing `Form`, and shows why the last submission failed. */

@@ -1,18 +1,18 @@
 import { useNavigation } from 'expo-router';
 import { type NavigationAction, usePreventRemove } from 'expo-router/react-navigation';
-import { useFormikContext } from 'formik';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from '../../hooks';
 import { ConfirmationSheet } from '../sheets/ConfirmationSheet';
+import { useHasUnsavedChanges } from './Form';
 
-/** Asks before the user leaves a `Form` that has changes. Navigation during submission is allowed. */
+/** Asks before the user leaves a `Form` that has unsaved changes. */
 export function UnsavedChangesGuard(): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { dirty, isSubmitting } = useFormikContext();
+  const hasUnsavedChanges = useHasUnsavedChanges();
   const [blockedAction, setBlockedAction] = useState<NavigationAction>();
 
-  usePreventRemove(dirty && !isSubmitting, ({ data }) => setBlockedAction(data.action));
+  usePreventRemove(hasUnsavedChanges, ({ data }) => setBlockedAction(data.action));
 
   return (
     <ConfirmationSheet

@@ -1,7 +1,15 @@
 import type { FormikHelpers } from 'formik';
 import type { ReactNode } from 'react';
 import { useIsOnline, useTranslation } from '../../hooks';
-import { DetailHeader, Form, FormScreen, Notice, SubmitButton, UnsavedChangesGuard } from '../ui';
+import {
+  DetailHeader,
+  Form,
+  FormScreen,
+  Notice,
+  SubmitButton,
+  type SubmitOutcome,
+  UnsavedChangesGuard,
+} from '../ui';
 import { ClaimErrorSheet } from './ClaimErrorSheet';
 import { type ClaimValues, createClaimSchema, toInvoiceDetails } from './claimValues';
 import { CufeField } from './CufeField';
@@ -25,10 +33,12 @@ export function ClaimForm({ claim, scannedText }: ClaimFormProps): ReactNode {
   async function handleSubmit(
     values: ClaimValues,
     helpers: FormikHelpers<ClaimValues>,
-  ): Promise<void> {
+  ): Promise<SubmitOutcome> {
     // Submitting touches every field, so a field that the reply adds would start with its error.
     helpers.setFormikState((state) => ({ ...state, touched: {}, submitCount: 0 }));
-    await claim.submitClaim({ raw: values.raw, invoiceDetails: toInvoiceDetails(values) });
+    const invoiceDetails = toInvoiceDetails(values);
+    const receipt = await claim.submitClaim({ raw: values.raw, invoiceDetails });
+    return receipt ? 'saved' : 'unsaved';
   }
 
   return (

@@ -15,7 +15,8 @@ export interface ReceiptClaimState {
   /** Why the last request failed, until it is dismissed. */
   error: unknown;
   isSubmitting: boolean;
-  submitClaim: (request: ClaimReceiptRequest) => Promise<void>;
+  /** Resolves to `undefined` on failure. */
+  submitClaim: (request: ClaimReceiptRequest) => Promise<ReceiptDetail | undefined>;
   dismissError: () => void;
   resetClaim: () => void;
 }
@@ -48,6 +49,7 @@ export function useReceiptClaim(): ReceiptClaimState {
       setRequest(nextRequest);
       const response = await mutation.submit(nextRequest);
       if (response) setReceipt(response.receipt);
+      return response?.receipt;
     },
     dismissError: () => setDismissedError(mutation.error),
     resetClaim() {

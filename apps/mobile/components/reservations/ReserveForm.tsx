@@ -6,7 +6,7 @@ import {
   type Venue,
 } from '@cocuyo/core';
 import { router } from 'expo-router';
-import { type FormikHelpers, useField } from 'formik';
+import { useField } from 'formik';
 import { type ReactNode, useState } from 'react';
 import { useIdempotentMutation, useIsOnline, useServerTime, useTranslation } from '../../hooks';
 import { useCreateReservationMutation } from '../../store/reservationsApi';
@@ -20,6 +20,7 @@ import {
   showToast,
   Stepper,
   SubmitButton,
+  type SubmitOutcome,
   Text,
   TextField,
   UnsavedChangesGuard,
@@ -61,21 +62,17 @@ export function ReserveForm({ venue }: { venue: Venue }): ReactNode {
     return { ...splitDateTime(dateTime), partySize, note };
   });
 
-  async function submitReservation(
-    values: ReservationValues,
-    { resetForm }: FormikHelpers<ReservationValues>,
-  ): Promise<void> {
+  async function submitReservation(values: ReservationValues): Promise<SubmitOutcome> {
     const reservation = await mutation.submit({
       venueId: venue.id,
       dateTime: parseBogotaDateTime(values.date, values.time).toISOString(),
       partySize: values.partySize,
       note: values.note,
     });
-    if (!reservation) return;
-    // The router navigates after the submission ends, when UnsavedChangesGuard is active again.
-    resetForm({ values });
+    if (!reservation) return 'unsaved';
     showToast('success', t('reservations.requested', { venue: venue.name }));
     router.dismissTo('/reservations');
+    return 'saved';
   }
 
   const footer = (
