@@ -1,5 +1,6 @@
 import { createInterface } from 'node:readline';
-import { ApiError, createAdminRequestSchema } from '@cocuyo/core';
+import { ApiError } from '@cocuyo/core';
+import { createAdminRequestSchema } from '@cocuyo/core/schemas';
 import { systemClock } from './adapters/clock';
 import { createLogger } from './adapters/logger';
 import { readDatabaseUrl } from './config';

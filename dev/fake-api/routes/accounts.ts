@@ -1,16 +1,15 @@
+import { ApiError, type Session } from '@cocuyo/core';
 import {
-  ApiError,
   appleSignInRequestSchema,
   authOptionsSchema,
   googleSignInRequestSchema,
   IDENTITY_PROVIDERS,
   loginRequestSchema,
-  type Session,
   sessionRevocationRequestSchema,
   sessionSchema,
   signUpRequestSchema,
   userSchema,
-} from '@cocuyo/core';
+} from '@cocuyo/core/schemas';
 import { hashToken } from '@cocuyo/server/modules/accounts/sessions';
 import type { SignInIdentity } from '@cocuyo/server/modules/identities/resolveIdentityUser';
 import type { FakeRoutePlugin } from '../dependencies';

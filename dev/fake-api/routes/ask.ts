@@ -1,12 +1,11 @@
 import {
-  askRequestSchema,
-  askResponseSchema,
   type AskResult,
   type ListedVenue,
   MAX_ASK_RESULT_COUNT,
   splitSearchWords,
   VENUE_CATEGORIES,
 } from '@cocuyo/core';
+import { askRequestSchema, askResponseSchema } from '@cocuyo/core/schemas';
 import {
   explainFilterMatch,
   explainKeywordMatch,

@@ -1,11 +1,11 @@
 import {
   ApiError,
-  idParamsSchema,
   MINUTE_MS,
   type OrderFailureCode,
   PAYMENT_HOLD_MINUTES,
   PAYMENT_RETURN_URL,
 } from '@cocuyo/core';
+import { idParamsSchema } from '@cocuyo/core/schemas';
 import formBody from '@fastify/formbody';
 import type { FakeDependencies, FakeRoutePlugin } from '../dependencies';
 import type { Checkout, FakeStore } from '../FakeStore';

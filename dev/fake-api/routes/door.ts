@@ -1,12 +1,11 @@
 import {
   createScanResult,
-  doorScanRequestSchema,
   type DoorScanResult,
-  doorScanResultSchema,
   findScanRejection,
   getCodeId,
   parseRotatingCode,
 } from '@cocuyo/core';
+import { doorScanRequestSchema, doorScanResultSchema } from '@cocuyo/core/schemas';
 import { verifyCodeSignature } from '@cocuyo/server/modules/tickets/qrSecrets';
 import type { FakeRoutePlugin } from '../dependencies';
 import { getRecord, type UserRecord } from '../FakeStore';

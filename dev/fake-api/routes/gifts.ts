@@ -3,18 +3,20 @@ import {
   ApiError,
   assertTicketGiftable,
   createClaimUrl,
-  createPageSchema,
   DAY_MS,
   getGiftExpiryTime,
   type Gift,
   GIFT_LIFETIME_DAYS,
   type GiftRequest,
-  giftRequestSchema,
-  giftSchema,
   isEmailContact,
   isOwnContact,
-  pageQuerySchema,
 } from '@cocuyo/core';
+import {
+  createPageSchema,
+  giftRequestSchema,
+  giftSchema,
+  pageQuerySchema,
+} from '@cocuyo/core/schemas';
 import { generateClaimCode } from '@cocuyo/server/modules/gifts/generateClaimCode';
 import { generateQrSecret } from '@cocuyo/server/modules/tickets/qrSecrets';
 import type { FakeRoutePlugin } from '../dependencies';

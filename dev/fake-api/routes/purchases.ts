@@ -1,11 +1,11 @@
+import type { Purchase } from '@cocuyo/core';
 import {
   createPageSchema,
   idParamsSchema,
   orderListQuerySchema,
-  type Purchase,
   purchaseRequestSchema,
   purchaseSchema,
-} from '@cocuyo/core';
+} from '@cocuyo/core/schemas';
 import type { FakeRoutePlugin } from '../dependencies';
 import { getRecord, type PurchaseRecord, selectPage, type UserRecord } from '../FakeStore';
 import { purchaseTickets } from '../purchaseTickets';

@@ -4,18 +4,20 @@ import {
   calculateEarnedCoins,
   checkQrClaim,
   type ClaimReceiptRequest,
+  getOfficialInvoiceUrl,
+  readClaimedQr,
+  type ReceiptDetail,
+  toEpochMs,
+} from '@cocuyo/core';
+import {
   claimReceiptRequestSchema,
   claimReceiptResponseSchema,
   createPageSchema,
-  getOfficialInvoiceUrl,
   idParamsSchema,
   pageQuerySchema,
-  readClaimedQr,
-  type ReceiptDetail,
   receiptDetailSchema,
   receiptSchema,
-  toEpochMs,
-} from '@cocuyo/core';
+} from '@cocuyo/core/schemas';
 import type { FakeDependencies, FakeRoutePlugin } from '../dependencies';
 import { getRecord, selectPage, type UserRecord } from '../FakeStore';
 import { runIdempotently } from '../runIdempotently';

@@ -1,14 +1,16 @@
 import { randomUUID } from 'node:crypto';
 import {
   assertReservable,
-  createPageSchema,
   getEffectiveReservationStatus,
   type Reservation,
-  reservationListQuerySchema,
   type ReservationRequest,
+} from '@cocuyo/core';
+import {
+  createPageSchema,
+  reservationListQuerySchema,
   reservationRequestSchema,
   reservationSchema,
-} from '@cocuyo/core';
+} from '@cocuyo/core/schemas';
 import type { FakeRoutePlugin } from '../dependencies';
 import { getRecord, selectPage } from '../FakeStore';
 import { runIdempotently } from '../runIdempotently';

@@ -2,16 +2,18 @@ import {
   ApiError,
   calculateRemainingAllowanceCop,
   calculateTicketRefund,
-  createPageSchema,
   findReturnError,
   getEffectiveTicketStatus,
   getUsableCreditCop,
-  idParamsSchema,
   isTicketUpcoming,
   type Ticket,
+} from '@cocuyo/core';
+import {
+  createPageSchema,
+  idParamsSchema,
   ticketListQuerySchema,
   ticketSchema,
-} from '@cocuyo/core';
+} from '@cocuyo/core/schemas';
 import type { FakeRoutePlugin } from '../dependencies';
 import {
   type FakeStore,

@@ -7,7 +7,7 @@ import {
   venueEventSchema,
   venueListQuerySchema,
   venueSchema,
-} from '@cocuyo/core';
+} from '@cocuyo/core/schemas';
 import type { FakeRoutePlugin } from '../dependencies';
 import { getRecord, selectPage } from '../FakeStore';
 import { listEvents, listVenues } from '../venueQueries';

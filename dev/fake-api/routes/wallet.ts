@@ -1,15 +1,13 @@
 import { randomUUID } from 'node:crypto';
+import { assertWithinMaxBalance, type TopUp, type TopUpRequest } from '@cocuyo/core';
 import {
-  assertWithinMaxBalance,
   createPageSchema,
   idParamsSchema,
   orderListQuerySchema,
-  type TopUp,
-  type TopUpRequest,
   topUpRequestSchema,
   topUpSchema,
   walletSchema,
-} from '@cocuyo/core';
+} from '@cocuyo/core/schemas';
 import type { FakeRoutePlugin } from '../dependencies';
 import { getRecord, selectPage, type UserRecord } from '../FakeStore';
 import { runIdempotently } from '../runIdempotently';

@@ -1,6 +1,7 @@
 // In-memory counterparts of the server's fixtures, with the same names and defaults.
 import { randomUUID } from 'node:crypto';
-import { createVenueRequestSchema, HOUR_MS, userSchema } from '@cocuyo/core';
+import { HOUR_MS } from '@cocuyo/core';
+import { createVenueRequestSchema, userSchema } from '@cocuyo/core/schemas';
 import { createApiClient } from '../../../apps/server/test/createApiClient';
 import { TICKET_TYPE_REQUEST } from '../../../apps/server/test/fixtures/backOffice';
 import { VENUE_REQUEST } from '../../../apps/server/test/fixtures/venues';

@@ -1,5 +1,6 @@
 import { createHash } from 'node:crypto';
-import { addBusinessDates, getBusinessDate, parseBogotaDateTime, taxIdSchema } from '@cocuyo/core';
+import { addBusinessDates, getBusinessDate, parseBogotaDateTime } from '@cocuyo/core';
+import { taxIdSchema } from '@cocuyo/core/schemas';
 import { uploadInvoices } from '@cocuyo/server/modules/invoices/uploadInvoices';
 import { claimReceipt } from '@cocuyo/server/modules/receipts/claimReceipt';
 import { receipts } from '@cocuyo/server/modules/receipts/tables';

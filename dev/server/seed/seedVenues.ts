@@ -1,4 +1,4 @@
-import { createVenueRequestSchema } from '@cocuyo/core';
+import { createVenueRequestSchema } from '@cocuyo/core/schemas';
 import type { Dependencies } from '@cocuyo/server/dependencies';
 import { venues } from '@cocuyo/server/modules/venues/tables';
 import { CATALOG_VENUES } from './catalog';

@@ -1,4 +1,5 @@
-import { type ClaimReceiptResponse, DAY_MS, HOUR_MS, taxIdSchema } from '@cocuyo/core';
+import { type ClaimReceiptResponse, DAY_MS, HOUR_MS } from '@cocuyo/core';
+import { taxIdSchema } from '@cocuyo/core/schemas';
 import { createInvoiceQr, generateCufe } from '../../../dev/server/receipts/sampleInvoice';
 import { CATALOG_VENUES, STAFF_VENUE_NAME } from '../../../dev/server/seed/catalog';
 import type { ScenarioContext } from '../scenario.mts';

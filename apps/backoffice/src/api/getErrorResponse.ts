@@ -1,4 +1,5 @@
-import { type ErrorResponse, errorResponseSchema } from '@cocuyo/core';
+import type { ErrorResponse } from '@cocuyo/core';
+import { errorResponseSchema } from '@cocuyo/core/schemas';
 import { isAxiosError } from 'axios';
 
 /** Returns the API's error body, or `undefined` for a network failure or a proxy's error page. */

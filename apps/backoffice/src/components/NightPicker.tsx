@@ -1,4 +1,5 @@
-import { addBusinessDates, getBusinessDate, periodSchema } from '@cocuyo/core';
+import { addBusinessDates, getBusinessDate } from '@cocuyo/core';
+import { periodSchema } from '@cocuyo/core/schemas';
 import { ActionIcon, Button, Group, TextInput } from '@mantine/core';
 import { IconChevronLeft, IconChevronRight } from '@tabler/icons-react';
 import { type ReactNode, useState } from 'react';

@@ -1,10 +1,5 @@
-import {
-  addBusinessDates,
-  getBusinessDate,
-  MAX_PERIOD_DAYS,
-  type Period,
-  periodSchema,
-} from '@cocuyo/core';
+import { addBusinessDates, getBusinessDate, MAX_PERIOD_DAYS, type Period } from '@cocuyo/core';
+import { periodSchema } from '@cocuyo/core/schemas';
 import { Group, Input, NativeSelect, TextInput } from '@mantine/core';
 import { type ReactNode, useState } from 'react';
 import { useTranslator } from '../locales/useTranslator';

@@ -1,4 +1,5 @@
-import { ApiError, idSchema, type Page } from '@cocuyo/core';
+import { ApiError, type Page } from '@cocuyo/core';
+import { idSchema } from '@cocuyo/core/schemas';
 import { type Column, lt, type SQL } from 'drizzle-orm';
 import type { z } from 'zod';
 

@@ -1,4 +1,4 @@
-import { errorResponseSchema } from '@cocuyo/core';
+import { errorResponseSchema } from '@cocuyo/core/schemas';
 import swagger from '@fastify/swagger';
 import type { FastifyInstance } from 'fastify';
 import { jsonSchemaTransform } from 'fastify-type-provider-zod';

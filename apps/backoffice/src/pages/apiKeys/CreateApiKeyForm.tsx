@@ -1,4 +1,5 @@
-import { type CreatedVenueApiKey, createVenueApiKeyRequestSchema } from '@cocuyo/core';
+import type { CreatedVenueApiKey } from '@cocuyo/core';
+import { createVenueApiKeyRequestSchema } from '@cocuyo/core/schemas';
 import { Button, Code, CopyButton, Group, Stack, Text, TextInput } from '@mantine/core';
 import { type ReactNode, useState } from 'react';
 import { apiClient } from '../../api/apiClient';

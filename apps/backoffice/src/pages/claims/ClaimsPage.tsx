@@ -1,4 +1,5 @@
-import { CLAIM_STATUSES, type ClaimStatus, COIN_VALUE_COP } from '@cocuyo/core';
+import { type ClaimStatus, COIN_VALUE_COP } from '@cocuyo/core';
+import { CLAIM_STATUSES } from '@cocuyo/core/schemas';
 import { SegmentedControl } from '@mantine/core';
 import { type ReactNode, useState } from 'react';
 import { Page } from '../../components/Page';

@@ -1,9 +1,9 @@
+import type { ReceiptClaim } from '@cocuyo/core';
 import {
   confirmClaimRequestSchema,
   MANAGER_REJECTION_CODES,
-  type ReceiptClaim,
   rejectClaimRequestSchema,
-} from '@cocuyo/core';
+} from '@cocuyo/core/schemas';
 import { Anchor, Code, NativeSelect, Text, TextInput } from '@mantine/core';
 import type { ReactNode } from 'react';
 import { apiClient } from '../../api/apiClient';

@@ -1,8 +1,5 @@
-import {
-  createTicketTypeRequestSchema,
-  type TicketType,
-  updateTicketTypeRequestSchema,
-} from '@cocuyo/core';
+import type { TicketType } from '@cocuyo/core';
+import { createTicketTypeRequestSchema, updateTicketTypeRequestSchema } from '@cocuyo/core/schemas';
 import { SimpleGrid, Switch, Text, TextInput } from '@mantine/core';
 import type { ReactNode } from 'react';
 import { apiClient } from '../../api/apiClient';

@@ -1,9 +1,9 @@
+import type { VenueEvent } from '@cocuyo/core';
 import {
   createEventRequestSchema,
   rescheduleEventRequestSchema,
   updateEventRequestSchema,
-  type VenueEvent,
-} from '@cocuyo/core';
+} from '@cocuyo/core/schemas';
 import { Text, TextInput } from '@mantine/core';
 import type { ReactNode } from 'react';
 import { useNavigate } from 'react-router';

@@ -1,4 +1,4 @@
-import { payoutRequestSchema } from '@cocuyo/core';
+import { payoutRequestSchema } from '@cocuyo/core/schemas';
 import { Text, TextInput } from '@mantine/core';
 import type { ReactNode } from 'react';
 import { apiClient } from '../../api/apiClient';

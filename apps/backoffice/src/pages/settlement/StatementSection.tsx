@@ -1,4 +1,5 @@
-import { type Statement, STATEMENT_COLUMNS, STATEMENT_LABELS } from '@cocuyo/core';
+import { type Statement, STATEMENT_LABELS } from '@cocuyo/core';
+import { STATEMENT_COLUMNS } from '@cocuyo/core/schemas';
 import { Group } from '@mantine/core';
 import { IconBuildingBank, IconDownload } from '@tabler/icons-react';
 import { type ReactNode, useState } from 'react';

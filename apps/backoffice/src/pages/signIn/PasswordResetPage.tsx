@@ -1,4 +1,5 @@
-import { passwordResetRequestSchema, resetCodeRequestSchema, type Session } from '@cocuyo/core';
+import type { Session } from '@cocuyo/core';
+import { passwordResetRequestSchema, resetCodeRequestSchema } from '@cocuyo/core/schemas';
 import { Button, PasswordInput, TextInput } from '@mantine/core';
 import { type ReactNode, useState } from 'react';
 import { apiClient } from '../../api/apiClient';

@@ -1,4 +1,5 @@
-import { loginRequestSchema, type Session } from '@cocuyo/core';
+import type { Session } from '@cocuyo/core';
+import { loginRequestSchema } from '@cocuyo/core/schemas';
 import { Button, PasswordInput, TextInput } from '@mantine/core';
 import { useDisclosure } from '@mantine/hooks';
 import type { ReactNode } from 'react';

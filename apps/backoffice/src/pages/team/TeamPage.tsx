@@ -1,4 +1,5 @@
-import { addTeamMemberRequestSchema, type TeamMember } from '@cocuyo/core';
+import type { TeamMember } from '@cocuyo/core';
+import { addTeamMemberRequestSchema } from '@cocuyo/core/schemas';
 import { Avatar, Group, Text, TextInput } from '@mantine/core';
 import { IconUserPlus, IconUsers, IconUserStar } from '@tabler/icons-react';
 import type { ReactNode } from 'react';

@@ -1,4 +1,5 @@
-import { correctIdRequestSchema, ID_TYPES, type User } from '@cocuyo/core';
+import { ID_TYPES, type User } from '@cocuyo/core';
+import { correctIdRequestSchema } from '@cocuyo/core/schemas';
 import { NativeSelect, Text, TextInput } from '@mantine/core';
 import type { ReactNode } from 'react';
 import { apiClient } from '../../api/apiClient';

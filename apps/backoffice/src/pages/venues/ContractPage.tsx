@@ -1,4 +1,5 @@
-import { formatNit, updateVenueTermsRequestSchema } from '@cocuyo/core';
+import { formatNit } from '@cocuyo/core';
+import { updateVenueTermsRequestSchema } from '@cocuyo/core/schemas';
 import { Card, Group, Stack, Text } from '@mantine/core';
 import type { ReactNode } from 'react';
 import { apiClient } from '../../api/apiClient';

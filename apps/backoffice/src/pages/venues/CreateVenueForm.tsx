@@ -1,4 +1,5 @@
-import { createVenueRequestSchema, type ManagedVenue } from '@cocuyo/core';
+import type { ManagedVenue } from '@cocuyo/core';
+import { createVenueRequestSchema } from '@cocuyo/core/schemas';
 import type { ReactNode } from 'react';
 import { useNavigate } from 'react-router';
 import { apiClient } from '../../api/apiClient';

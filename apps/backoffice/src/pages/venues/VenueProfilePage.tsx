@@ -1,4 +1,4 @@
-import { updateVenueRequestSchema } from '@cocuyo/core';
+import { updateVenueRequestSchema } from '@cocuyo/core/schemas';
 import { Card, SimpleGrid, Stack, Switch, TagsInput, Textarea, TextInput } from '@mantine/core';
 import type { ReactNode } from 'react';
 import { apiClient } from '../../api/apiClient';

@@ -1,4 +1,4 @@
-import { accountHoldingsSchema, userSchema } from '@cocuyo/core';
+import { accountHoldingsSchema, userSchema } from '@cocuyo/core/schemas';
 import type { RoutePlugin } from '../../dependencies';
 import { cancelDeletion, requestDeletion } from './deletionRequests';
 import { getAccountHoldings } from './getAccountHoldings';

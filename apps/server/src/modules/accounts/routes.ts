@@ -6,7 +6,7 @@ import {
   sessionSchema,
   signUpRequestSchema,
   userSchema,
-} from '@cocuyo/core';
+} from '@cocuyo/core/schemas';
 import { z } from 'zod';
 import { runTransaction } from '../../database/runTransaction';
 import type { RoutePlugin } from '../../dependencies';

@@ -1,4 +1,5 @@
-import { ID_TYPES, LANGUAGES, ROLES } from '@cocuyo/core';
+import { ID_TYPES, LANGUAGES } from '@cocuyo/core';
+import { ROLES } from '@cocuyo/core/schemas';
 import { sql } from 'drizzle-orm';
 import { boolean, check, index, pgTable, text, uuid } from 'drizzle-orm/pg-core';
 import { createTimestampColumn, generateId } from '../../database/columns';

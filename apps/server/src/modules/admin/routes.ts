@@ -9,7 +9,7 @@ import {
   userDetailsSchema,
   userSchema,
   userSearchQuerySchema,
-} from '@cocuyo/core';
+} from '@cocuyo/core/schemas';
 import { z } from 'zod';
 import type { RoutePlugin } from '../../dependencies';
 import { listLedgerEntries } from '../ledger/listLedgerEntries';

@@ -1,4 +1,9 @@
-import { auditEntrySchema, createPageSchema, idParamsSchema, pageQuerySchema } from '@cocuyo/core';
+import {
+  auditEntrySchema,
+  createPageSchema,
+  idParamsSchema,
+  pageQuerySchema,
+} from '@cocuyo/core/schemas';
 import type { RoutePlugin } from '../../dependencies';
 import { MANAGEMENT_ROLES } from '../../plugins/accessControl';
 import { getManagedVenueRow } from '../venueManagement/managedVenues';

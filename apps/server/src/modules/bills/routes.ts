@@ -1,4 +1,9 @@
-import { billRequestSchema, billSchema, idParamsSchema, staffBillSchema } from '@cocuyo/core';
+import {
+  billRequestSchema,
+  billSchema,
+  idParamsSchema,
+  staffBillSchema,
+} from '@cocuyo/core/schemas';
 import type { RoutePlugin } from '../../dependencies';
 import { VENUE_STAFF_ROLES } from '../../plugins/accessControl';
 import { getStaffVenueId } from '../accounts/venueAccess';

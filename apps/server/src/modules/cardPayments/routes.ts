@@ -1,4 +1,5 @@
-import { ApiError, idParamsSchema, idSchema, PAYMENT_RETURN_URL } from '@cocuyo/core';
+import { ApiError, PAYMENT_RETURN_URL } from '@cocuyo/core';
+import { idParamsSchema, idSchema } from '@cocuyo/core/schemas';
 import { z } from 'zod';
 import type { RoutePlugin } from '../../dependencies';
 import { settleCardPayment } from './settleCardPayment';

@@ -6,7 +6,7 @@ import {
   resetCodeRequestSchema,
   sessionSchema,
   userSchema,
-} from '@cocuyo/core';
+} from '@cocuyo/core/schemas';
 import { z } from 'zod';
 import type { RoutePlugin } from '../../dependencies';
 import { getUserRow } from '../accounts/users';

@@ -1,11 +1,10 @@
-import {
-  type AdmissionContext,
-  idSchema,
-  type ManifestIndex,
-  type ManifestPage,
-  type ManifestPageQuery,
-  syncTokenSchema,
+import type {
+  AdmissionContext,
+  ManifestIndex,
+  ManifestPage,
+  ManifestPageQuery,
 } from '@cocuyo/core';
+import { idSchema, syncTokenSchema } from '@cocuyo/core/schemas';
 import { and, eq, gt, type SQL, sql } from 'drizzle-orm';
 import { z } from 'zod';
 import type { Executor } from '../../database/connectDatabase';

@@ -8,7 +8,7 @@ import {
   offlineScanBatchResultSchema,
   offlineScanBatchSchema,
   pageQuerySchema,
-} from '@cocuyo/core';
+} from '@cocuyo/core/schemas';
 import type { RoutePlugin } from '../../dependencies';
 import { MANAGEMENT_ROLES, VENUE_STAFF_ROLES } from '../../plugins/accessControl';
 import { listEventConflicts, listRecentConflicts } from './conflictQueries';

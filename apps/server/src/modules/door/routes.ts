@@ -5,7 +5,7 @@ import {
   guestLookupResultSchema,
   guestTicketSchema,
   idParamsSchema,
-} from '@cocuyo/core';
+} from '@cocuyo/core/schemas';
 import type { RoutePlugin } from '../../dependencies';
 import { VENUE_STAFF_ROLES } from '../../plugins/accessControl';
 import { idempotencyHeadersSchema } from '../idempotency/runIdempotently';

@@ -6,7 +6,7 @@ import {
   pageQuerySchema,
   rescheduleEventRequestSchema,
   venueEventSchema,
-} from '@cocuyo/core';
+} from '@cocuyo/core/schemas';
 import type { RoutePlugin } from '../../dependencies';
 import { MANAGEMENT_ROLES } from '../../plugins/accessControl';
 import { cancelEvent, previewCancellation } from './cancelEvent';

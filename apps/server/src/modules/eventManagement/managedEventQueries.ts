@@ -1,10 +1,5 @@
-import {
-  idSchema,
-  type ManagedEvent,
-  type ManagedEventListQuery,
-  type Page,
-  timestampInputSchema,
-} from '@cocuyo/core';
+import type { ManagedEvent, ManagedEventListQuery, Page } from '@cocuyo/core';
+import { idSchema, timestampInputSchema } from '@cocuyo/core/schemas';
 import { and, count, desc, eq, gt, inArray, lte, ne, sql, sum } from 'drizzle-orm';
 import { z } from 'zod';
 import type { Executor } from '../../database/connectDatabase';

@@ -6,7 +6,7 @@ import {
   ticketTypeSchema,
   updateEventRequestSchema,
   updateTicketTypeRequestSchema,
-} from '@cocuyo/core';
+} from '@cocuyo/core/schemas';
 import type { RoutePlugin } from '../../dependencies';
 import { MANAGEMENT_ROLES } from '../../plugins/accessControl';
 import { getManagedVenueRow } from '../venueManagement/managedVenues';

@@ -1,10 +1,5 @@
-import {
-  type EventListQuery,
-  idSchema,
-  type ListedEvent,
-  type Page,
-  timestampInputSchema,
-} from '@cocuyo/core';
+import type { EventListQuery, ListedEvent, Page } from '@cocuyo/core';
+import { idSchema, timestampInputSchema } from '@cocuyo/core/schemas';
 import { and, eq, getTableColumns, gt, sql } from 'drizzle-orm';
 import { z } from 'zod';
 import type { Executor } from '../../database/connectDatabase';

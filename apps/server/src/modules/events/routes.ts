@@ -7,7 +7,7 @@ import {
   listedEventSchema,
   ticketTypeSchema,
   venueEventSchema,
-} from '@cocuyo/core';
+} from '@cocuyo/core/schemas';
 import type { RoutePlugin } from '../../dependencies';
 import { MANAGEMENT_ROLES } from '../../plugins/accessControl';
 import { idempotencyHeadersSchema } from '../idempotency/runIdempotently';

@@ -1,4 +1,4 @@
-import { EVENT_STATUSES, TICKET_TYPE_STATUSES } from '@cocuyo/core';
+import { EVENT_STATUSES, TICKET_TYPE_STATUSES } from '@cocuyo/core/schemas';
 import { sql } from 'drizzle-orm';
 import { boolean, check, index, integer, pgTable, text, uuid } from 'drizzle-orm/pg-core';
 import { createTimestampColumn, generateId } from '../../database/columns';

@@ -4,7 +4,7 @@ import {
   geocodeQuerySchema,
   geocodeResultSchema,
   idParamsSchema,
-} from '@cocuyo/core';
+} from '@cocuyo/core/schemas';
 import type { RoutePlugin } from '../../dependencies';
 import { getVenueRow } from '../venues/venueQueries';
 import { createDirections } from './createDirections';

@@ -1,13 +1,12 @@
+import { DEFAULT_LANGUAGE, parseClaimCode } from '@cocuyo/core';
 import {
   claimCodeRequestSchema,
   createPageSchema,
-  DEFAULT_LANGUAGE,
   giftListQuerySchema,
   giftRequestSchema,
   giftSchema,
   idParamsSchema,
-  parseClaimCode,
-} from '@cocuyo/core';
+} from '@cocuyo/core/schemas';
 import { z } from 'zod';
 import type { RoutePlugin } from '../../dependencies';
 import { idempotencyHeadersSchema } from '../idempotency/runIdempotently';

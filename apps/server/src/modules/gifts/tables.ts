@@ -1,4 +1,4 @@
-import { GIFT_ITEM_TYPES, GIFT_STATUSES } from '@cocuyo/core';
+import { GIFT_ITEM_TYPES, GIFT_STATUSES } from '@cocuyo/core/schemas';
 import { sql } from 'drizzle-orm';
 import { bigint, index, pgTable, text, uniqueIndex, uuid } from 'drizzle-orm/pg-core';
 import { createTimestampColumn } from '../../database/columns';

@@ -4,7 +4,7 @@ import {
   googleSignInRequestSchema,
   IDENTITY_PROVIDERS,
   sessionSchema,
-} from '@cocuyo/core';
+} from '@cocuyo/core/schemas';
 import type { RoutePlugin } from '../../dependencies';
 import { signInWithApple, signInWithGoogle } from './signInWithProvider';
 

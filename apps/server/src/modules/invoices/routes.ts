@@ -1,4 +1,4 @@
-import { idParamsSchema, invoiceUploadResponseSchema } from '@cocuyo/core';
+import { idParamsSchema, invoiceUploadResponseSchema } from '@cocuyo/core/schemas';
 import multipart from '@fastify/multipart';
 import type { RoutePlugin } from '../../dependencies';
 import { MANAGEMENT_ROLES } from '../../plugins/accessControl';

@@ -1,4 +1,5 @@
-import { INVOICE_DOCUMENT_TYPES, type InvoiceBreakdown, type TaxStatus } from '@cocuyo/core';
+import type { InvoiceBreakdown, TaxStatus } from '@cocuyo/core';
+import { INVOICE_DOCUMENT_TYPES } from '@cocuyo/core/schemas';
 import { boolean, date, index, integer, jsonb, pgTable, text, uuid } from 'drizzle-orm/pg-core';
 import { createTimestampColumn, generateId } from '../../database/columns';
 import { venues } from '../venues/tables';

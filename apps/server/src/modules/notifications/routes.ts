@@ -3,7 +3,7 @@ import {
   inboxNotificationSchema,
   markNotificationsReadRequestSchema,
   pageQuerySchema,
-} from '@cocuyo/core';
+} from '@cocuyo/core/schemas';
 import { z } from 'zod';
 import type { RoutePlugin } from '../../dependencies';
 import { listNotifications, markNotificationsRead } from './inbox';

@@ -1,9 +1,5 @@
-import {
-  idParamsSchema,
-  managedVenueSchema,
-  MAX_PHOTO_BYTES,
-  venuePhotoQuerySchema,
-} from '@cocuyo/core';
+import { MAX_PHOTO_BYTES } from '@cocuyo/core';
+import { idParamsSchema, managedVenueSchema, venuePhotoQuerySchema } from '@cocuyo/core/schemas';
 import type { RoutePlugin } from '../../dependencies';
 import { MANAGEMENT_ROLES } from '../../plugins/accessControl';
 import { addVenuePhoto, removeVenuePhoto, setCoverPhoto } from './changeVenuePhotos';

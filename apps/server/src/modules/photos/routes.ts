@@ -1,4 +1,4 @@
-import { idParamsSchema } from '@cocuyo/core';
+import { idParamsSchema } from '@cocuyo/core/schemas';
 import { eq } from 'drizzle-orm';
 import { requireRow } from '../../database/requireRow';
 import type { RoutePlugin } from '../../dependencies';

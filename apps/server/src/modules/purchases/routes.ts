@@ -5,7 +5,7 @@ import {
   purchaseRequestSchema,
   purchaseSchema,
   voucherPurchaseRequestSchema,
-} from '@cocuyo/core';
+} from '@cocuyo/core/schemas';
 import type { RoutePlugin } from '../../dependencies';
 import { cancelCardOrder } from '../cardPayments/failCardOrder';
 import { idempotencyHeadersSchema } from '../idempotency/runIdempotently';

@@ -1,6 +1,5 @@
 import {
   getOfficialInvoiceUrl,
-  idSchema,
   type Page,
   type PageQuery,
   type Receipt,
@@ -8,8 +7,8 @@ import {
   type ReceiptClaimListQuery,
   type ReceiptDetail,
   type TaxStatus,
-  timestampInputSchema,
 } from '@cocuyo/core';
+import { idSchema, timestampInputSchema } from '@cocuyo/core/schemas';
 import { and, asc, desc, eq, gt, lt, type SQL, sql } from 'drizzle-orm';
 import { z } from 'zod';
 import type { Executor } from '../../database/connectDatabase';

@@ -10,7 +10,7 @@ import {
   receiptDetailSchema,
   receiptSchema,
   rejectClaimRequestSchema,
-} from '@cocuyo/core';
+} from '@cocuyo/core/schemas';
 import type { RoutePlugin } from '../../dependencies';
 import { MANAGEMENT_ROLES } from '../../plugins/accessControl';
 import { assertManagesVenue } from '../accounts/venueAccess';

@@ -1,4 +1,4 @@
-import { CLAIM_REJECTION_CODES, CLAIM_STATUSES } from '@cocuyo/core';
+import { CLAIM_REJECTION_CODES, CLAIM_STATUSES } from '@cocuyo/core/schemas';
 import { sql } from 'drizzle-orm';
 import {
   boolean,

@@ -3,15 +3,14 @@ import {
   getBusinessDateInterval,
   getEffectiveReservationStatus,
   HOUR_MS,
-  idSchema,
   type ManagedReservation,
   type ManagedReservationListQuery,
   type Page,
   type PageQuery,
   type Reservation,
   type ReservationListQuery,
-  timestampInputSchema,
 } from '@cocuyo/core';
+import { idSchema, timestampInputSchema } from '@cocuyo/core/schemas';
 import { and, asc, desc, eq, gte, lt, not, type SQL, sql } from 'drizzle-orm';
 import { z } from 'zod';
 import type { Executor } from '../../database/connectDatabase';

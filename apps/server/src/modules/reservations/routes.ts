@@ -6,7 +6,7 @@ import {
   reservationListQuerySchema,
   reservationRequestSchema,
   reservationSchema,
-} from '@cocuyo/core';
+} from '@cocuyo/core/schemas';
 import type { RoutePlugin } from '../../dependencies';
 import { MANAGEMENT_ROLES } from '../../plugins/accessControl';
 import { assertManagesVenue } from '../accounts/venueAccess';

@@ -1,4 +1,4 @@
-import { idParamsSchema, returnPreviewSchema, ticketSchema } from '@cocuyo/core';
+import { idParamsSchema, returnPreviewSchema, ticketSchema } from '@cocuyo/core/schemas';
 import type { RoutePlugin } from '../../dependencies';
 import { idempotencyHeadersSchema } from '../idempotency/runIdempotently';
 import { previewReturn, returnTicket } from './returnTicket';

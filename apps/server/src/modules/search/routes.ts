@@ -1,4 +1,4 @@
-import { askRequestSchema, askResponseSchema } from '@cocuyo/core';
+import { askRequestSchema, askResponseSchema } from '@cocuyo/core/schemas';
 import type { RoutePlugin } from '../../dependencies';
 import { answerQuestion } from './answerQuestion';
 

@@ -1,10 +1,5 @@
-import {
-  formatNit,
-  type Language,
-  type Statement,
-  STATEMENT_COLUMNS,
-  STATEMENT_LABELS,
-} from '@cocuyo/core';
+import { formatNit, type Language, type Statement, STATEMENT_LABELS } from '@cocuyo/core';
+import { STATEMENT_COLUMNS } from '@cocuyo/core/schemas';
 import { stringify } from 'csv-stringify/sync';
 import type { VenueRow } from '../venues/tables';
 

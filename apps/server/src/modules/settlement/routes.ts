@@ -9,7 +9,7 @@ import {
   statementCsvQuerySchema,
   statementSchema,
   venueBalanceSchema,
-} from '@cocuyo/core';
+} from '@cocuyo/core/schemas';
 import type { RoutePlugin } from '../../dependencies';
 import { MANAGEMENT_ROLES } from '../../plugins/accessControl';
 import { idempotencyHeadersSchema } from '../idempotency/runIdempotently';

@@ -1,10 +1,5 @@
-import {
-  type Period,
-  type Statement,
-  STATEMENT_COLUMNS,
-  type StatementAmounts,
-  type VenueBalance,
-} from '@cocuyo/core';
+import type { Period, Statement, StatementAmounts, VenueBalance } from '@cocuyo/core';
+import { STATEMENT_COLUMNS } from '@cocuyo/core/schemas';
 import { and, eq, gt, ne, sum } from 'drizzle-orm';
 import type { Executor } from '../../database/connectDatabase';
 import { events } from '../events/tables';

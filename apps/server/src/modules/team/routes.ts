@@ -5,7 +5,7 @@ import {
   idSchema,
   pageQuerySchema,
   teamMemberSchema,
-} from '@cocuyo/core';
+} from '@cocuyo/core/schemas';
 import { z } from 'zod';
 import type { RoutePlugin } from '../../dependencies';
 import { MANAGEMENT_ROLES } from '../../plugins/accessControl';

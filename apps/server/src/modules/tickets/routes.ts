@@ -1,4 +1,4 @@
-import { createPageSchema, ticketListQuerySchema, ticketSchema } from '@cocuyo/core';
+import { createPageSchema, ticketListQuerySchema, ticketSchema } from '@cocuyo/core/schemas';
 import type { RoutePlugin } from '../../dependencies';
 import { listTickets } from './ticketQueries';
 

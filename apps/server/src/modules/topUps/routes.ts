@@ -4,7 +4,7 @@ import {
   orderListQuerySchema,
   topUpRequestSchema,
   topUpSchema,
-} from '@cocuyo/core';
+} from '@cocuyo/core/schemas';
 import type { RoutePlugin } from '../../dependencies';
 import { cancelCardOrder } from '../cardPayments/failCardOrder';
 import { idempotencyHeadersSchema } from '../idempotency/runIdempotently';

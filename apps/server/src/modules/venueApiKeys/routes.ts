@@ -5,7 +5,7 @@ import {
   idParamsSchema,
   pageQuerySchema,
   venueApiKeySchema,
-} from '@cocuyo/core';
+} from '@cocuyo/core/schemas';
 import type { RoutePlugin } from '../../dependencies';
 import { MANAGEMENT_ROLES } from '../../plugins/accessControl';
 import { assertManagesVenue } from '../accounts/venueAccess';

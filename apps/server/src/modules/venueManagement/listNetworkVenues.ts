@@ -1,11 +1,5 @@
-import {
-  createTextSchema,
-  idSchema,
-  type NetworkVenue,
-  type NetworkVenueListQuery,
-  type Page,
-  parseNit,
-} from '@cocuyo/core';
+import { type NetworkVenue, type NetworkVenueListQuery, type Page, parseNit } from '@cocuyo/core';
+import { createTextSchema, idSchema } from '@cocuyo/core/schemas';
 import { and, eq, or, type SQL, sql } from 'drizzle-orm';
 import { z } from 'zod';
 import type { Executor } from '../../database/connectDatabase';

@@ -6,7 +6,7 @@ import {
   networkVenueSchema,
   updateVenueRequestSchema,
   updateVenueTermsRequestSchema,
-} from '@cocuyo/core';
+} from '@cocuyo/core/schemas';
 import type { RoutePlugin } from '../../dependencies';
 import { MANAGEMENT_ROLES } from '../../plugins/accessControl';
 import { toManagedVenue } from '../venues/venueQueries';

@@ -1,4 +1,4 @@
-import { VENUE_PAYMENT_KINDS, VENUE_PAYMENT_STATUSES } from '@cocuyo/core';
+import { VENUE_PAYMENT_KINDS, VENUE_PAYMENT_STATUSES } from '@cocuyo/core/schemas';
 import {
   boolean,
   date,

@@ -1,12 +1,5 @@
-import {
-  type Coordinates,
-  createTextSchema,
-  idSchema,
-  type ListedVenue,
-  type Page,
-  type Venue,
-  type VenueListQuery,
-} from '@cocuyo/core';
+import type { Coordinates, ListedVenue, Page, Venue, VenueListQuery } from '@cocuyo/core';
+import { createTextSchema, idSchema } from '@cocuyo/core/schemas';
 import { and, inArray, type SQL, sql } from 'drizzle-orm';
 import { z } from 'zod';
 import type { Executor } from '../../database/connectDatabase';

@@ -6,7 +6,7 @@ import {
   managedVenueSchema,
   venueListQuerySchema,
   venueSchema,
-} from '@cocuyo/core';
+} from '@cocuyo/core/schemas';
 import type { RoutePlugin } from '../../dependencies';
 import { idempotencyHeadersSchema } from '../idempotency/runIdempotently';
 import { createVenue } from './createVenue';

@@ -1,4 +1,5 @@
-import { type OpeningHours, VENUE_CATEGORIES, VENUE_STATUSES } from '@cocuyo/core';
+import { type OpeningHours, VENUE_CATEGORIES } from '@cocuyo/core';
+import { VENUE_STATUSES } from '@cocuyo/core/schemas';
 import { sql } from 'drizzle-orm';
 import {
   boolean,

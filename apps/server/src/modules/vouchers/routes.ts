@@ -6,7 +6,7 @@ import {
   voucherScanRequestSchema,
   voucherScanSchema,
   voucherSchema,
-} from '@cocuyo/core';
+} from '@cocuyo/core/schemas';
 import type { RoutePlugin } from '../../dependencies';
 import { VENUE_STAFF_ROLES } from '../../plugins/accessControl';
 import { getStaffVenueId } from '../accounts/venueAccess';

@@ -1,4 +1,9 @@
-import { createPageSchema, ledgerEntrySchema, pageQuerySchema, walletSchema } from '@cocuyo/core';
+import {
+  createPageSchema,
+  ledgerEntrySchema,
+  pageQuerySchema,
+  walletSchema,
+} from '@cocuyo/core/schemas';
 import type { RoutePlugin } from '../../dependencies';
 import { listLedgerEntries } from '../ledger/listLedgerEntries';
 import { getWallet } from './walletQueries';

@@ -1,4 +1,4 @@
-import { invoiceBreakdownSchema } from '@cocuyo/core';
+import { invoiceBreakdownSchema } from '@cocuyo/core/schemas';
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
 import { createInvoiceXml } from '../../../../../../dev/server/receipts/createInvoiceXml';

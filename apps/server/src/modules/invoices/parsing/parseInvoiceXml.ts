@@ -1,5 +1,4 @@
 import {
-  INVOICE_DOCUMENT_TYPES,
   type InvoiceBreakdown,
   type InvoiceDocumentType,
   MAX_INVOICE_NUMBER_LENGTH,
@@ -9,6 +8,7 @@ import {
   parsePartyId,
   type TaxStatus,
 } from '@cocuyo/core';
+import { INVOICE_DOCUMENT_TYPES } from '@cocuyo/core/schemas';
 import { InvoiceFileError } from './InvoiceFileError';
 import { readInvoiceBreakdown } from './readInvoiceBreakdown';
 import { readAmount, readLabel, throwInvalidField } from './ublValues';
