@@ -6,7 +6,7 @@ import type { CatalogVenue } from './catalog/catalogVenue';
 import { VENUE_KINDS } from './catalog/venueKinds';
 import { getVenueId } from './seedIds';
 
-function createVenueRow(venue: CatalogVenue, createdAt: Date): typeof venues.$inferInsert {
+export function createVenueRow(venue: CatalogVenue, createdAt: Date): typeof venues.$inferInsert {
   const { category, acceptsReservations, stampGoal, hours } = VENUE_KINDS[venue.kind];
   const fields = createVenueRequestSchema.parse({
     ...venue,
