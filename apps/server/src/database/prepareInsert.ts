@@ -35,7 +35,10 @@ export function prepareInsert<Table extends PgTable>(
       insert = createInsertStatement(table, keys, rows.length);
       statementsByRowCount.set(rows.length, insert);
     }
-    const values = rows.flatMap((row) => keys.map((key) => row[key]));
+    const values: unknown[] = [];
+    for (const row of rows) {
+      values.push(...keys.map((key) => row[key]));
+    }
     return insert(executor, values);
   };
 }

@@ -38,7 +38,7 @@ export function prepareStatement<Values extends object, Result>(
   // A Drizzle query is bound to its executor: one built on the pool would bypass a transaction.
   const queriesByExecutor = new WeakMap<Executor, PreparedQuery<Result>>();
 
-  return (executor, values) => {
+  return async (executor, values) => {
     let query = queriesByExecutor.get(executor);
     if (!query) {
       query = buildQuery(executor, createPlaceholders()).prepare(name);

@@ -8,7 +8,8 @@ type StepResults<Steps> = { [Index in keyof Steps]: Awaited<Steps[Index]> };
  * follows the first statements of all the other steps.
  *
  * Unlike `Promise.all`, it throws only once every step has settled, so that no statement can follow
- * ROLLBACK. The error is that of the first failed step in the list.
+ * ROLLBACK. The error is that of the first failed step in the list. A step must fail by rejecting,
+ * as an async function does.
  */
 export async function runPipeline<Steps extends Promise<unknown>[] | []>(
   transaction: Transaction,

@@ -8,7 +8,10 @@ export function registerSchemaCompilers(server: FastifyInstance): void {
 
   // The type provider's serializer calls `encode`, which `z.compile` does not accelerate.
   server.setSerializerCompiler<z.ZodType>(({ schema }) => {
-    const compiledSchema = z.compile(schema);
-    return (response) => JSON.stringify(compiledSchema.parse(response));
+    let compiledSchema: z.ZodType | undefined;
+    return (response) => {
+      compiledSchema ??= z.compile(schema);
+      return JSON.stringify(compiledSchema.parse(response));
+    };
   });
 }

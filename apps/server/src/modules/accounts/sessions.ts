@@ -1,4 +1,4 @@
-import { createHash, randomBytes } from 'node:crypto';
+import { hash, randomBytes } from 'node:crypto';
 import { ApiError, DAY_MS, HOUR_MS, type Role, type Session } from '@cocuyo/core';
 import { and, eq, lte, ne } from 'drizzle-orm';
 import type { Executor } from '../../database/connectDatabase';
@@ -30,7 +30,7 @@ export function generateToken(): string {
 }
 
 export function hashToken(token: string): string {
-  return createHash('sha256').update(token).digest('hex');
+  return hash('sha256', token, 'hex');
 }
 
 function getExpiryCutoff(now: Date): Date {

@@ -1,11 +1,13 @@
-import { createHash } from 'node:crypto';
+import { hash } from 'node:crypto';
 import { ApiError } from '@cocuyo/core';
-import { and, eq } from 'drizzle-orm';
+import { and, DrizzleQueryError, eq } from 'drizzle-orm';
+import pg from 'pg';
 import { z } from 'zod';
 import { generateId } from '../../database/columns';
 import type { Database } from '../../database/connectDatabase';
-import { type Placeholders, prepareStatement } from '../../database/prepareStatement';
+import { prepareInsert } from '../../database/prepareInsert';
 import { requireRow } from '../../database/requireRow';
+import { runPipeline } from '../../database/runPipeline';
 import { runTransaction, type Transaction } from '../../database/runTransaction';
 import type { Actor } from '../accounts/sessions';
 import { idempotencyKeys } from './tables';
@@ -30,29 +32,30 @@ export interface IdempotentRequest<Body = unknown> {
 type OperationStep<Result> = (transaction: Transaction, operationId: string) => Promise<Result>;
 
 interface IdempotentOperation<Result> {
-  /** Performs the operation. The record that it creates takes `operationId` as its id. */
+  /**
+   * Performs the operation. The record that it creates takes `operationId` as its id. It must act
+   * only through `transaction`: it also starts for a retry, whose statements all fail.
+   */
   execute: OperationStep<Result>;
   /** Loads the result of the earlier execution that had `operationId`. */
   replay: OperationStep<Result>;
 }
 
-const insertKey = prepareStatement(
-  'insert_idempotency_key',
-  (
-    executor,
-    { userId, key, requestHash, operationId }: Placeholders<typeof idempotencyKeys.$inferInsert>,
-  ) =>
-    executor
-      .insert(idempotencyKeys)
-      .values({ userId, key, requestHash, operationId })
-      .onConflictDoNothing(),
-);
+const insertKeys = prepareInsert(idempotencyKeys);
+
+function isDuplicateKeyError(error: unknown): boolean {
+  return (
+    error instanceof DrizzleQueryError &&
+    error.cause instanceof pg.DatabaseError &&
+    error.cause.constraint === 'idempotency_keys_user_id_key_pk'
+  );
+}
 
 /**
  * Executes an operation once for each `Idempotency-Key`. The key commits with the operation, so a
  * failed operation leaves the key unused, and a concurrent retry waits for the first to finish.
  */
-export function runIdempotently<Result>(
+export async function runIdempotently<Result>(
   database: Database,
   request: IdempotentRequest,
   { execute, replay }: IdempotentOperation<Result>,
@@ -60,16 +63,29 @@ export function runIdempotently<Result>(
   const userId = request.actor.id;
   const operationId = generateId();
   const key = request.headers['idempotency-key'] ?? operationId;
-  const requestHash = createHash('sha256')
-    .update(JSON.stringify([request.url, request.body]))
-    .digest('base64');
+  const requestHash = hash('sha256', JSON.stringify([request.url, request.body]), 'base64');
+
+  // Async, so that a synchronous error of `execute` becomes a failed step of the pipeline.
+  async function startOperation(transaction: Transaction): Promise<Result> {
+    return execute(transaction, operationId);
+  }
+
+  try {
+    // A duplicate key aborts the transaction, so `execute` need not wait for the insert's result.
+    const [, result] = await runTransaction(database, (transaction) =>
+      runPipeline(transaction, () => [
+        insertKeys(transaction, [{ userId, key, requestHash, operationId }]),
+        startOperation(transaction),
+      ]),
+    );
+    return result;
+  } catch (error) {
+    if (!isDuplicateKeyError(error)) {
+      throw error;
+    }
+  }
 
   return runTransaction(database, async (transaction) => {
-    const { rowCount } = await insertKey(transaction, { userId, key, requestHash, operationId });
-    if (rowCount === 1) {
-      return execute(transaction, operationId);
-    }
-
     const firstRequest = requireRow(
       await transaction
         .select()
