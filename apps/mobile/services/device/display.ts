@@ -13,18 +13,16 @@ export interface Display {
   setColorScheme(colorScheme: ColorScheme | 'system'): void;
 }
 
-const KEEP_AWAKE_TAG = 'full-brightness';
-const WAKE_LOCK_TAG = 'wake-lock';
-
 // Serialized, so that a quick release and acquire cannot record full brightness as the original.
 const enqueueTask = createSerialQueue();
 let holderCount = 0;
 let originalBrightness = 1;
+let wakeLockCount = 0;
 
 async function maximizeBrightness(): Promise<void> {
-  originalBrightness = await Brightness.getBrightnessAsync();
+  // Android needs no saved value, and reading it there throws on phones that lack a hidden setting.
+  if (Platform.OS === 'ios') originalBrightness = await Brightness.getBrightnessAsync();
   await Brightness.setBrightnessAsync(1);
-  await activateKeepAwakeAsync(KEEP_AWAKE_TAG);
 }
 
 async function restoreBrightness(): Promise<void> {
@@ -32,24 +30,30 @@ async function restoreBrightness(): Promise<void> {
   await (Platform.OS === 'android'
     ? Brightness.restoreSystemBrightnessAsync()
     : Brightness.setBrightnessAsync(originalBrightness));
-  await deactivateKeepAwake(KEEP_AWAKE_TAG);
+}
+
+function acquireWakeLock(): () => void {
+  // The native side keeps a set of tags, so a shared tag would let one holder release them all.
+  wakeLockCount += 1;
+  const tag = `wake-lock-${wakeLockCount}`;
+  enqueueTask(() => activateKeepAwakeAsync(tag)).catch(console.warn);
+  return () => {
+    enqueueTask(() => deactivateKeepAwake(tag)).catch(console.warn);
+  };
 }
 
 export const display: Display = {
   acquireFullBrightness() {
+    const releaseWakeLock = acquireWakeLock();
     holderCount += 1;
     if (holderCount === 1) enqueueTask(maximizeBrightness).catch(console.warn);
     return () => {
       holderCount -= 1;
       if (holderCount === 0) enqueueTask(restoreBrightness).catch(console.warn);
+      releaseWakeLock();
     };
   },
-  acquireWakeLock() {
-    enqueueTask(() => activateKeepAwakeAsync(WAKE_LOCK_TAG)).catch(console.warn);
-    return () => {
-      enqueueTask(() => deactivateKeepAwake(WAKE_LOCK_TAG)).catch(console.warn);
-    };
-  },
+  acquireWakeLock,
   setColorScheme(colorScheme) {
     Appearance.setColorScheme(colorScheme === 'system' ? 'unspecified' : colorScheme);
   },
