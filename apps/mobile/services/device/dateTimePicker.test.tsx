@@ -10,8 +10,8 @@ jest.mock('@react-native-community/datetimepicker', () => ({
 }));
 
 /** Returns the options that the native picker received. */
-function renderPicker(onChange = jest.fn()) {
-  const props = { mode: 'time', value: new Date(0), onChange, onClose: jest.fn() };
+function renderPicker(onChange = jest.fn(), onClose = jest.fn()) {
+  const props = { mode: 'time', value: new Date(0), onChange, onClose };
   render(<dateTimePicker.Picker {...props} />);
   const nativeFunction = Platform.OS === 'android' ? DateTimePickerAndroid.open : NativePicker;
   return jest.mocked(nativeFunction).mock.lastCall[0];
@@ -29,3 +29,16 @@ it('reports the selected instant', () => {
 
   expect(onChange).toHaveBeenCalledWith(selectedValue);
 });
+
+// The iOS spinner has no dialog to close.
+if (Platform.OS === 'android') {
+  it.each(['onDismiss', 'onError'])('closes without a change after %s', (callbackName) => {
+    const onChange = jest.fn();
+    const onClose = jest.fn();
+
+    renderPicker(onChange, onClose)[callbackName]();
+
+    expect(onClose).toHaveBeenCalledTimes(1);
+    expect(onChange).not.toHaveBeenCalled();
+  });
+}

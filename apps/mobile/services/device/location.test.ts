@@ -1,10 +1,15 @@
-import { getCurrentPositionAsync, getLastKnownPositionAsync } from 'expo-location';
+import {
+  getCurrentPositionAsync,
+  getLastKnownPositionAsync,
+  requestForegroundPermissionsAsync,
+} from 'expo-location';
 import { location } from './location';
 
 jest.mock('expo-location', () => ({
   Accuracy: {},
   getCurrentPositionAsync: jest.fn(),
   getLastKnownPositionAsync: jest.fn(),
+  requestForegroundPermissionsAsync: jest.fn(),
 }));
 jest.useFakeTimers();
 
@@ -32,4 +37,13 @@ it('resolves to null when location services are off', async () => {
   jest.mocked(getCurrentPositionAsync).mockRejectedValue(new Error('Location is unavailable'));
 
   expect(await location.getCoordinates()).toBeNull();
+});
+
+it.each([
+  ['denied', { status: 'denied', granted: false, canAskAgain: true }],
+  ['blocked', { status: 'denied', granted: false, canAskAgain: false }],
+])('reports the permission as %s for %j', async (expectedStatus, response) => {
+  jest.mocked(requestForegroundPermissionsAsync).mockResolvedValue(response);
+
+  expect(await location.requestPermission()).toBe(expectedStatus);
 });

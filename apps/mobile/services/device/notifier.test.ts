@@ -1,9 +1,11 @@
+import { AuthorizationStatus } from '@notifee/react-native';
 import validateNotification from '@notifee/react-native/dist/validators/validateNotification';
 import validateTrigger from '@notifee/react-native/dist/validators/validateTrigger';
 import { Platform } from 'react-native';
 
 jest.mock('@notifee/react-native', () => jest.requireActual('@notifee/react-native/jest-mock'));
-jest.mock('./keyValueStore', () => ({ keyValueStore: { getString: jest.fn(), set: jest.fn() } }));
+// Under Jest, react-native-mmkv keeps its data in memory and calls no Nitro module.
+jest.mock('react-native-nitro-modules', () => ({}));
 
 const NOTIFICATION = {
   id: 'event.1',
@@ -65,4 +67,30 @@ it('reports a launching press once, although Notifee reports it in two ways', as
   await notifee.getInitialNotification();
 
   expect(listener.mock.calls).toEqual([['/tickets/1']]);
+});
+
+describe('a permission that the system reports as denied', () => {
+  function loadDeniedNotifier(platformVersion) {
+    const { notifee, notifier } = loadNotifier();
+    const settings = { authorizationStatus: AuthorizationStatus.DENIED };
+    notifee.getNotificationSettings.mockResolvedValue(settings);
+    notifee.requestPermission.mockResolvedValue(settings);
+    const { Platform: loadedPlatform } = jest.requireActual('react-native');
+    jest.spyOn(loadedPlatform, 'Version', 'get').mockReturnValue(platformVersion);
+    return notifier;
+  }
+
+  it('can still be requested only on Android, before its first prompt', async () => {
+    expect(await loadDeniedNotifier(33).getPermission()).toBe(
+      Platform.select({ android: 'undetermined', ios: 'blocked' }),
+    );
+  });
+
+  it('is blocked after the prompt', async () => {
+    expect(await loadDeniedNotifier(33).requestPermission()).toBe('blocked');
+  });
+
+  it('is blocked before API level 33, which has no prompt', async () => {
+    expect(await loadDeniedNotifier(32).getPermission()).toBe('blocked');
+  });
 });
