@@ -1,1 +1,1 @@
-module.exports = require('@cocuyo/mobile/app.config');
+module.exports = require('@cocuyo/mobile/baseConfig');

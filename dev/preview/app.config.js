@@ -1,4 +1,4 @@
-const { name, slug, scheme, extra } = require('@cocuyo/mobile/app.config');
+const { name, slug, scheme, extra } = require('@cocuyo/mobile/baseConfig');
 
 /** @type {import('expo/config').ExpoConfig} */
 module.exports = { name, slug, scheme, extra, platforms: ['web'] };
