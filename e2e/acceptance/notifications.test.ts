@@ -1,6 +1,6 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 import { createPollingPushService } from '../../apps/mobile/services/push/pollingPushService';
-import { openTab, pressButton, setUpAcceptanceTest } from './harness';
+import { openTab, pressButton, readQrCode, setUpAcceptanceTest } from './harness';
 
 const { server, phone, fixtures } = setUpAcceptanceTest();
 
@@ -177,6 +177,22 @@ describe('a reminder', () => {
     await phone.launchApp();
 
     expect(await screen.findByLabelText('QR code')).toBeOnTheScreen();
+  });
+
+  it('is scheduled for 30,000 of cover credit when the door admits the open ticket', async () => {
+    const ticketType = await fixtures.insertTicketType({ creditCop: 30_000 });
+    const { guest, ticket } = await fixtures.createTicketHolder(ticketType);
+    const staff = await fixtures.createTestStaff(ticket.venueId);
+    await phone.launchAppAs(guest, `/tickets/${ticket.id}`);
+
+    await server.sendRequest(staff, 'POST', '/door/scan', { payload: await readQrCode() });
+
+    expect(await screen.findByText('Admitted at 20:00')).toBeOnTheScreen();
+    await waitFor(() =>
+      expect(phone.services.notifier.scheduled).toMatchObject([
+        { title: expect.stringContaining('30,000') },
+      ]),
+    );
   });
 
   it('is removed when the ticket is returned', async () => {

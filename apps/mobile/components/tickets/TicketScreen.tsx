@@ -16,6 +16,7 @@ import {
 import { TicketActions } from './TicketActions';
 import { TicketDetails } from './TicketDetails';
 import { TicketQrPass } from './TicketQrPass';
+import { useAdmissionPolling } from './useAdmissionPolling';
 import { useTicketGroups } from './useTicketGroups';
 import { useTicketSelection } from './useTicketSelection';
 
@@ -35,7 +36,8 @@ function TicketPages({ ticketId }: { ticketId: string }): ReactNode {
     past.groups,
   );
 
-  // The ticket may have been admitted while its code was on screen.
+  useAdmissionPolling(tickets, upcoming.query.refetch);
+  // The ticket may have been admitted since the last poll.
   useEffect(() => () => void dispatch(api.util.invalidateTags(['Tickets'])), [dispatch]);
 
   if (!selectedTicket) {
