@@ -19,7 +19,8 @@ export function GiftContactForm({
 }: GiftContactFormProps): ReactNode {
   const { t } = useTranslation();
   const user = useCurrentUser();
-  // A sheet is as tall as its content, so this padding lifts the form above the keyboard.
+  // A sheet is as tall as its content, so this padding lifts the form above the keyboard. The sheet
+  // adds no offset of its own: it ignores the keyboard unless a `BottomSheetTextInput` has focus.
   const keyboardHeight = useKeyboardState((state) => state.height);
 
   const schema = object({

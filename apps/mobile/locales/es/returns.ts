@@ -8,7 +8,7 @@ export const returns: Translation<typeof en.returns> = {
   toYourBalance: 'A tu saldo',
   toTheirBalance: 'A su saldo',
   coinsBack: 'Monedas usadas: vuelven',
-  coinsReversed: 'Monedas ganadas: se restan',
+  coinsReversed: 'Monedas ganadas',
   giftNotice: 'Esta boleta fue un regalo. El reembolso es para %{name}, que fue quien la pagó.',
   confirm: 'Devolver boleta',
   keep: 'Conservarla',
