@@ -7,6 +7,8 @@ import { ROUTE_CASES } from './routeCases';
 const testContext = setUpTestServer();
 
 const SECRET_FIELD_PATTERN = /password|code|token|payload|idNumber|email|phone|contact|raw/i;
+// The secret of a ticket whose insert failed is in no table, so it is recognized by its format.
+const QR_SECRET_PATTERN = /[0-9a-f]{64}/;
 const TABLES_WITH_SECRETS = ['email_codes', 'gifts', 'sessions', 'tickets', 'users', 'vouchers'];
 
 async function listSecrets({ headers, payload }) {
@@ -69,5 +71,6 @@ it.each(ROUTE_CASES)(
     const log = readLog();
     const secrets = [...earlierSecrets, ...(await listSecrets(request))];
     expect(secrets.filter((secret) => log.includes(secret))).toEqual([]);
+    expect(log).not.toMatch(QR_SECRET_PATTERN);
   },
 );
