@@ -1,3 +1,4 @@
+import { addWeeks } from 'date-fns';
 import { createImage, postPhoto, TICKET_TYPE_REQUEST } from '../fixtures/backOffice';
 import { postPayment } from '../fixtures/payments';
 import { claimInvoice, createInvoiceXml, createTestSale, postFiles } from '../fixtures/receipts';
@@ -5,8 +6,14 @@ import { insertReservation } from '../fixtures/reservations';
 import { insertEvent, insertTicketType } from '../fixtures/venues';
 
 const PERIOD = 'from=2027-01-01&to=2027-01-31';
-const EVENT_TIMES = { startsAt: '2027-02-05T22:00:00-05:00', endsAt: '2027-02-06T03:00:00-05:00' };
 const PHOTO = await createImage(300, 300).jpeg().toBuffer();
+
+function getNextWeekTimes({ startsAt, endsAt }) {
+  return {
+    startsAt: addWeeks(startsAt, 1).toISOString(),
+    endsAt: addWeeks(endsAt, 1).toISOString(),
+  };
+}
 
 /** Creates a venue with one record of each kind that a /manage route addresses. */
 export async function createVenueRecords(testContext) {
@@ -39,8 +46,8 @@ export async function createVenueRecords(testContext) {
 export const MANAGEMENT_REQUESTS = {
   'POST /manage/api-keys/:id/revoke': (user, { apiKey }) =>
     user.post(`/manage/api-keys/${apiKey.id}/revoke`),
-  'POST /manage/events': (user, { venue }) =>
-    user.post('/manage/events', { ...EVENT_TIMES, venueId: venue.id, title: 'Salsa' }),
+  'POST /manage/events': (user, { venue, event }) =>
+    user.post('/manage/events', { ...getNextWeekTimes(event), venueId: venue.id, title: 'Salsa' }),
   'GET /manage/events/:id': (user, { event }) => user.get(`/manage/events/${event.id}`),
   'PATCH /manage/events/:id': (user, { event }) =>
     user.patch(`/manage/events/${event.id}`, { title: 'Son', genre: 'son' }),
@@ -53,7 +60,7 @@ export const MANAGEMENT_REQUESTS = {
   'POST /manage/events/:id/duplicate': (user, { event }) =>
     user.post(`/manage/events/${event.id}/duplicate`),
   'POST /manage/events/:id/reschedule': (user, { event }) =>
-    user.post(`/manage/events/${event.id}/reschedule`, EVENT_TIMES),
+    user.post(`/manage/events/${event.id}/reschedule`, getNextWeekTimes(event)),
   'POST /manage/events/:id/ticket-types': (user, { event }) =>
     user.post(`/manage/events/${event.id}/ticket-types`, TICKET_TYPE_REQUEST),
   'POST /manage/payments/:id/void': (user, { payment }) =>

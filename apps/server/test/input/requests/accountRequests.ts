@@ -1,12 +1,11 @@
 import { randomUUID } from 'node:crypto';
 import {
-  createSessionClient,
   generateEmail,
-  postGoogleSignIn,
   readEmailCode,
   signUpTestUser,
   TEST_PASSWORD,
 } from '../../fixtures/accounts';
+import { createTestUser } from '../../fixtures/users';
 import { defineRequests } from '../requestBuilder';
 
 const NEW_PASSWORD = 'battery staple';
@@ -24,6 +23,7 @@ async function signUpCaller(testContext) {
   await testContext.runJobs();
   return { caller };
 }
+const EMPTY_PROFILE = { idType: null, idNumber: null, phone: null, acceptedTermsAt: null };
 
 export const ACCOUNT_REQUESTS = [
   ...defineRequests(() => ({ email: generateEmail('gmail.com'), sub: randomUUID() }), {
@@ -67,7 +67,7 @@ export const ACCOUNT_REQUESTS = [
 
   ...defineRequests(
     async (testContext) => ({
-      caller: createSessionClient(testContext, (await postGoogleSignIn(testContext)).body),
+      caller: await createTestUser(testContext, EMPTY_PROFILE),
     }),
     { 'POST /me/complete-profile': (user) => user.post('/me/complete-profile', PROFILE) },
   ),

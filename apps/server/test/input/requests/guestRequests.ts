@@ -1,4 +1,4 @@
-import { DAY_MS } from '@cocuyo/core';
+import { DAY_MS, getBusinessDate } from '@cocuyo/core';
 import { signHmac } from '../../../src/adapters/hmac';
 import {
   createPendingGift,
@@ -8,7 +8,7 @@ import {
 } from '../../fixtures/gifts';
 import { createBill, getVoucher, postPayment, postVoucherPurchase } from '../../fixtures/payments';
 import { claimInvoice, createTestSale, postClaim } from '../../fixtures/receipts';
-import { insertReservation, insertRestaurant } from '../../fixtures/reservations';
+import { createDailyHours, insertReservation, insertRestaurant } from '../../fixtures/reservations';
 import { postPurchase } from '../../fixtures/tickets';
 import { createTestUser } from '../../fixtures/users';
 import { postTopUp } from '../../fixtures/wallets';
@@ -55,7 +55,8 @@ async function createReceiptRecords(testContext) {
 
 async function createReservationRecords(testContext) {
   const caller = await createTestUser(testContext);
-  const { id: venueId } = await insertRestaurant(testContext);
+  const hours = createDailyHours('00:00', '00:00');
+  const { id: venueId } = await insertRestaurant(testContext, { hours });
   return {
     caller,
     venueId,
@@ -158,10 +159,15 @@ export const GUEST_REQUESTS = [
     'POST /voucher-purchases': (user, { venue }) => postVoucherPurchase(user, venue, 50_000),
   }),
   ...defineRequests(createSaleRecords, {
-    'POST /receipts/claim': (user, { venue, invoice: { cufe, buyerId, totalCop } }) =>
+    'POST /receipts/claim': (user, { venue, invoice: { cufe, issuedAt, buyerId, totalCop } }) =>
       user.post('/receipts/claim', {
         cufe,
-        invoiceDetails: { venueId: venue.id, issueDate: '2027-01-08', buyerId, totalCop },
+        invoiceDetails: {
+          venueId: venue.id,
+          issueDate: getBusinessDate(issuedAt),
+          buyerId,
+          totalCop,
+        },
       }),
   }),
   ...defineRequests(createReservationRecords, {
