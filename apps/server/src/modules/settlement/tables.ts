@@ -1,4 +1,4 @@
-import { bigint, index, integer, pgTable, text, uuid } from 'drizzle-orm/pg-core';
+import { bigint, date, index, integer, pgTable, primaryKey, text, uuid } from 'drizzle-orm/pg-core';
 import { createTimestampColumn } from '../../database/columns';
 import { venues } from '../venues/tables';
 
@@ -34,3 +34,19 @@ export const payouts = pgTable(
   (table) => [index('payouts_venue_index').on(table.venueId, table.id)],
 );
 export type PayoutRow = typeof payouts.$inferSelect;
+
+/** What each venue was owed at the start of a date. Derived from the ledger, so safe to delete. */
+export const settlementCheckpoints = pgTable(
+  'settlement_checkpoints',
+  {
+    venueId: uuid()
+      .notNull()
+      .references(() => venues.id),
+    businessDate: date().notNull(),
+    owedCop: bigint({ mode: 'number' }).notNull(),
+    /** `owedCop` includes every transfer before this time. Advance sales put it before the date. */
+    firstOpenTransferAt: createTimestampColumn().notNull(),
+  },
+  (table) => [primaryKey({ columns: [table.venueId, table.businessDate] })],
+);
+export type SettlementCheckpoint = typeof settlementCheckpoints.$inferSelect;
