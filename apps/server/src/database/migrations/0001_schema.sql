@@ -26,6 +26,11 @@ CREATE TABLE "users" (
 	CONSTRAINT "users_staff_have_a_venue" CHECK (("users"."role" in ('staff', 'manager')) = ("users"."staff_venue_id" is not null))
 );
 --> statement-breakpoint
+CREATE TABLE "liability_snapshots" (
+	"calculated_at" timestamp (3) with time zone PRIMARY KEY NOT NULL,
+	"totals" jsonb NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "audit_entries" (
 	"id" uuid PRIMARY KEY NOT NULL,
 	"actor_id" uuid NOT NULL,
@@ -308,6 +313,14 @@ CREATE TABLE "payouts" (
 	"reversed_at" timestamp (3) with time zone
 );
 --> statement-breakpoint
+CREATE TABLE "settlement_checkpoints" (
+	"venue_id" uuid NOT NULL,
+	"business_date" date NOT NULL,
+	"owed_cop" bigint NOT NULL,
+	"first_open_transfer_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "settlement_checkpoints_venue_id_business_date_pk" PRIMARY KEY("venue_id","business_date")
+);
+--> statement-breakpoint
 CREATE TABLE "revoked_ticket_secrets" (
 	"id" uuid PRIMARY KEY NOT NULL,
 	"ticket_id" uuid NOT NULL,
@@ -477,6 +490,7 @@ ALTER TABLE "search_entries" ADD CONSTRAINT "search_entries_venue_id_venues_id_f
 ALTER TABLE "search_entries" ADD CONSTRAINT "search_entries_event_id_events_id_fk" FOREIGN KEY ("event_id") REFERENCES "public"."events"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "past_commission_rates" ADD CONSTRAINT "past_commission_rates_venue_id_venues_id_fk" FOREIGN KEY ("venue_id") REFERENCES "public"."venues"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "payouts" ADD CONSTRAINT "payouts_venue_id_venues_id_fk" FOREIGN KEY ("venue_id") REFERENCES "public"."venues"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "settlement_checkpoints" ADD CONSTRAINT "settlement_checkpoints_venue_id_venues_id_fk" FOREIGN KEY ("venue_id") REFERENCES "public"."venues"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "revoked_ticket_secrets" ADD CONSTRAINT "revoked_ticket_secrets_ticket_id_tickets_id_fk" FOREIGN KEY ("ticket_id") REFERENCES "public"."tickets"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "tickets" ADD CONSTRAINT "tickets_ticket_type_id_ticket_types_id_fk" FOREIGN KEY ("ticket_type_id") REFERENCES "public"."ticket_types"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "tickets" ADD CONSTRAINT "tickets_owner_id_users_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
