@@ -31,4 +31,9 @@ export const BACK_OFFICE_ERRORS = {
     statusCode: 409,
     message: `A venue can have ${MAX_VENUE_PHOTO_COUNT} photos. Remove one first.`,
   },
+  reschedule_too_soon: {
+    statusCode: 422,
+    message:
+      'Ticket holders would have no time to return their tickets. Choose a later start, or cancel the event.',
+  },
 } satisfies ErrorDefinitions;

@@ -8,6 +8,7 @@ import { setUpTestServer } from '../../../test/setUpTestServer';
 const testContext = setUpTestServer();
 
 const NEXT_FRIDAY = { startsAt: '2027-01-15T22:00:00-05:00', endsAt: '2027-01-16T03:00:00-05:00' };
+const IN_PROGRESS = { startsAt: '2027-01-08T20:00:00-05:00', endsAt: '2027-01-08T21:01:00-05:00' };
 const LATER_TONIGHT = {
   startsAt: '2027-01-09T01:00:00-05:00',
   endsAt: '2027-01-09T05:00:00-05:00',
@@ -54,6 +55,24 @@ describe('moving an event to another business date', () => {
     const { ticket } = await createTicketHolder(testContext, ticketType);
 
     expect(ticket.returnable).toBe(false);
+  });
+
+  it('is refused for sold tickets if the new door is already open, since nobody could return one', async () => {
+    const { ticketType, postReschedule } = await createSale();
+    await postReschedule(NEXT_FRIDAY);
+    await createTicketHolder(testContext, ticketType);
+
+    expect(await postReschedule(IN_PROGRESS)).toMatchObject({
+      status: 422,
+      body: { code: 'reschedule_too_soon', details: { field: 'startsAt' } },
+    });
+  });
+
+  it('accepts a door that is already open while no ticket is sold', async () => {
+    const { postReschedule } = await createSale();
+    await postReschedule(NEXT_FRIDAY);
+
+    expect((await postReschedule(IN_PROGRESS)).status).toBe(200);
   });
 
   it('mails the holder the new time and the return deadline', async () => {

@@ -1,4 +1,5 @@
 import {
+  ApiError,
   assertEventOpen,
   getBusinessDate,
   getDoorOpenTime,
@@ -6,7 +7,7 @@ import {
   type VenueEvent,
 } from '@cocuyo/core';
 import { isEqual } from 'date-fns/isEqual';
-import { eq } from 'drizzle-orm';
+import { and, eq, gt, or } from 'drizzle-orm';
 import { generateId } from '../../database/columns';
 import { runTransaction, type Transaction } from '../../database/runTransaction';
 import type { Dependencies } from '../../dependencies';
@@ -16,7 +17,7 @@ import { recordAuditEntry } from '../auditLog/recordAuditEntry';
 import { assertFutureEndTime } from '../events/createEvent';
 import { getEvent } from '../events/eventQueries';
 import { lockManagedEvent } from '../events/lockManagedEvent';
-import { type EventRow, events } from '../events/tables';
+import { type EventRow, events, ticketTypes } from '../events/tables';
 import { getVenueRow } from '../venues/venueQueries';
 import { notifyTicketHoldersJob } from './notifyTicketHolders';
 
@@ -41,6 +42,29 @@ async function enqueueHolderNotifications(
 }
 
 /**
+ * Moved to an earlier date whose door is already open, an event would end, and be owed to the venue,
+ * without its holders having been able to return their tickets.
+ */
+async function assertHoldersCanReturn(
+  transaction: Transaction,
+  event: EventRow,
+  startsAt: Date,
+  now: Date,
+): Promise<void> {
+  const isEarlierDate = getBusinessDate(startsAt) < getBusinessDate(event.startsAt);
+  if (!isEarlierDate || now < getDoorOpenTime({ startsAt })) {
+    return;
+  }
+  const orderedTypeCount = await transaction.$count(
+    ticketTypes,
+    and(eq(ticketTypes.eventId, event.id), or(gt(ticketTypes.sold, 0), gt(ticketTypes.held, 0))),
+  );
+  if (orderedTypeCount > 0) {
+    throw new ApiError('reschedule_too_soon', { details: { field: 'startsAt' } });
+  }
+}
+
+/**
  * Changes only the event's row: admission, return deadlines, gift expiry and the lapse of cover
  * credit all derive from it.
  */
@@ -60,6 +84,7 @@ export function rescheduleEvent(
     if (isEqual(schedule.startsAt, event.startsAt) && isEqual(schedule.endsAt, event.endsAt)) {
       return getEvent(transaction, eventId);
     }
+    await assertHoldersCanReturn(transaction, event, schedule.startsAt, now);
 
     const hasDateChanged = getBusinessDate(schedule.startsAt) !== getBusinessDate(event.startsAt);
     await transaction
