@@ -161,6 +161,17 @@ it('shows a result for each uploaded invoice file', async () => {
   await expectText(getTableRow(page, 'invoice.xml'), 'Invoice FE1042 · 100,000 COP');
 });
 
+it("names the NIT of another issuer's invoice in Spanish", async () => {
+  const page = await openPage(`/venues/${venue.id}/invoices`, venue.manager, { locale: 'es-CO' });
+  const buffer = Buffer.from(createInvoiceXml({ ...invoice, issuerTaxId: '800111222' }));
+
+  await page
+    .locator('input[type=file]')
+    .setInputFiles({ name: 'other.xml', mimeType: 'text/xml', buffer });
+
+  await expectText(getTableRow(page, 'other.xml'), 'NIT en el archivo: 800111222');
+});
+
 describe('a claim of 100,000', () => {
   beforeEach(async () => {
     await claimInvoice(guest, invoice);

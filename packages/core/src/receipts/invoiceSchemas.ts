@@ -38,6 +38,12 @@ export const INVOICE_FILE_ERROR_CODES = [
 ] as const;
 export type InvoiceFileErrorCode = (typeof INVOICE_FILE_ERROR_CODES)[number];
 
+const invoiceFileErrorDetailsSchema = z
+  .object({ line: z.int(), field: z.string(), issuerTaxId: z.string() })
+  .partial()
+  .describe('Values for a translated message');
+export type InvoiceFileErrorDetails = z.infer<typeof invoiceFileErrorDetailsSchema>;
+
 const fileNameSchema = z.string().describe('For a ZIP entry, `archive.zip/entry.xml`');
 
 export const invoiceUploadResultSchema = z.discriminatedUnion('status', [
@@ -59,6 +65,7 @@ export const invoiceUploadResultSchema = z.discriminatedUnion('status', [
     status: z.literal('failed'),
     code: z.enum(INVOICE_FILE_ERROR_CODES),
     error: z.string().describe('Technical English that names the element, value or limit'),
+    details: invoiceFileErrorDetailsSchema.optional(),
   }),
 ]);
 export type InvoiceUploadResult = z.infer<typeof invoiceUploadResultSchema>;

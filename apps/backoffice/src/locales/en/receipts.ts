@@ -21,6 +21,11 @@ export const invoices = {
     rejected: 'Rejected by DIAN: earns no coins',
     unknown: 'DIAN status unknown',
   },
+  errorDetails: {
+    line: 'Line %{value}',
+    field: 'Field: %{value}',
+    issuerTaxId: 'NIT in the file: %{value}',
+  },
   errors: {
     invalid_xml: 'The file is not valid XML',
     doctype_not_allowed: 'The XML has a DOCTYPE, which e-invoices do not use',

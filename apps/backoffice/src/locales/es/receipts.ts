@@ -23,6 +23,11 @@ export const invoices: typeof en.invoices = {
     rejected: 'Rechazada por la DIAN: no da monedas',
     unknown: 'Estado en la DIAN desconocido',
   },
+  errorDetails: {
+    line: 'Línea %{value}',
+    field: 'Campo: %{value}',
+    issuerTaxId: 'NIT en el archivo: %{value}',
+  },
   errors: {
     invalid_xml: 'El archivo no es un XML válido',
     doctype_not_allowed: 'El XML tiene un DOCTYPE, que las facturas electrónicas no usan',

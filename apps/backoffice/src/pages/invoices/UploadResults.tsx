@@ -1,4 +1,4 @@
-import type { InvoiceUploadResult } from '@cocuyo/core';
+import type { InvoiceFileErrorDetails, InvoiceUploadResult } from '@cocuyo/core';
 import type { ReactNode } from 'react';
 import { DataTable } from '../../components/DataTable';
 import { Section } from '../../components/Section';
@@ -29,7 +29,10 @@ function ResultDetails({ result }: { result: FileResult }): ReactNode {
     return <TitledCell title={result.message} />;
   }
   if (result.status === 'failed') {
-    return <TitledCell title={t(`invoices.errors.${result.code}`)} caption={result.error} />;
+    const { code, details = {} } = result;
+    const [name] = Object.keys(details) as (keyof InvoiceFileErrorDetails)[];
+    const caption = name && t(`invoices.errorDetails.${name}`, { value: String(details[name]) });
+    return <TitledCell title={t(`invoices.errors.${code}`)} caption={caption} />;
   }
 
   const documentName = `${t(`invoices.documentTypes.${result.documentType}`)} ${result.invoiceNumber}`;

@@ -19,7 +19,13 @@ export interface InvoiceUpload {
 }
 
 function toFailedResult(fileName: string, error: InvoiceFileError): InvoiceUploadResult {
-  return { fileName, status: 'failed', code: error.code, error: error.message };
+  return {
+    fileName,
+    status: 'failed',
+    code: error.code,
+    error: error.message,
+    details: error.details,
+  };
 }
 
 async function importXmlFile(
@@ -32,7 +38,7 @@ async function importXmlFile(
     const invoice = parseInvoiceXml(content);
     if (invoice.issuerTaxId !== venue.taxId) {
       const message = `The issuer's NIT must be ${venue.taxId}, received ${invoice.issuerTaxId}`;
-      throw new InvoiceFileError('issuer_mismatch', message);
+      throw new InvoiceFileError('issuer_mismatch', message, { issuerTaxId: invoice.issuerTaxId });
     }
     const upload = { venueId: venue.id, uploaderId, uploadedAt: clock.getNow() };
     const status = await runTransaction(database, (transaction) =>

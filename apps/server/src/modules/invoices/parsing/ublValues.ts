@@ -5,7 +5,8 @@ import { findText, type XmlElement } from './xmlDocument';
 const XSD_DECIMAL_PATTERN = /^[+-]?(\d+(\.\d*)?|\.\d+)$/;
 
 export function throwInvalidField(path: string, requirement: string, text: string): never {
-  throw new InvoiceFileError('invalid_field', `${path} must be ${requirement}, received "${text}"`);
+  const message = `${path} must be ${requirement}, received "${text}"`;
+  throw new InvoiceFileError('invalid_field', message, { field: path });
 }
 
 /** Returns `null` unless the element is a decimal whose magnitude is at most `MAX_AMOUNT_COP`. */

@@ -36,7 +36,7 @@ export function parseXmlDocument(xml: string): { rootName: string; root: XmlElem
   } catch (error) {
     const { line, message } = error as Error & { line?: number };
     const location = line ? ` at line ${line}` : '';
-    throw new InvoiceFileError('invalid_xml', `Invalid XML${location}: ${message}`);
+    throw new InvoiceFileError('invalid_xml', `Invalid XML${location}: ${message}`, { line });
   }
 }
 
