@@ -6,7 +6,9 @@ import {
 } from '../../apps/server/test/fixtures/backOffice';
 import { insertStaffedVenue, postPayment } from '../../apps/server/test/fixtures/payments';
 import { claimInvoice, createTestSale } from '../../apps/server/test/fixtures/receipts';
+import { buyTickets } from '../../apps/server/test/fixtures/tickets';
 import { createTestAdmin } from '../../apps/server/test/fixtures/users';
+import { insertTicketType } from '../../apps/server/test/fixtures/venues';
 import {
   clickButton,
   clickLink,
@@ -107,6 +109,22 @@ it('lists a failed card refund until its retry succeeds', async () => {
   await testContext.runJobs();
 
   await getTableRow(page, paymentId).waitFor({ state: 'detached' });
+});
+
+it("lists a cancelled event's failed refund with its cause and no SQL", async () => {
+  const [ticket] = await buyTickets(guest, await insertTicketType(testContext));
+  await testContext.database.$client.query(
+    `alter table tickets add constraint simulated_fault check (id <> '${ticket.id}' or status <> 'returned')`,
+  );
+  await admin.post(`/manage/events/${ticket.eventId}/cancel`);
+  await testContext.runJobs();
+
+  const page = await openPage('/admin/refunds', admin);
+
+  await expectText(
+    getTableRow(page, 'Viernes de salsa'),
+    'new row for relation "tickets" violates check constraint "simulated_fault"',
+  );
 });
 
 it("shows the network's liabilities", async () => {

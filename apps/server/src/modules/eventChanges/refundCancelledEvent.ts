@@ -72,8 +72,10 @@ async function recordRefundFailure(
   error: Error,
 ): Promise<void> {
   logger.error({ err: error, ticketId }, 'Ticket refund failed');
+  // The admin sees the cause; a query error's own message is its whole SQL statement.
+  const cause = error.cause instanceof Error ? error.cause : error;
   const failure = {
-    errorMessage: removeQueryParameters(error).message,
+    errorMessage: removeQueryParameters(cause).message,
     lastAttemptAt: clock.getNow(),
   };
   await database
