@@ -9,6 +9,7 @@ const testContext = setUpTestServer();
 
 // More than the job slots of all worker pools together.
 const STALLED_JOB_COUNT = 13;
+const FAILED_RESULT_COUNT = 4;
 const POLL_OPTIONS = { timeout: 30_000 };
 
 let shutdownController;
@@ -70,8 +71,11 @@ it("keeps running jobs after it could not record a job's result", async () => {
     create function refuse_statement() returns trigger language plpgsql as 'begin raise ''refused''; end';
     create trigger refuse_delete before delete on graphile_worker._private_jobs
       execute function refuse_statement()`);
-  await requestCode(await createTestUser(testContext));
-  await expect.poll(() => logLines.join(''), POLL_OPTIONS).toContain('Failed to complete jobs');
+  for (let failureCount = 0; failureCount < FAILED_RESULT_COUNT; failureCount += 1) {
+    logLines.length = 0;
+    await requestCode(await createTestUser(testContext));
+    await expect.poll(() => logLines.join(''), POLL_OPTIONS).toContain('Failed to complete jobs');
+  }
   await database.$client.query('drop function refuse_statement cascade');
 
   await requestCode(guest);

@@ -1,3 +1,4 @@
+import { once } from 'node:events';
 import { setTimeout } from 'node:timers/promises';
 import { parseCronItems, run, type RunnerOptions, type Task } from 'graphile-worker';
 import { type Logger, removeQueryParameters } from '../adapters/logger';
@@ -40,7 +41,7 @@ export function createRunnerOptions(dependencies: Dependencies, jobs = ALL_JOBS)
   };
 }
 
-/** Resolves when the runner has stopped, by itself or because `signal` was aborted. */
+/** Resolves when the runner has failed, or has stopped because `signal` was aborted. */
 async function runWorkerPool(options: RunnerOptions, signal: AbortSignal): Promise<void> {
   const runner = await run(options);
   function stopRunner(): void {
@@ -51,7 +52,13 @@ async function runWorkerPool(options: RunnerOptions, signal: AbortSignal): Promi
     stopRunner();
   }
   signal.addEventListener('abort', stopRunner);
-  await runner.promise.finally(() => signal.removeEventListener('abort', stopRunner));
+  try {
+    // After `pool:fatalError`, graphile-worker 0.17 can leave `runner.promise` pending forever.
+    await Promise.race([runner.promise, once(runner.events, 'pool:fatalError')]);
+  } finally {
+    signal.removeEventListener('abort', stopRunner);
+    stopRunner();
+  }
 }
 
 /** A runner stops when it cannot record a job's result, as in a database outage. */
