@@ -59,6 +59,19 @@ export const MEDIA_COLORS = {
   neutral: '#4A4145',
 };
 
+/** Identical in both color schemes. */
+export const ILLUSTRATION_COLORS = {
+  ink: '#3B1F14',
+  paper: '#FFFAF3',
+  sand: '#EBD9C8',
+  amber: '#FFB547',
+  orange: '#FF7B50',
+  rust: '#C8440B',
+  berry: '#B0305C',
+  green: '#3CB371',
+  red: '#E5534B',
+};
+
 export const TONES = {
   neutral: { foreground: 'text', background: 'secondaryFill' },
   accent: { foreground: 'accent', background: 'accentTint' },

@@ -53,7 +53,7 @@ export function VerifyEmailScreen(): ReactNode {
       }
     >
       <EmptyState
-        icon="email-check-outline"
+        illustration="email"
         title={t('account.verification.headline')}
         message={t('account.verification.message', { email })}
       />

@@ -58,7 +58,7 @@ export function AskResults({ question, city }: AskResultsProps): ReactNode {
       {response?.needsLocation && response.items.length > 0 && <TurnOnLocationRow />}
       {response?.items.length === 0 && (
         <EmptyState
-          icon="magnify"
+          illustration="search"
           title={t('ask.noMatch')}
           message={t('ask.noMatchHint')}
           action={city ? clearCityAction : undefined}

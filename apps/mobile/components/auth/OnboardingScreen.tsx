@@ -28,7 +28,7 @@ export function OnboardingScreen(): ReactNode {
       }
     >
       <Column style={styles.hero}>
-        <Illustration icon="qrcode" />
+        <Illustration name="nightlife" size="large" />
         <Text variant="title" role="heading" align="center">
           {t('auth.onboarding.title')}
         </Text>

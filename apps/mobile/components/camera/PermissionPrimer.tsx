@@ -2,11 +2,11 @@ import type { PropsWithChildren, ReactNode } from 'react';
 import { Linking } from 'react-native';
 import { type Permission, useTranslation } from '../../hooks';
 import { EmptyState } from '../feedback/EmptyState';
-import type { IconName } from '../typography/Icon';
+import type { IllustrationName } from '../illustrations/Illustration';
 
 interface PermissionPrimerProps {
   permission: Permission;
-  icon: IconName;
+  illustration: IllustrationName;
   title: string;
   /** Why the app needs the permission. */
   reason: string;

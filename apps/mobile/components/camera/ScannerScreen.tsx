@@ -56,7 +56,7 @@ export function ScannerScreen({
       <ScrollScreen header={<DetailHeader title={title} />} footer={footer}>
         <PermissionPrimer
           permission={permission}
-          icon="camera-outline"
+          illustration="camera"
           title={t('scanner.primerTitle')}
           reason={permissionReason}
         />
@@ -68,7 +68,7 @@ export function ScannerScreen({
     return (
       <ScrollScreen header={<DetailHeader title={title} />} footer={footer}>
         <EmptyState
-          icon="camera-off-outline"
+          illustration="camera"
           title={t('scanner.failedTitle')}
           message={t('scanner.failedMessage')}
           action={{ label: t('common.retry'), onPress: () => setHasCameraFailed(false) }}

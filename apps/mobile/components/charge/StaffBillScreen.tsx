@@ -97,7 +97,7 @@ export function StaffBillScreen(): ReactNode {
     <ScrollScreen header={<DetailHeader title={t('charge.billTitle')} />}>
       {bill ? (
         <EmptyState
-          icon="receipt-text-remove-outline"
+          illustration="receipt"
           title={t(`payments.closedBill.${bill.status}`)}
           message={t('charge.nothingCharged')}
           action={{ label: t('charge.newBill'), onPress: navigateBack }}

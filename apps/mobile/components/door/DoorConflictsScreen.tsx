@@ -54,7 +54,7 @@ export function DoorConflictsScreen(): ReactNode {
       skeleton={<CardSkeleton count={2} />}
       emptyState={
         <EmptyState
-          icon="check-all"
+          illustration="success"
           title={t('door.conflicts.emptyTitle')}
           message={t('door.conflicts.emptyMessage', { hours: RECENT_CONFLICT_HOURS })}
         />

@@ -69,14 +69,14 @@ export function GuestLookupScreen(): ReactNode {
         )}
         {isUninitialized && (
           <EmptyState
-            icon="cellphone-off"
+            illustration="idCard"
             title={t('door.lookup.introTitle')}
             message={t('door.lookup.introMessage')}
           />
         )}
         {data?.tickets.length === 0 && (
           <EmptyState
-            icon="account-question-outline"
+            illustration="search"
             title={t('door.lookup.emptyTitle')}
             message={t('door.lookup.emptyMessage')}
           />

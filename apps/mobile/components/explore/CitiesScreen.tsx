@@ -57,7 +57,7 @@ export function CitiesScreen(): ReactNode {
       {!results && <QueryFallback queries={[query]} skeleton={<RowSkeleton />} />}
       {results?.length === 0 && (
         <EmptyState
-          icon="map-marker-question-outline"
+          illustration="map"
           title={t('explore.noAreaTitle')}
           message={t('explore.noAreaMessage')}
           action={{ label: t('explore.allCities'), onPress: () => selectArea(null) }}

@@ -63,14 +63,14 @@ export function ExploreList({ header, filters }: ExploreListProps): ReactNode {
       emptyState={
         isFiltered ? (
           <EmptyState
-            icon="filter-variant-remove"
+            illustration="search"
             title={t('explore.noMatchTitle')}
             message={t('explore.noMatchMessage')}
             action={{ label: t('explore.clearFilters'), onPress: clearFilters }}
           />
         ) : (
           <EmptyState
-            icon="compass-outline"
+            illustration="nightlife"
             title={t('explore.emptyTitle')}
             message={t('explore.emptyMessage')}
             action={{ label: t('common.retry'), variant: 'secondary', onPress: refetch }}

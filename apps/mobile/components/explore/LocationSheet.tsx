@@ -26,7 +26,7 @@ export function LocationSheet({ isOpen, onClose }: Omit<SheetProps, 'title'>): R
     >
       {permission.status === 'granted' ? (
         <EmptyState
-          icon="crosshairs-question"
+          illustration="map"
           title={t('explore.location.unavailableTitle')}
           message={t('explore.location.unavailableMessage')}
           action={{ label: t('common.retry'), onPress: refreshPosition }}
@@ -34,7 +34,7 @@ export function LocationSheet({ isOpen, onClose }: Omit<SheetProps, 'title'>): R
       ) : (
         <PermissionPrimer
           permission={{ ...permission, requestPermission }}
-          icon="near-me"
+          illustration="map"
           title={t('explore.location.primerTitle')}
           reason={t('explore.location.reason')}
         />

@@ -1,12 +1,14 @@
 import type { PropsWithChildren, ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { SPACING } from '../../constants/theme';
 import { Button, type ButtonProps } from '../buttons/Button';
+import { Illustration, type IllustrationName } from '../illustrations/Illustration';
 import { Column } from '../layout/Flex';
 import { Text } from '../typography/Text';
-import { Illustration, type IllustrationProps } from './Illustration';
 
-interface EmptyStateProps extends IllustrationProps {
+interface EmptyStateProps {
+  illustration?: IllustrationName;
+  icon?: string;
   title: string;
   message: string;
   action?: ButtonProps;
@@ -14,8 +16,7 @@ interface EmptyStateProps extends IllustrationProps {
 
 /** An illustration, a headline and an action, centered in the available space. */
 export function EmptyState({
-  icon,
-  tone,
+  illustration = 'tickets',
   title,
   message,
   action,
@@ -23,7 +24,7 @@ export function EmptyState({
 }: PropsWithChildren<EmptyStateProps>): ReactNode {
   return (
     <Column gap="cardGap" style={styles.container}>
-      <Illustration icon={icon} tone={tone} />
+      <Illustration name={illustration} />
       <Column gap="small" style={styles.text}>
         <Text variant="headline" role="heading" align="center">
           {title}
@@ -32,7 +33,11 @@ export function EmptyState({
           {message}
         </Text>
       </Column>
-      {action && <Button {...action} />}
+      {action && (
+        <View style={styles.action}>
+          <Button {...action} />
+        </View>
+      )}
       {children}
     </Column>
   );
@@ -46,4 +51,5 @@ const styles = StyleSheet.create({
     padding: SPACING.gutter,
   },
   text: { maxWidth: 320 },
+  action: { minWidth: 200 },
 });

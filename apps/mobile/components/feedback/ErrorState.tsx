@@ -7,7 +7,7 @@ export function ErrorState({ error, onRetry }: { error: unknown; onRetry: () => 
   const isOnline = useIsOnline();
   return (
     <EmptyState
-      icon={isOnline ? 'alert-circle-outline' : 'cloud-off-outline'}
+      illustration={isOnline ? 'error' : 'offline'}
       title={t('common.errors.title')}
       message={translateError(error)}
       action={{ label: t('common.retry'), icon: 'refresh', variant: 'secondary', onPress: onRetry }}

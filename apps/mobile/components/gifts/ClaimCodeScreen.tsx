@@ -1,20 +1,10 @@
 import { formatClaimCode, formatContact, parseClaimCode } from '@cocuyo/core';
 import { router, useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
 import { object } from 'yup';
 import { useCurrentUser, useIsOnline, useTranslation } from '../../hooks';
 import { useRedeemClaimCodeMutation } from '../../store/giftsApi';
-import {
-  DetailHeader,
-  Form,
-  FormScreen,
-  Group,
-  Illustration,
-  Row,
-  SubmitButton,
-  Text,
-} from '../ui';
+import { DetailHeader, Form, FormScreen, Group, Illustration, SubmitButton, Text } from '../ui';
 import { ClaimCodeField, createClaimCodeRule } from './ClaimCodeField';
 
 export function ClaimCodeScreen(): ReactNode {
@@ -43,9 +33,7 @@ export function ClaimCodeScreen(): ReactNode {
         header={<DetailHeader title={t('gifts.codeTitle')} />}
         footer={<SubmitButton label={t('gifts.openGift')} isDisabled={!isOnline} />}
       >
-        <Row style={styles.illustration}>
-          <Illustration icon="gift-outline" />
-        </Row>
+        <Illustration name="gift" />
         <Text color="secondaryText" align="center">
           {t('gifts.codeHint', { phone })}
         </Text>
@@ -56,7 +44,3 @@ export function ClaimCodeScreen(): ReactNode {
     </Form>
   );
 }
-
-const styles = StyleSheet.create({
-  illustration: { justifyContent: 'center' },
-});

@@ -39,7 +39,7 @@ export function GiftsScreen(): ReactNode {
       skeleton={<CardSkeleton />}
       emptyState={
         <EmptyState
-          icon="gift-outline"
+          illustration="gift"
           title={t('gifts.emptyTitle')}
           message={t('gifts.emptyMessage')}
         />

@@ -25,7 +25,7 @@ export function NotificationPermissionRow({ permission }: { permission: Permissi
       >
         <PermissionPrimer
           permission={permission}
-          icon="bell-ring-outline"
+          illustration="bell"
           title={t('notifications.primerTitle')}
           reason={t('notifications.primerReason')}
         />

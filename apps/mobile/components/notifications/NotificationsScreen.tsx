@@ -42,7 +42,7 @@ export function NotificationsScreen(): ReactNode {
       skeleton={<RowSkeleton />}
       emptyState={
         <EmptyState
-          icon="bell-outline"
+          illustration="bell"
           title={t('notifications.emptyTitle')}
           message={t('notifications.emptyMessage')}
         />

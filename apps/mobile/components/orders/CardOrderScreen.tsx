@@ -51,8 +51,7 @@ export function CardOrderScreen<Order extends CardOrder>({
       footer={<Button label={t('orders.tryAgain')} onPress={() => onTryAgain(order)} />}
     >
       <EmptyState
-        tone="error"
-        icon="credit-card-off-outline"
+        illustration="declined"
         title={t(failureCode === 'declined' ? 'orders.declinedTitle' : `orders.${status}Title`)}
         message={t(failureCode ? `orders.failures.${failureCode}` : 'orders.refundedMessage')}
       />

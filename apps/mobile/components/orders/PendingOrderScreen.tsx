@@ -62,7 +62,7 @@ export function PendingOrderScreen({
       }
     >
       <EmptyState
-        icon="credit-card-clock-outline"
+        illustration="pending"
         title={t('orders.pendingTitle')}
         message={t('orders.pendingMessage')}
       >

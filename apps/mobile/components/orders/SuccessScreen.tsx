@@ -23,7 +23,7 @@ export function SuccessScreen({
 
   return (
     <ScrollScreen footer={<Button {...action} />}>
-      <EmptyState tone="success" icon="check-bold" title={title} message={message}>
+      <EmptyState illustration="success" title={title} message={message}>
         {coinsEarned > 0 && (
           <Badge
             tone="accent"

@@ -47,7 +47,7 @@ export function UnconfirmedPaymentScreen({
       }
     >
       <EmptyState
-        icon="help"
+        illustration="pending"
         title={t(`${section}.unconfirmedTitle`)}
         message={t(`${section}.unconfirmedMessage`, { amount: formatCop(amountCop) })}
       />

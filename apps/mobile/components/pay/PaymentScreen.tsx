@@ -66,7 +66,7 @@ function PaymentOutcome({ payment }: { payment: VenuePayment }): ReactNode {
   if (status === 'voided') {
     return (
       <EmptyState
-        icon="undo-variant"
+        illustration="wallet"
         title={t('payments.voidedTitle')}
         message={t('payments.voidedMessage', { venue: venueName })}
       />
@@ -78,8 +78,7 @@ function PaymentOutcome({ payment }: { payment: VenuePayment }): ReactNode {
       : t('payments.paidTitle', { amount: formatCop(payment.totalCop) });
   return (
     <EmptyState
-      tone="success"
-      icon="check-bold"
+      illustration="success"
       title={title}
       message={`${venueName}\n${formatDateTime(createdAt)}`}
     />

@@ -35,7 +35,7 @@ export function ReceiptsScreen(): ReactNode {
       skeleton={<RowSkeleton count={6} />}
       emptyState={
         <EmptyState
-          icon="receipt-text-outline"
+          illustration="receipt"
           title={t('receipts.emptyTitle')}
           message={t('receipts.emptyMessage')}
           action={{ label: t('receipts.scanFirst'), onPress: openScanner }}

@@ -50,7 +50,7 @@ export function ReservableVenuesScreen(): ReactNode {
       skeleton={<VenueRowSkeleton />}
       emptyState={
         <EmptyState
-          icon="magnify"
+          illustration="search"
           title={t('reservations.noVenueTitle')}
           message={t('reservations.noVenueMessage')}
         />

@@ -69,7 +69,7 @@ export function ReservationsScreen(): ReactNode {
           <CardSkeleton />
         ) : (
           <EmptyState
-            icon="calendar-check-outline"
+            illustration="table"
             title={t(`reservations.empty.${period}`)}
             message={t('reservations.emptyMessage')}
             action={{ label: t('reservations.findTable'), onPress: openReserve }}

@@ -16,7 +16,7 @@ export function ReserveScreen(): ReactNode {
     <ScrollScreen header={<DetailHeader title={t('reservations.reserveTable')} />}>
       {venue ? (
         <EmptyState
-          icon="calendar-remove-outline"
+          illustration="table"
           title={venue.name}
           message={t('reservations.notAccepted')}
           action={{ label: t('reservations.findTable'), onPress: () => router.replace('/reserve') }}

@@ -45,7 +45,7 @@ function TicketPages({ ticketId }: { ticketId: string }): ReactNode {
       <ScrollScreen header={<DetailHeader title={t('tickets.detailTitle')} />}>
         {upcoming.groups && !upcoming.query.isFetching && !past.query.isFetching ? (
           <EmptyState
-            icon="ticket-outline"
+            illustration="tickets"
             title={t('tickets.notFoundTitle')}
             message={t('tickets.notFoundMessage')}
             action={{

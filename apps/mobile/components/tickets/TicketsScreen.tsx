@@ -47,7 +47,7 @@ export function TicketsScreen(): ReactNode {
       skeleton={<CardSkeleton count={2} />}
       emptyState={
         <EmptyState
-          icon="ticket-confirmation-outline"
+          illustration="tickets"
           title={t(`tickets.empty.${period}.title`)}
           message={t(`tickets.empty.${period}.message`)}
           action={{ label: t('tickets.findVenue'), onPress: () => router.navigate('/explore') }}

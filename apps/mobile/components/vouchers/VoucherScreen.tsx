@@ -32,7 +32,7 @@ export function VoucherScreen(): ReactNode {
       <ScrollScreen header={<DetailHeader title={t('vouchers.detailTitle')} />}>
         {vouchersQuery.data ? (
           <EmptyState
-            icon="wallet-giftcard"
+            illustration="voucher"
             title={t('vouchers.notFoundTitle')}
             message={t('vouchers.notFoundMessage')}
             action={{ label: t('vouchers.viewAll'), onPress: () => router.dismissTo('/vouchers') }}

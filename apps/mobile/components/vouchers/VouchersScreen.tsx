@@ -19,7 +19,7 @@ export function VouchersScreen(): ReactNode {
       skeleton={<CardSkeleton count={2} />}
       emptyState={
         <EmptyState
-          icon="wallet-giftcard"
+          illustration="voucher"
           title={t('vouchers.emptyTitle')}
           message={t('vouchers.emptyMessage')}
           action={{ label: t('tickets.findVenue'), onPress: () => router.navigate('/explore') }}

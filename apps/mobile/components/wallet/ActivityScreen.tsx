@@ -22,7 +22,7 @@ export function ActivityScreen(): ReactNode {
       skeleton={<RowSkeleton count={8} />}
       emptyState={
         <EmptyState
-          icon="history"
+          illustration="wallet"
           title={t('wallet.noActivityTitle')}
           message={t('wallet.noActivityMessage')}
           action={{ label: t('topUp.title'), onPress: () => router.navigate('/top-up') }}
