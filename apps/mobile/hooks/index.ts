@@ -2,6 +2,7 @@ export { useServices } from '../context/ServicesContext';
 export { useTheme } from '../context/ThemeContext';
 export * from '../store/hooks';
 export * from './useAndroidBack';
+export * from './useAnnouncement';
 export * from './useDebouncedValue';
 export * from './useIdempotentMutation';
 export * from './useIsAppActive';

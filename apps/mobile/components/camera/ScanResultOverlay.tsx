@@ -1,8 +1,8 @@
-import { type PropsWithChildren, type ReactNode, useEffect } from 'react';
-import { AccessibilityInfo, ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
+import type { PropsWithChildren, ReactNode } from 'react';
+import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { MEDIA_COLORS, RADIUS, SPACING } from '../../constants/theme';
-import { useTheme } from '../../hooks';
+import { useAnnouncement, useTheme } from '../../hooks';
 import { Column } from '../layout/Flex';
 import { Icon, type IconName } from '../typography/Icon';
 import { Text } from '../typography/Text';
@@ -31,9 +31,7 @@ export function ScanResultOverlay({
   const insets = useSafeAreaInsets();
   const padding = { paddingTop: insets.top, paddingBottom: insets.bottom + SPACING.medium };
 
-  useEffect(() => {
-    AccessibilityInfo.announceForAccessibility(`${title}. ${message ?? ''}`);
-  }, [title, message]);
+  useAnnouncement(`${title}. ${message ?? ''}`);
 
   return (
     <Column
@@ -54,6 +52,7 @@ export function ScanResultOverlay({
           color="onMedia"
           numberOfLines={1}
           adjustsFontSizeToFit
+          allowFontScaling={false}
           style={styles.title}
         >
           {title}

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { useWindowDimensions } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 import { COLORS } from '../../constants/theme';
 
@@ -14,7 +14,7 @@ export function ScannerFrame(): ReactNode {
   const { width, height } = useWindowDimensions();
   const size = Math.min(width * 0.68, height * 0.38);
   return (
-    <Svg width={size} height={size} viewBox="0 0 100 100">
+    <Svg width={size} height={size} viewBox="0 0 100 100" style={styles.frame}>
       <Path
         d={CORNERS_PATH}
         fill="none"
@@ -25,3 +25,8 @@ export function ScannerFrame(): ReactNode {
     </Svg>
   );
 }
+
+const styles = StyleSheet.create({
+  // Shrinks when large text leaves less room.
+  frame: { flexShrink: 1 },
+});

@@ -1,5 +1,5 @@
 import { StatusBar } from 'expo-status-bar';
-import { type PropsWithChildren, type ReactNode, useState } from 'react';
+import { Children, type PropsWithChildren, type ReactNode, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { MEDIA_COLORS, RADIUS, SPACING } from '../../constants/theme';
@@ -50,6 +50,7 @@ export function ScannerScreen({
   const isVisible = useIsScreenVisible();
   const [isTorchOn, setIsTorchOn] = useState(false);
   const [hasCameraFailed, setHasCameraFailed] = useState(false);
+  const hasOverlay = Children.toArray(children).length > 0;
 
   if (permission.status && permission.status !== 'granted') {
     return (
@@ -88,6 +89,9 @@ export function ScannerScreen({
         />
       )}
       <View
+        // Android ignores the overlay's `aria-modal`.
+        aria-hidden={hasOverlay}
+        collapsable={false}
         style={[
           styles.controls,
           { paddingTop: insets.top, paddingBottom: insets.bottom + SPACING.medium },
@@ -118,7 +122,7 @@ export function ScannerScreen({
             variant="label"
             color="onMedia"
             align="center"
-            style={[styles.instruction, { backgroundColor: colors.mediaScrim }]}
+            style={[styles.instruction, { backgroundColor: colors.mediaControl }]}
           >
             {instruction}
           </Text>

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { RADIUS, SPACING, type Tone, TONES } from '../../constants/theme';
-import { useTheme } from '../../hooks';
+import { useAnnouncement, useTheme } from '../../hooks';
 import { Fill, Row } from '../layout/Flex';
 import { Icon, type IconName } from '../typography/Icon';
 import { Text } from '../typography/Text';
@@ -17,15 +17,20 @@ interface NoticeProps {
   icon?: IconName;
 }
 
-/** An inline message. */
-export function Notice({ message, tone = 'neutral', icon }: NoticeProps): ReactNode {
+/** An inline message. An error is also announced to screen readers. */
+export function Notice(props: NoticeProps): ReactNode {
+  useAnnouncement(props.tone === 'error' ? props.message : undefined);
+  return <NoticeContent {...props} />;
+}
+
+export function NoticeContent({ message, tone = 'neutral', icon }: NoticeProps): ReactNode {
   const { colors } = useTheme();
   const { foreground, background } = TONES[tone];
   return (
     <Row
       accessible
       role={tone === 'error' ? 'alert' : undefined}
-      aria-live="polite"
+
       style={[styles.notice, { backgroundColor: colors[background] }]}
     >
       <Icon

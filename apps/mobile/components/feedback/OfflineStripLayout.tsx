@@ -3,7 +3,13 @@ import { type PropsWithChildren, type ReactNode, useEffect, useState } from 'rea
 import { StyleSheet, View } from 'react-native';
 import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area-context';
 import { MEDIA_COLORS, SPACING } from '../../constants/theme';
-import { useAppSelector, useCurrentUser, useIsOnline, useTranslation } from '../../hooks';
+import {
+  useAnnouncement,
+  useAppSelector,
+  useCurrentUser,
+  useIsOnline,
+  useTranslation,
+} from '../../hooks';
 import { Fill, Row } from '../layout/Flex';
 import { Icon } from '../typography/Icon';
 import { Text } from '../typography/Text';
@@ -34,20 +40,22 @@ export function OfflineStripLayout({ children }: PropsWithChildren): ReactNode {
   const isOnline = useIsOnline();
   const isVisible = useIsStripVisible();
   const backgroundColor = isOnline ? MEDIA_COLORS.success : MEDIA_COLORS.neutral;
+  const status = t(isOnline ? 'common.backOnline' : 'common.offline');
+  useAnnouncement(isVisible ? status : undefined);
 
   return (
     <Fill>
       {isVisible && (
         <View style={{ backgroundColor, paddingTop: insets.top }}>
           <StatusBar style="light" />
-          <Row accessible aria-live="polite" gap="small" style={styles.strip}>
+          <Row accessible gap="small" style={styles.strip}>
             <Icon
               name={isOnline ? 'cloud-check-outline' : 'cloud-off-outline'}
               size={16}
               color="onMedia"
             />
             <Text variant="label" color="onMedia">
-              {t(isOnline ? 'common.backOnline' : 'common.offline')}
+              {status}
             </Text>
             {user && !isOnline && (
               <Text variant="caption" color="onMedia">
@@ -58,7 +66,7 @@ export function OfflineStripLayout({ children }: PropsWithChildren): ReactNode {
         </View>
       )}
       <SafeAreaInsetsContext value={isVisible ? { ...insets, top: 0 } : insets}>
-        {children}
+        <Fill>{children}</Fill>
       </SafeAreaInsetsContext>
     </Fill>
   );

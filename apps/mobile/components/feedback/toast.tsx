@@ -1,16 +1,19 @@
 import type { ReactNode } from 'react';
 import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig } from 'react-native-toast-message';
 import { RADIUS, SPACING } from '../../constants/theme';
-import { Notice } from './Notice';
+import { NoticeContent } from './Notice';
 
 type ToastTone = 'success' | 'error';
+
+const NO_ANIMATION = { type: 'timing', duration: 0 } as const;
 
 function renderToast(tone: ToastTone, message = ''): ReactNode {
   return (
     <View style={styles.toast}>
-      <Notice tone={tone} message={message} />
+      <NoticeContent tone={tone} message={message} />
     </View>
   );
 }
@@ -28,7 +31,14 @@ export function showToast(tone: ToastTone, message: string): void {
 
 export function ToastHost(): ReactNode {
   const insets = useSafeAreaInsets();
-  return <Toast config={TOAST_CONFIG} topOffset={insets.top + SPACING.small} />;
+  const animationConfig = useReducedMotion() ? NO_ANIMATION : undefined;
+  return (
+    <Toast
+      config={TOAST_CONFIG}
+      animationConfig={animationConfig}
+      topOffset={insets.top + SPACING.small}
+    />
+  );
 }
 
 const styles = StyleSheet.create({

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { AccessibilityInfo, StyleSheet } from 'react-native';
 import { useServices, useTranslation } from '../../hooks';
 import { IconButton } from '../buttons/IconButton';
 import { Row } from '../layout/Flex';
@@ -18,6 +18,7 @@ export function Stepper({ value, min, max, onChange }: StepperProps): ReactNode 
 
   function changeValue(nextValue: number): void {
     haptics.playSelection();
+    AccessibilityInfo.announceForAccessibility(String(nextValue));
     onChange(nextValue);
   }
 
@@ -29,7 +30,7 @@ export function Stepper({ value, min, max, onChange }: StepperProps): ReactNode 
         isDisabled={value <= min}
         onPress={() => changeValue(value - 1)}
       />
-      <Text variant="heading" align="center" aria-live="polite" style={styles.value}>
+      <Text variant="heading" align="center" style={styles.value}>
         {value}
       </Text>
       <IconButton

@@ -42,11 +42,12 @@ export function RootLayout(): ReactNode {
       <KeyboardProvider>
         <StatusBar style={colorScheme === 'dark' ? 'light' : 'dark'} />
         <AppLockGate>
-          <BottomSheetModalProvider>
-            <OfflineStripLayout>
+          <OfflineStripLayout>
+            {/* Inside the strip's layout, so that a sheet's top inset matches its container. */}
+            <BottomSheetModalProvider>
               <RootStack />
-            </OfflineStripLayout>
-          </BottomSheetModalProvider>
+            </BottomSheetModalProvider>
+          </OfflineStripLayout>
           <ToastHost />
         </AppLockGate>
       </KeyboardProvider>

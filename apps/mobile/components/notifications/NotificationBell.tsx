@@ -26,7 +26,7 @@ export function NotificationBell(): ReactNode {
       />
       {count > 0 && (
         <View aria-hidden style={[styles.badge, { backgroundColor: colors.accentFill }]}>
-          <Text variant="caption" color="onAccent" maxFontSizeMultiplier={1}>
+          <Text variant="caption" color="onAccent" allowFontScaling={false}>
             {count > MAX_SHOWN_COUNT ? `${MAX_SHOWN_COUNT}+` : count}
           </Text>
         </View>

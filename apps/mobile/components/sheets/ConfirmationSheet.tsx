@@ -1,6 +1,6 @@
-import type { PropsWithChildren, ReactNode } from 'react';
+import { type PropsWithChildren, type ReactNode, useRef } from 'react';
 import { useTranslation } from '../../hooks';
-import { Button } from '../buttons/Button';
+import { Button, type ButtonProps } from '../buttons/Button';
 import { Column } from '../layout/Flex';
 import { Text } from '../typography/Text';
 import { Sheet, type SheetProps } from './Sheet';
@@ -12,6 +12,19 @@ interface ConfirmationSheetProps extends SheetProps {
   variant?: 'primary' | 'destructive';
   /** Called as the sheet closes. */
   onConfirm: () => void;
+}
+
+/** Ignores a second press, because a sheet still receives touches while it animates out. */
+function SingleUseButton({ onPress, ...props }: ButtonProps): ReactNode {
+  const wasPressedRef = useRef(false);
+
+  function handlePress(): void {
+    if (wasPressedRef.current) return;
+    wasPressedRef.current = true;
+    onPress();
+  }
+
+  return <Button {...props} onPress={handlePress} />;
 }
 
 /** `children` appear between the message and the buttons. */
@@ -38,7 +51,7 @@ export function ConfirmationSheet({
       </Text>
       {children}
       <Column gap="small">
-        <Button label={confirmLabel} variant={variant} onPress={handleConfirm} />
+        <SingleUseButton label={confirmLabel} variant={variant} onPress={handleConfirm} />
         <Button
           label={cancelLabel ?? t('common.cancel')}
           variant="secondary"

@@ -1,28 +1,28 @@
-import {
-  BottomSheetBackdrop,
-  type BottomSheetBackdropProps,
-  BottomSheetModal,
-  BottomSheetScrollView,
-} from '@gorhom/bottom-sheet';
-import { type PropsWithChildren, type ReactNode, useEffect, useRef } from 'react';
-import { Keyboard, StyleSheet } from 'react-native';
+import { BottomSheetModal, BottomSheetScrollView } from '@gorhom/bottom-sheet';
+import { usePathname } from 'expo-router';
+import { type PropsWithChildren, type ReactNode, useEffect, useRef, useState } from 'react';
+import { AccessibilityInfo, Keyboard, Platform, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { RADIUS, SPACING } from '../../constants/theme';
-import { useAndroidBack, useTheme } from '../../hooks';
+import { SPACING } from '../../constants/theme';
+import { useAndroidBack } from '../../hooks';
 import { Column } from '../layout/Flex';
 import { Text } from '../typography/Text';
+import { SheetBackdrop, SheetBackground, SheetHandle } from './sheetParts';
 
 export interface SheetProps {
   isOpen: boolean;
-  /** Called on drag, backdrop press and Android back. */
+  /** Called on drag, backdrop press, Android back and a change of route. */
   onClose: () => void;
   title: string;
 }
 
-function Backdrop(props: BottomSheetBackdropProps): ReactNode {
-  return (
-    <BottomSheetBackdrop {...props} accessible={false} appearsOnIndex={0} disappearsOnIndex={-1} />
-  );
+/** A sheet is above every screen, so it would cover the one that a link or notification opens. */
+function useCloseOnRouteChange(onClose: () => void): void {
+  const pathname = usePathname();
+  const [initialPathname] = useState(pathname);
+  useEffect(() => {
+    if (pathname !== initialPathname) onClose();
+  }, [pathname, initialPathname, onClose]);
 }
 
 // BottomSheetModal animates out by itself when it unmounts.
@@ -31,15 +31,21 @@ function PresentedSheet({
   title,
   children,
 }: PropsWithChildren<Omit<SheetProps, 'isOpen'>>): ReactNode {
-  const { colors } = useTheme();
   const insets = useSafeAreaInsets();
   const modalRef = useRef<BottomSheetModal>(null);
+  const titleRef = useRef<View>(null);
 
   useAndroidBack(onClose);
+  useCloseOnRouteChange(onClose);
   useEffect(() => {
     Keyboard.dismiss();
     modalRef.current?.present();
   }, []);
+
+  function focusTitle(snapIndex: number): void {
+    if (snapIndex < 0 || !titleRef.current || Platform.OS === 'web') return;
+    AccessibilityInfo.sendAccessibilityEvent(titleRef.current, 'focus');
+  }
 
   function handleDismiss(): void {
     // After an unmount, `onClose` could close a sheet that has opened since.
@@ -53,9 +59,10 @@ function PresentedSheet({
       accessible={false}
       topInset={insets.top}
       onDismiss={handleDismiss}
-      backdropComponent={Backdrop}
-      backgroundStyle={[styles.background, { backgroundColor: colors.surface }]}
-      handleIndicatorStyle={{ backgroundColor: colors.secondaryText }}
+      onChange={focusTitle}
+      backdropComponent={SheetBackdrop}
+      backgroundComponent={SheetBackground}
+      handleComponent={SheetHandle}
     >
       <BottomSheetScrollView keyboardShouldPersistTaps="handled">
         <Column
@@ -64,9 +71,11 @@ function PresentedSheet({
           gap="cardGap"
           style={[styles.content, { paddingBottom: insets.bottom + SPACING.cardGap }]}
         >
-          <Text variant="heading" role="heading" align="center">
-            {title}
-          </Text>
+          <View ref={titleRef} accessible role="heading">
+            <Text variant="heading" align="center">
+              {title}
+            </Text>
+          </View>
           {children}
         </Column>
       </BottomSheetScrollView>
@@ -83,6 +92,5 @@ export function Sheet({ isOpen, ...props }: PropsWithChildren<SheetProps>): Reac
 }
 
 const styles = StyleSheet.create({
-  background: { borderRadius: RADIUS.sheet },
   content: { paddingHorizontal: SPACING.gutter, paddingTop: SPACING.tiny },
 });
