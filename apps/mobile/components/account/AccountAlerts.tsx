@@ -17,7 +17,7 @@ export function AccountAlerts(): ReactNode {
           color="error"
           title={t('account.deletion.pendingTitle')}
           subtitle={t('account.deletion.pendingHint')}
-          onPress={() => router.push('/delete-account')}
+          onPress={() => router.navigate('/delete-account')}
         />
       ) : (
         <ListRow
@@ -25,7 +25,7 @@ export function AccountAlerts(): ReactNode {
           color="accent"
           title={t('account.verification.title')}
           subtitle={t('account.verification.hint')}
-          onPress={() => router.push('/account/verify-email')}
+          onPress={() => router.navigate('/account/verify-email')}
         />
       )}
     </Group>

@@ -58,7 +58,7 @@ export function AccountScreen(): ReactNode {
               icon="email-outline"
               title={t('auth.fields.email')}
               subtitle={user.email}
-              onPress={() => router.push('/account/email')}
+              onPress={() => router.navigate('/account/email')}
             />
             <ListRow
               icon="card-account-details-outline"

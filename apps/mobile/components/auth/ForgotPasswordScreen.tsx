@@ -14,7 +14,7 @@ export function ForgotPasswordScreen(): ReactNode {
 
   async function handleSubmit({ email }: { email: string }): Promise<void> {
     await requestResetCode({ email }).unwrap();
-    router.push({ pathname: '/reset-password', params: { email: email.trim() } });
+    router.navigate({ pathname: '/reset-password', params: { email: email.trim() } });
   }
 
   return (

@@ -18,11 +18,11 @@ export function OnboardingScreen(): ReactNode {
       header={<PublicHeader />}
       footer={
         <>
-          <Button label={t('auth.signUpTitle')} onPress={() => router.push('/sign-up')} />
+          <Button label={t('auth.signUpTitle')} onPress={() => router.navigate('/sign-up')} />
           <Button
             label={t('auth.signIn')}
             variant="secondary"
-            onPress={() => router.push('/sign-in')}
+            onPress={() => router.navigate('/sign-in')}
           />
         </>
       }

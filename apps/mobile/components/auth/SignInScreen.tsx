@@ -84,13 +84,13 @@ function AccountLinks(): ReactNode {
         variant="text"
         size="compact"
         label={t('auth.forgotPassword')}
-        onPress={() => router.push({ pathname: '/forgot-password', params: { email } })}
+        onPress={() => router.navigate({ pathname: '/forgot-password', params: { email } })}
       />
       <Button
         variant="text"
         size="compact"
         label={t('auth.signUpTitle')}
-        onPress={() => router.push('/sign-up')}
+        onPress={() => router.navigate('/sign-up')}
       />
     </Row>
   );

@@ -28,7 +28,7 @@ export function useProviderSignIn(): ProviderSignIn {
     } else if (hasErrorCode(result.error, 'email_proof_required')) {
       const email = String((result.error as ErrorResponse).details?.email);
       dispatch(accountLinkStarted({ email, request }));
-      router.push('/link-account');
+      router.navigate('/link-account');
     } else {
       setError(result.error);
     }

@@ -15,7 +15,7 @@ export function DoorFooter(): ReactNode {
           icon="account-search-outline"
           variant="onMedia"
           size="compact"
-          onPress={() => router.push('/door-lookup')}
+          onPress={() => router.navigate('/door-lookup')}
         />
       </Fill>
       {conflictCount > 0 && (
@@ -23,7 +23,7 @@ export function DoorFooter(): ReactNode {
           label={t('door.conflicts.entry', { count: conflictCount })}
           icon="alert-outline"
           size="compact"
-          onPress={() => router.push('/door-conflicts')}
+          onPress={() => router.navigate('/door-conflicts')}
         />
       )}
     </Row>

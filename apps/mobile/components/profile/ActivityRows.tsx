@@ -17,7 +17,7 @@ export function ActivityRows(): ReactNode {
   return (
     <Group>
       {ACTIVITY_LINKS.map(({ icon, titleKey, href }) => (
-        <ListRow key={href} icon={icon} title={t(titleKey)} onPress={() => router.push(href)} />
+        <ListRow key={href} icon={icon} title={t(titleKey)} onPress={() => router.navigate(href)} />
       ))}
     </Group>
   );

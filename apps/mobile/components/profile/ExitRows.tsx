@@ -21,7 +21,7 @@ export function ExitRows(): ReactNode {
           icon="account-remove-outline"
           color="error"
           title={t('account.deletion.title')}
-          onPress={() => router.push('/delete-account')}
+          onPress={() => router.navigate('/delete-account')}
         />
       </Group>
       <SignOutSheet isOpen={isConfirmingSignOut} onClose={() => setIsConfirmingSignOut(false)} />

@@ -32,7 +32,7 @@ export function SecurityRows({ user }: { user: User }): ReactNode {
       <ListRow
         icon="lock-outline"
         title={t(user.hasPassword ? 'account.password.change' : 'account.password.create')}
-        onPress={() => router.push('/account/password')}
+        onPress={() => router.navigate('/account/password')}
       />
     </Group>
   );

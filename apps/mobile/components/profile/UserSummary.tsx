@@ -8,7 +8,7 @@ import { Avatar } from './Avatar';
 export function UserSummary({ user }: { user: User }): ReactNode {
   const { t } = useTranslation();
   return (
-    <Touchable accessibilityHint={t('account.title')} onPress={() => router.push('/account')}>
+    <Touchable accessibilityHint={t('account.title')} onPress={() => router.navigate('/account')}>
       <Panel>
         <Row gap="gutter">
           <Avatar name={user.name} />

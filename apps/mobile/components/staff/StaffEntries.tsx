@@ -13,13 +13,13 @@ export function StaffEntries(): ReactNode {
         icon="qrcode-scan"
         title={t('door.title')}
         subtitle={t('door.entryHint')}
-        onPress={() => router.push('/door')}
+        onPress={() => router.navigate('/door')}
       />
       <ListRow
         icon="cash-register"
         title={t('charge.title')}
         subtitle={t('charge.entryHint')}
-        onPress={() => router.push('/charge')}
+        onPress={() => router.navigate('/charge')}
       />
     </Group>
   );
