@@ -9,6 +9,7 @@ import { createAccountRules } from '../auth/validation';
 import {
   Column,
   DetailHeader,
+  Footnote,
   Form,
   FormScreen,
   Group,
@@ -16,7 +17,6 @@ import {
   navigateBack,
   showToast,
   SubmitButton,
-  Text,
   UnsavedChangesGuard,
 } from '../ui';
 
@@ -66,9 +66,7 @@ export function AccountScreen(): ReactNode {
               subtitle={user.idNumber}
             />
           </Group>
-          <Text variant="secondary" color="secondaryText">
-            {t('account.idHint')}
-          </Text>
+          <Footnote>{t('account.idHint')}</Footnote>
         </Column>
       </FormScreen>
       <UnsavedChangesGuard />

@@ -14,13 +14,13 @@ import {
   Column,
   DetailHeader,
   EmailField,
+  Footnote,
   Form,
   FormScreen,
   Group,
   navigateBack,
   showToast,
   SubmitButton,
-  Text,
 } from '../ui';
 import {
   createProofRule,
@@ -104,9 +104,7 @@ function NewEmailForm({ user, onSubmit }: NewEmailFormProps): ReactNode {
           <Group>
             <EmailField name="newEmail" label={t('auth.fields.newEmail')} returnKeyType="go" />
           </Group>
-          <Text variant="secondary" color="secondaryText">
-            {t('account.email.hint', { email: user.email })}
-          </Text>
+          <Footnote>{t('account.email.hint', { email: user.email })}</Footnote>
         </Column>
       </FormScreen>
     </Form>

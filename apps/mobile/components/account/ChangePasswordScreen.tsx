@@ -8,13 +8,13 @@ import { createAccountRules } from '../auth/validation';
 import {
   Column,
   DetailHeader,
+  Footnote,
   Form,
   FormScreen,
   Group,
   navigateBack,
   showToast,
   SubmitButton,
-  Text,
 } from '../ui';
 import {
   createProofRule,
@@ -65,9 +65,7 @@ function ChangePasswordForm({ user }: { user: User }): ReactNode {
               returnKeyType="done"
             />
           </Group>
-          <Text variant="secondary" color="secondaryText">
-            {t('account.password.hint')}
-          </Text>
+          <Footnote>{t('account.password.hint')}</Footnote>
         </Column>
       </FormScreen>
     </Form>

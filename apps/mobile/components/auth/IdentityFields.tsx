@@ -3,7 +3,7 @@ import { useField } from 'formik';
 import type { ReactNode } from 'react';
 import type { KeyboardTypeOptions } from 'react-native';
 import { useTranslation } from '../../hooks';
-import { Column, Group, SelectField, Text, TextField } from '../ui';
+import { Column, Footnote, Group, SelectField, TextField } from '../ui';
 import { PhoneField } from './accountFields';
 
 const ID_KEYBOARD_TYPES: Record<IdType, KeyboardTypeOptions> = {
@@ -39,9 +39,7 @@ export function IdentityFields(): ReactNode {
           returnKeyType="done"
         />
       </Group>
-      <Text variant="secondary" color="secondaryText">
-        {t('auth.idHint')}
-      </Text>
+      <Footnote>{t('auth.idHint')}</Footnote>
     </Column>
   );
 }

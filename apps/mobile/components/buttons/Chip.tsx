@@ -1,5 +1,5 @@
 import type { PropsWithChildren, ReactNode } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { MIN_TOUCH_SIZE, RADIUS, SPACING } from '../../constants/theme';
 import { useTheme } from '../../hooks';
 import { Icon, type IconName } from '../typography/Icon';
@@ -21,12 +21,16 @@ export function Chip({ label, onPress, icon, isSelected }: ChipProps): ReactNode
       aria-label={label}
       aria-selected={isSelected}
       onPress={() => onPress()}
-      style={[styles.chip, { backgroundColor: isSelected ? colors.text : colors.secondaryFill }]}
+      style={styles.touchArea}
     >
-      {icon && <Icon name={icon} size={18} color={foreground} />}
-      <Text variant="label" color={foreground}>
-        {label}
-      </Text>
+      <View
+        style={[styles.chip, { backgroundColor: isSelected ? colors.text : colors.secondaryFill }]}
+      >
+        {icon && <Icon name={icon} size={18} color={foreground} />}
+        <Text variant="label" color={foreground}>
+          {label}
+        </Text>
+      </View>
     </Touchable>
   );
 }
@@ -47,12 +51,13 @@ export function ChipRow({ children }: PropsWithChildren): ReactNode {
 }
 
 const styles = StyleSheet.create({
+  touchArea: { minHeight: MIN_TOUCH_SIZE, justifyContent: 'center', paddingVertical: SPACING.tiny },
   chip: {
     flexDirection: 'row',
     alignItems: 'center',
-    gap: SPACING.small,
-    minHeight: MIN_TOUCH_SIZE,
-    paddingHorizontal: SPACING.gutter,
+    gap: 6,
+    paddingHorizontal: SPACING.medium,
+    paddingVertical: SPACING.small,
     borderRadius: RADIUS.pill,
   },
   row: { flexGrow: 0, flexShrink: 0, marginHorizontal: -SPACING.gutter },

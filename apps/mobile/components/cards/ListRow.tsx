@@ -1,10 +1,10 @@
-import type { ReactNode } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Switch } from 'react-native-paper';
 import { SPACING } from '../../constants/theme';
 import { useTheme } from '../../hooks';
 import { Touchable } from '../buttons/Touchable';
-import { Fill } from '../layout/Flex';
+import { Fill, SplitRow } from '../layout/Flex';
 import { Icon, type IconName } from '../typography/Icon';
 import { Text } from '../typography/Text';
 
@@ -12,7 +12,8 @@ interface ListRowProps {
   title: string;
   subtitle?: string;
   icon?: IconName;
-  value?: string;
+  /** Moves under the title when both do not fit on one line. */
+  value?: string | ReactElement;
   color?: 'accent' | 'error';
   /** Replaces the chevron of a tappable row; `null` removes it. */
   trailing?: ReactNode;
@@ -33,18 +34,18 @@ export function ListRow({
     <>
       {icon && <Icon name={icon} color={color} />}
       <Fill>
-        <Text color={color}>{title}</Text>
-        {subtitle ? (
-          <Text variant="secondary" color="secondaryText">
-            {subtitle}
-          </Text>
-        ) : null}
+        <SplitRow>
+          <View style={rowStyles.text}>
+            <Text color={color}>{title}</Text>
+            {subtitle ? (
+              <Text variant="secondary" color="secondaryText">
+                {subtitle}
+              </Text>
+            ) : null}
+          </View>
+          {typeof value === 'string' ? <Text color="secondaryText">{value}</Text> : value}
+        </SplitRow>
       </Fill>
-      {value ? (
-        <Text color="secondaryText" align="right" style={rowStyles.value}>
-          {value}
-        </Text>
-      ) : null}
       {onPress && trailing === undefined ? (
         <Icon name="chevron-right" color="secondaryText" />
       ) : (
@@ -96,5 +97,5 @@ export const rowStyles = StyleSheet.create({
     paddingVertical: 10,
   },
   disabledSwitch: { opacity: 0.45 },
-  value: { maxWidth: '50%' },
+  text: { flexShrink: 1 },
 });

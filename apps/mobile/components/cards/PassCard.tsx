@@ -79,7 +79,13 @@ export function PassCard({
       {children}
     </LinearGradient>
   );
-  return onPress ? <Touchable onPress={() => onPress()}>{card}</Touchable> : card;
+  return onPress ? (
+    <Touchable onPress={() => onPress()} style={styles.shadow}>
+      {card}
+    </Touchable>
+  ) : (
+    card
+  );
 }
 
 const styles = StyleSheet.create({
@@ -91,6 +97,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: SPACING.panelHorizontal,
     paddingVertical: SPACING.panelVertical,
   },
+  shadow: { borderRadius: RADIUS.card, boxShadow: '0 6px 14px rgba(0, 0, 0, 0.16)' },
   sheen: { position: 'absolute', borderRadius: RADIUS.pill },
   outerSheen: { width: 360, height: 360, right: -170, bottom: -190 },
   innerSheen: { width: 220, height: 220, right: -100, bottom: -120 },

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { Row } from '../layout/Flex';
+import { SplitRow } from '../layout/Flex';
 import { Text, type TextProps } from '../typography/Text';
 
 const VARIANTS = {
@@ -17,18 +17,15 @@ interface SummaryRowProps {
 /** A label and its value, as on a receipt. Place it in a `Panel`. */
 export function SummaryRow({ label, value, variant = 'item' }: SummaryRowProps): ReactNode {
   return (
-    <Row accessible style={styles.row}>
-      <Text {...VARIANTS[variant].label} style={styles.text}>
-        {label}
-      </Text>
-      <Text {...VARIANTS[variant].value} align="right" style={styles.text}>
+    <SplitRow accessible style={styles.row}>
+      <Text {...VARIANTS[variant].label}>{label}</Text>
+      <Text {...VARIANTS[variant].value} align="right">
         {value}
       </Text>
-    </Row>
+    </SplitRow>
   );
 }
 
 const styles = StyleSheet.create({
-  row: { alignItems: 'flex-start', justifyContent: 'space-between' },
-  text: { flexShrink: 1 },
+  row: { alignItems: 'flex-start' },
 });

@@ -14,7 +14,7 @@ export function StaffPaymentRow({ payment }: { payment: VenuePayment }): ReactNo
     <ListRow
       title={payment.payerName}
       subtitle={`${formatBogotaTime(payment.createdAt)} · ${t(`charge.kinds.${payment.kind}`)}`}
-      trailing={
+      value={
         <View>
           <Text variant="bodyStrong" align="right" style={state === 'voided' && styles.voided}>
             {formatCop(payment.totalCop)}

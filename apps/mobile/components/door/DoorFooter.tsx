@@ -1,23 +1,21 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useAppSelector, useTranslation } from '../../hooks';
-import { Button, Fill, Row } from '../ui';
+import { Button, ButtonRow } from '../ui';
 
 export function DoorFooter(): ReactNode {
   const { t } = useTranslation();
   const conflictCount = useAppSelector((state) => state.door.conflictCount);
 
   return (
-    <Row gap="small">
-      <Fill>
-        <Button
-          label={t('door.lookup.entry')}
-          icon="account-search-outline"
-          variant="onMedia"
-          size="compact"
-          onPress={() => router.navigate('/door-lookup')}
-        />
-      </Fill>
+    <ButtonRow>
+      <Button
+        label={t('door.lookup.entry')}
+        icon="account-search-outline"
+        variant="onMedia"
+        size="compact"
+        onPress={() => router.navigate('/door-lookup')}
+      />
       {conflictCount > 0 && (
         <Button
           label={t('door.conflicts.entry', { count: conflictCount })}
@@ -26,6 +24,6 @@ export function DoorFooter(): ReactNode {
           onPress={() => router.navigate('/door-conflicts')}
         />
       )}
-    </Row>
+    </ButtonRow>
   );
 }

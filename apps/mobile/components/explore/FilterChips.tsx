@@ -1,7 +1,8 @@
 import { VENUE_CATEGORIES } from '@cocuyo/core';
 import { type ReactNode, useState } from 'react';
+import { View } from 'react-native';
 import { useTranslation } from '../../hooks';
-import { Chip, ChipRow, Column, type IconName } from '../ui';
+import { Chip, ChipRow, type IconName } from '../ui';
 import { VENUE_CATEGORY_ICONS } from '../venues/venueFormatting';
 import { AreaChip } from './AreaChip';
 import { LocationSheet } from './LocationSheet';
@@ -37,7 +38,7 @@ export function FilterChips({ filters }: { filters: ExploreFilters }): ReactNode
   }
 
   return (
-    <Column gap="small">
+    <View>
       <ChipRow>
         {toggles.map(({ name, icon }) => (
           <Chip
@@ -64,6 +65,6 @@ export function FilterChips({ filters }: { filters: ExploreFilters }): ReactNode
         ))}
       </ChipRow>
       <LocationSheet isOpen={isLocationSheetOpen} onClose={closeLocationSheet} />
-    </Column>
+    </View>
   );
 }

@@ -7,7 +7,7 @@ import { useTheme, useTranslation } from '../../hooks';
 import { Chip, ChipRow } from '../buttons/Chip';
 import { Panel } from '../cards/Panel';
 import { Row } from '../layout/Flex';
-import { Text } from '../typography/Text';
+import { Text, type TextProps } from '../typography/Text';
 import { formatAmountEdit, useAmountCop } from './amountInput';
 import { FieldError } from './FieldError';
 
@@ -20,6 +20,17 @@ interface AmountFieldProps {
   hint?: string;
   suggestedAmountsCop?: number[];
   autoFocus?: boolean;
+}
+
+function CurrencyLabel(props: TextProps): ReactNode {
+  return (
+    <Text
+      aria-hidden
+      color="secondaryText"
+      maxFontSizeMultiplier={MAX_AMOUNT_FONT_SCALE}
+      {...props}
+    />
+  );
 }
 
 /** The large peso input for a form's `amount`. Place it directly in a screen's content. */
@@ -48,14 +59,7 @@ export function AmountField({
           {label}
         </Text>
         <Row gap="small">
-          <Text
-            aria-hidden
-            variant="display"
-            color="secondaryText"
-            maxFontSizeMultiplier={MAX_AMOUNT_FONT_SCALE}
-          >
-            $
-          </Text>
+          {language === 'es' && <CurrencyLabel variant="display">$</CurrencyLabel>}
           <TextInput
             aria-label={label}
             value={value}
@@ -70,6 +74,7 @@ export function AmountField({
             selectionColor={colors.accentFill}
             style={[styles.input, { color: colors.text }]}
           />
+          {language === 'en' && <CurrencyLabel variant="heading">COP</CurrencyLabel>}
         </Row>
         <FieldError name="amount" />
         {hint ? (

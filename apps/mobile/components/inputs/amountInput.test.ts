@@ -17,6 +17,10 @@ it('groups digits as they are typed', () => {
   expect(typeKeys('1200000', 'es')).toBe('1.200.000');
 });
 
+it.each(['485.000', '485000', '$ 485.000,00'])('regroups the pasted text %s as 485,000', (text) => {
+  expect(formatAmountEdit('', text, 'en')).toBe('485,000');
+});
+
 it('regroups after a deletion', () => {
   expect(formatAmountEdit('85,000', '85,00', 'en')).toBe('8,500');
 });

@@ -54,13 +54,16 @@ function groupDigits(text: string, language: Language): string {
 
 /**
  * Keeps the thousands grouped while digits are added or deleted at the end. Any other edit, such as
- * a paste or a typed separator, is left as it is, so that `85.5` never becomes 855.
+ * a paste or a typed separator, is regrouped only once it is an amount, so `85.5` never becomes 855.
  */
 export function formatAmountEdit(previousText: string, text: string, language: Language): string {
   const isDigitAppended = text.slice(0, -1) === previousText && /\d$/.test(text);
   const isLastCharacterDeleted = previousText.slice(0, -1) === text;
   const wasGrouped = previousText === groupDigits(previousText, language);
-  return wasGrouped && (isDigitAppended || isLastCharacterDeleted)
-    ? groupDigits(text, language)
-    : text;
+  if (wasGrouped && (isDigitAppended || isLastCharacterDeleted)) return groupDigits(text, language);
+
+  const amountCop = parseTypedAmount(text);
+  // Removing the `,0` of `85.500,00` would turn the next zero into 855.000.
+  const hasIncompleteCents = /[.,]0$/.test(text);
+  return amountCop === null || hasIncompleteCents ? text : formatInteger(amountCop, language);
 }

@@ -15,6 +15,11 @@ export function Column({ gap = 'medium', style, ...props }: FlexProps): ReactNod
   return <View style={[{ gap: SPACING[gap] }, style]} {...props} />;
 }
 
+/** Two children at opposite ends. When they do not fit, the second moves under the first. */
+export function SplitRow({ style, ...props }: ViewProps): ReactNode {
+  return <View style={[styles.row, styles.splitRow, style]} {...props} />;
+}
+
 /** Takes the remaining space of its parent. */
 export function Fill({ style, ...props }: ViewProps): ReactNode {
   return <View style={[styles.fill, style]} {...props} />;
@@ -22,5 +27,6 @@ export function Fill({ style, ...props }: ViewProps): ReactNode {
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center' },
+  splitRow: { flexWrap: 'wrap', justifyContent: 'space-between', columnGap: SPACING.small },
   fill: { flex: 1 },
 });

@@ -8,7 +8,7 @@ import { IconButton } from '../buttons/IconButton';
 import { Text } from '../typography/Text';
 import { Fill, Row } from './Flex';
 
-const COLLAPSE_DISTANCE = 56;
+const COLLAPSE_DISTANCE = 32;
 const MAX_TITLE_FONT_SCALE = 1.4;
 
 export const ScrollOffsetContext = createContext<SharedValue<number> | null>(null);

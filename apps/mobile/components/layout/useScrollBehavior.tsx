@@ -16,6 +16,7 @@ interface ScrollBehavior {
   scrollProps: {
     onScroll: ScrollHandlerProcessed;
     scrollEventThrottle: number;
+    keyboardDismissMode: 'on-drag';
     keyboardShouldPersistTaps: 'handled';
     refreshControl: ReactElement<RefreshControlProps> | undefined;
   };
@@ -51,6 +52,8 @@ export function useScrollBehavior(onRefresh: RefreshHandler | undefined): Scroll
       onScroll,
       refreshControl,
       scrollEventThrottle: 16,
+      // The keyboard overlays an edge-to-edge window, and would hide the end of the content.
+      keyboardDismissMode: 'on-drag',
       keyboardShouldPersistTaps: 'handled',
     },
   };

@@ -8,12 +8,21 @@ import {
 } from '@cocuyo/core';
 import { useFormikContext } from 'formik';
 import { type ReactNode, useState } from 'react';
-import { Keyboard, StyleSheet, View } from 'react-native';
-import { SPACING } from '../../constants/theme';
+import { Keyboard, View } from 'react-native';
 import { useServices, useTheme, useTranslation } from '../../hooks';
 import { capitalizeText, type Translator } from '../../locales';
 import type { PickerProps } from '../../services/device/dateTimePicker';
-import { Column, FieldError, fieldStyles, Fill, Group, Icon, Text, Touchable } from '../ui';
+import {
+  Column,
+  FieldError,
+  fieldStyles,
+  Fill,
+  Footnote,
+  Group,
+  Icon,
+  Text,
+  Touchable,
+} from '../ui';
 import { formatShifts } from '../venues/venueFormatting';
 import { type ReservationValues, splitDateTime } from './reservationValues';
 
@@ -99,13 +108,7 @@ export function DateTimeFields({ hours, now }: { hours: OpeningHours[]; now: Dat
           </View>
         ))}
       </Group>
-      <Text variant="secondary" color="secondaryText" style={styles.hint}>
-        {describeDay(dateTime, hours, translator)}
-      </Text>
+      <Footnote>{describeDay(dateTime, hours, translator)}</Footnote>
     </Column>
   );
 }
-
-const styles = StyleSheet.create({
-  hint: { paddingHorizontal: SPACING.panelHorizontal },
-});

@@ -56,9 +56,7 @@ export function ReservationCard({ reservation, now }: ReservationCardProps): Rea
         <ListRow
           icon="account-multiple-outline"
           title={t('reservations.people', { count: partySize })}
-          trailing={
-            <Badge {...STATUS_BADGES[status]} label={t(`reservations.statuses.${status}`)} />
-          }
+          value={<Badge {...STATUS_BADGES[status]} label={t(`reservations.statuses.${status}`)} />}
         />
         {note ? <ListRow icon="message-text-outline" title={note} /> : null}
         {getReservationTargetStatuses(reservation, now).includes('cancelled') && (

@@ -6,13 +6,12 @@ import { useTranslation } from '../../hooks';
 import { useGetDirectionsQuery } from '../../store/exploreApi';
 import {
   Button,
+  ButtonRow,
   Column,
-  Fill,
   Group,
   type IconName,
   ListRow,
   QueryFallback,
-  Row,
   RowSkeleton,
   Sheet,
   showToast,
@@ -46,18 +45,17 @@ export function VenueActions({ venue }: { venue: Venue }): ReactNode {
   }
 
   return (
-    <Row gap="small">
-      {venue.acceptsReservations && (
-        <Fill>
+    <>
+      <ButtonRow>
+        {venue.acceptsReservations && (
           <Button
             size="compact"
             icon="table-chair"
             label={t('reservations.reserve')}
             onPress={() => router.navigate(`/reserve/${venue.id}`)}
           />
-        </Fill>
-      )}
-      <Fill>
+        )}
+
         <Button
           size="compact"
           variant="secondary"
@@ -65,7 +63,7 @@ export function VenueActions({ venue }: { venue: Venue }): ReactNode {
           label={t('venues.directions')}
           onPress={() => setIsSheetOpen(true)}
         />
-      </Fill>
+      </ButtonRow>
       <Sheet
         isOpen={isSheetOpen}
         onClose={() => setIsSheetOpen(false)}
@@ -96,6 +94,6 @@ export function VenueActions({ venue }: { venue: Venue }): ReactNode {
           <QueryFallback queries={[directionsQuery]} skeleton={<RowSkeleton count={2} />} />
         )}
       </Sheet>
-    </Row>
+    </>
   );
 }
