@@ -22,6 +22,9 @@ type Label = RegExp | string;
 
 /** The app in one browser tab, as a scenario drives it. */
 export class PreviewPhone {
+  /** The URL path at each screenshot. */
+  readonly capturedPaths: string[] = [];
+
   constructor(
     readonly page: Page,
     readonly variant: Variant,
@@ -42,6 +45,10 @@ export class PreviewPhone {
 
   async pressButton(name: Label): Promise<void> {
     await this.page.getByRole('button', { name, disabled: false }).first().click();
+  }
+
+  async openTab(name: Label): Promise<void> {
+    await this.page.getByRole('tab', { name }).click();
   }
 
   async fillField(label: string, text: string): Promise<void> {
@@ -86,6 +93,7 @@ export class PreviewPhone {
   }
 
   async writeScreenshot(name: string): Promise<void> {
+    this.capturedPaths.push(new URL(this.page.url()).pathname);
     await this.page.screenshot({
       path: path.join(OUTPUT_DIRECTORY, `${name}.${this.variant.name}.png`),
     });

@@ -6,6 +6,7 @@ import type { Browser } from 'playwright-core';
 import { launchChromium } from '../launchChromium.mts';
 import { DevApi } from './DevApi.mts';
 import { type Addresses, PreviewPhone, type Variant } from './PreviewPhone.mts';
+import { findUncapturedRoutes } from './routeCoverage.mts';
 
 const VARIANTS: Variant[] = [
   { name: 'light', language: 'en', colorScheme: 'light', viewport: { width: 390, height: 844 } },
@@ -31,11 +32,12 @@ async function assertReachable(url: string): Promise<void> {
   });
 }
 
+/** Returns the URL paths that the scenario captured. */
 async function runScenario(
   browser: Browser,
   scenarioName: string,
   variant: Variant,
-): Promise<void> {
+): Promise<string[]> {
   const { language, colorScheme, viewport } = variant;
   const label = `${scenarioName} (${variant.name})`;
   const context = await browser.newContext({
@@ -64,6 +66,7 @@ async function runScenario(
   } finally {
     await context.close();
   }
+  return phone.capturedPaths;
 }
 
 const [scenarioPattern = '', variantPattern = ''] = process.argv.slice(2);
@@ -74,9 +77,15 @@ const scenarioNames = readdirSync(SCENARIO_DIRECTORY)
 await assertReachable(`${addresses.apiUrl}/health`);
 await assertReachable(`${addresses.previewUrl}/status`);
 const browser = await launchChromium();
-for (const scenarioName of scenarioNames) {
-  for (const variant of VARIANTS.filter(({ name }) => name.match(variantPattern))) {
-    await runScenario(browser, scenarioName, variant);
+for (const variant of VARIANTS.filter(({ name }) => name.match(variantPattern))) {
+  const capturedPaths: string[] = [];
+  for (const scenarioName of scenarioNames) {
+    capturedPaths.push(...(await runScenario(browser, scenarioName, variant)));
+  }
+  const uncapturedRoutes = findUncapturedRoutes(capturedPaths);
+  if (scenarioPattern === '' && uncapturedRoutes.length > 0) {
+    console.error(`No ${variant.name} screenshot of the routes ${uncapturedRoutes.join(', ')}`);
+    process.exitCode = 1;
   }
 }
 await browser.close();

@@ -18,6 +18,15 @@ export function registerDevAccountRoutes(
       }),
     }));
 
+    // A Google account whose address Google does not host, so linking it needs an emailed code.
+    scope.post<{ Params: { email: string } }>(
+      '/dev/credentials/google/:email',
+      PUBLIC_ROUTE,
+      async ({ params: { email } }) => ({
+        idToken: await identityProvider.issueGoogleIdToken({ sub: email, email }),
+      }),
+    );
+
     scope.post('/dev/credentials/apple', PUBLIC_ROUTE, async () => {
       const claims = { sub: 'dev-apple-user', email: 'k7x2m9@privaterelay.example' };
       return { ...(await identityProvider.issueAppleCredential(claims)), name: 'Samuel Ospina' };

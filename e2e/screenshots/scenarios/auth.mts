@@ -9,7 +9,16 @@ export async function captureScreens({ phone, api, t }: ScenarioContext): Promis
   await phone.waitForText(t('auth.orWithEmail'));
   await phone.captureScreen('auth-sign-in');
 
-  await phone.fillField(t('auth.fields.email'), (await api.createGuest()).user.email);
+  const { email } = (await api.createGuest()).user;
+  await phone.page.route('**/dev/credentials/google', (route) =>
+    route.continue({ url: `${route.request().url()}/${email}` }),
+  );
+  await phone.pressButton('Google');
+  await phone.waitForText(t('auth.link.title'));
+  await phone.captureScreen('auth-link-account');
+  await phone.pressButton(t('common.back'));
+
+  await phone.fillField(t('auth.fields.email'), email);
   await phone.pressButton(t('auth.forgotPassword'));
   await phone.captureScreen('auth-forgot-password');
   await phone.pressButton(t('emailCodes.send'));

@@ -13,6 +13,8 @@ export async function captureScreens({ phone, api, t }: ScenarioContext): Promis
   await phone.storeSession(sender);
   await phone.openRoute('/gifts');
   await phone.captureScreen('gifts-empty');
+  await phone.pressButton(t('gifts.enterCode'));
+  await phone.captureScreen('gifts-enter-code');
   await phone.openRoute(`/tickets/${ticket.id}`);
   await phone.captureScreen('gifts-ticket');
   await phone.pressButton(t('returns.return'));

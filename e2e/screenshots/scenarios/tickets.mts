@@ -5,8 +5,6 @@ export async function captureScreens({ phone, api, t }: ScenarioContext): Promis
   await phone.storeSession(guest);
   await phone.openRoute('/');
   await phone.captureScreen('tickets-home-empty');
-  await phone.pressButton(t('tickets.findVenue'));
-  await phone.captureScreen('tickets-explore');
 
   const [currentTicketType, ...laterTicketTypes] = await api.listStaffVenueTicketTypes();
   await api.buyTickets(guest, currentTicketType, 4);
@@ -16,7 +14,7 @@ export async function captureScreens({ phone, api, t }: ScenarioContext): Promis
   await phone.openRoute('/');
   await phone.waitForText(passLabel);
   await phone.captureScreen('tickets-home');
-  await phone.page.getByRole('tab', { name: t('tickets.title') }).click();
+  await phone.openTab(t('tickets.title'));
   await phone.captureScreen('tickets-list');
 
   await phone.pressButton(passLabel);
