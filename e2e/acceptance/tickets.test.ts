@@ -123,6 +123,22 @@ it('holds full brightness only while the code is on screen', async () => {
   await waitFor(() => expect(display.fullBrightnessHolderCount).toBe(0));
 });
 
+it('shows the unused ticket on Home after an admission at an earlier event', async () => {
+  const { guest, ticket } = await launchWithTickets();
+  const event = await fixtures.insertEvent({
+    ...FRIDAY_NIGHT,
+    title: 'Remate',
+    startsAt: '2030-01-12T01:00:00-05:00',
+  });
+  await fixtures.buyTickets(guest, await fixtures.insertTicketType({ event }));
+  await scanAtDoor(ticket.venueId, createQrPayload(ticket, server.timeMs));
+  await server.setTime('2030-01-12T01:00:00-05:00');
+
+  await phone.launchApp();
+
+  expect(await screen.findByText('Remate')).toBeOnTheScreen();
+});
+
 it('numbers the tickets of one event', async () => {
   await launchWithTickets(4);
 

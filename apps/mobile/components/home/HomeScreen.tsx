@@ -1,5 +1,6 @@
+import { MINUTE_MS } from '@cocuyo/core';
 import type { ReactNode } from 'react';
-import { useAppDispatch, useCurrentUser, useTranslation } from '../../hooks';
+import { useAppDispatch, useCurrentUser, useServerTime, useTranslation } from '../../hooks';
 import { api } from '../../store/api';
 import { useGetUpcomingTicketsQuery } from '../../store/ticketsApi';
 import { useGetWalletQuery } from '../../store/walletApi';
@@ -9,6 +10,7 @@ import { PendingGiftsLink } from '../gifts/PendingGiftsLink';
 import { NotificationBell } from '../notifications/NotificationBell';
 import { LatestUnverifiedPayment } from '../pay/UnverifiedPayments';
 import { StaffEntries } from '../staff/StaffEntries';
+import { findAdmissibleGroup, groupUpcomingTickets } from '../tickets/ticketGroups';
 import { PendingTopUps } from '../topUp/PendingTopUps';
 import { CardSkeleton, LargeTitleHeader, QueryFallback, ScrollScreen } from '../ui';
 import { BalancePass } from '../wallet/BalancePass';
@@ -22,6 +24,10 @@ export function HomeScreen(): ReactNode {
   const firstName = useCurrentUser()?.name.split(' ')[0] ?? '';
   const walletQuery = useGetWalletQuery();
   const ticketsQuery = useGetUpcomingTicketsQuery();
+  const now = useServerTime(MINUTE_MS);
+  const groups = ticketsQuery.data && groupUpcomingTickets(ticketsQuery.data, now);
+  // A guest in the door's queue reaches this pass without scrolling.
+  const admissibleGroup = groups && findAdmissibleGroup(groups, now);
 
   function handleRefresh(): Promise<unknown> {
     dispatch(api.util.invalidateTags(['Gifts', 'Notifications']));
@@ -38,6 +44,7 @@ export function HomeScreen(): ReactNode {
       }
       onRefresh={handleRefresh}
     >
+      {admissibleGroup && <NextTicket group={admissibleGroup} />}
       <StaffEntries />
       <PendingGiftsLink />
       <PendingPurchases />
@@ -46,7 +53,7 @@ export function HomeScreen(): ReactNode {
       {walletQuery.data && <BalancePass wallet={walletQuery.data} />}
       <CoverCredits />
       <Shortcuts />
-      {ticketsQuery.data && <NextTicket tickets={ticketsQuery.data} />}
+      {groups && !admissibleGroup && <NextTicket group={groups[0]} />}
       {!(walletQuery.data && ticketsQuery.data) && (
         <QueryFallback
           queries={[walletQuery, ticketsQuery]}

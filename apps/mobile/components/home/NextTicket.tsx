@@ -1,17 +1,14 @@
-import { MINUTE_MS } from '@cocuyo/core';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
-import { useServerTime, useTranslation } from '../../hooks';
-import type { CachedTicket } from '../../store/ticketsApi';
-import { groupUpcomingTickets } from '../tickets/ticketGroups';
+import { useTranslation } from '../../hooks';
+import type { TicketGroup } from '../tickets/ticketGroups';
 import { TicketGroupPass } from '../tickets/TicketGroupPass';
 import { EmptyState, Section } from '../ui';
 
-export function NextTicket({ tickets }: { tickets: CachedTicket[] }): ReactNode {
+export function NextTicket({ group }: { group: TicketGroup | undefined }): ReactNode {
   const { t } = useTranslation();
-  const [nextGroup] = groupUpcomingTickets(tickets, useServerTime(MINUTE_MS));
 
-  if (!nextGroup) {
+  if (!group) {
     return (
       <EmptyState
         icon="ticket-confirmation-outline"
@@ -23,7 +20,7 @@ export function NextTicket({ tickets }: { tickets: CachedTicket[] }): ReactNode 
   }
   return (
     <Section title={t('home.nextTicket')}>
-      <TicketGroupPass group={nextGroup} />
+      <TicketGroupPass group={group} />
     </Section>
   );
 }

@@ -1,4 +1,4 @@
-import { isTicketUpcoming, toEpochMs } from '@cocuyo/core';
+import { getDoorOpenTime, isTicketUpcoming, toEpochMs } from '@cocuyo/core';
 import type { CachedTicket } from '../../store/ticketsApi';
 
 /** The tickets of one event, which lists show as one pass. `id` is the event's. */
@@ -36,6 +36,17 @@ function groupByEvent(tickets: CachedTicket[]): TicketGroup[] {
 /** Returns the groups whose event has not ended, soonest first. */
 export function groupUpcomingTickets(upcomingTickets: CachedTicket[], now: Date): TicketGroup[] {
   return groupByEvent(upcomingTickets.filter((ticket) => isTicketUpcoming(ticket, now)));
+}
+
+/** Returns the first upcoming group that has a ticket which its door would admit at `now`. */
+export function findAdmissibleGroup(
+  upcomingGroups: TicketGroup[],
+  now: Date,
+): TicketGroup | undefined {
+  return upcomingGroups.find(
+    ({ primaryTicket }) =>
+      primaryTicket.status === 'active' && now >= getDoorOpenTime(primaryTicket.event),
+  );
 }
 
 /** Returns the past groups, latest first, including tickets that ended after the last sync. */
