@@ -4,7 +4,7 @@ import { BackHandler, Platform } from 'react-native';
 import { fillField, openTab, pressButton, pressControl, setUpAcceptanceTest } from './harness';
 import { createMemoryKeyValueStore } from './harness/fakes/memoryStores';
 
-const { server, phone, fixtures } = setUpAcceptanceTest();
+const { phone, fixtures } = setUpAcceptanceTest();
 
 async function launchWithTicket() {
   const guest = await fixtures.createTestUser({ balanceCop: 40_000 });
