@@ -2,6 +2,7 @@ import { execFile } from 'node:child_process';
 import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
+import { setTimeout } from 'node:timers/promises';
 import { promisify } from 'node:util';
 import { afterAll, beforeAll, expect, onTestFinished, vi } from 'vitest';
 import { buildServer } from '../../apps/server/src/buildServer';
@@ -10,6 +11,7 @@ import { setUpTestServer } from '../../apps/server/test/setUpTestServer';
 import { launchChromium } from '../launchChromium.mts';
 
 const ACTION_TIMEOUT_MS = 60_000;
+const MAX_BUILD_RETRY_DELAY_MS = 5_000;
 const TEST_TIMEOUT_MS = 600_000;
 
 async function buildPages(outputDirectory) {
@@ -18,6 +20,17 @@ async function buildPages(outputDirectory) {
   await promisify(execFile)('npm', npmArguments, {
     env: { ...process.env, NODE_ENV: 'production' },
   });
+}
+
+/** Vite allows one build of a project at a time, and test files run in parallel. */
+async function buildPagesWhenUnlocked(outputDirectory) {
+  try {
+    await buildPages(outputDirectory);
+  } catch (error) {
+    if (!error.message.includes('Found another Vite build process')) throw error;
+    await setTimeout(Math.random() * MAX_BUILD_RETRY_DELAY_MS);
+    await buildPagesWhenUnlocked(outputDirectory);
+  }
 }
 
 /**
@@ -41,7 +54,7 @@ export function setUpBackOffice() {
 
   beforeAll(async () => {
     directory = await mkdtemp(path.join(tmpdir(), 'cocuyo-backoffice-'));
-    await buildPages(directory);
+    await buildPagesWhenUnlocked(directory);
     server = buildServer(testContext.dependencies);
     await server.register(backOfficePages, { directory });
     await server.listen({ host: '127.0.0.1', port: 0 });
