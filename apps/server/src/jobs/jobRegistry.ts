@@ -1,5 +1,6 @@
 import { enqueueDueErasuresJob, eraseAccountJob } from '../modules/accountDeletion/eraseAccounts';
 import { deleteExpiredSessionsJob } from '../modules/accounts/sessions';
+import { refreshLiabilitiesJob } from '../modules/admin/getLiabilities';
 import { deleteOldUnpaidBillsJob } from '../modules/bills/deleteOldUnpaidBills';
 import { expireCardPaymentsJob } from '../modules/cardPayments/expireCardPayments';
 import { pollCardPaymentsJob } from '../modules/cardPayments/pollCardPayments';
@@ -24,6 +25,7 @@ import { deleteEndedRateLimitWindowsJob } from '../modules/rateLimits/consumeRat
 import { settleLateVisitsJob, settleRecentVisitsJob } from '../modules/receipts/settleRecentVisits';
 import { declineOverdueReservationsJob } from '../modules/reservations/declineOverdueReservations';
 import { deleteEndedSearchEntriesJob } from '../modules/search/deleteEndedSearchEntries';
+import { createSettlementCheckpointsJob } from '../modules/settlement/checkpoints';
 import { deleteOldVoucherScansJob } from '../modules/vouchers/deleteOldVoucherScans';
 import type { Job, RecurringJob } from './job';
 import {
@@ -47,6 +49,7 @@ export const QUEUED_JOBS: Job<unknown>[] = [
 ];
 
 export const RECURRING_JOBS: RecurringJob[] = [
+  createSettlementCheckpointsJob,
   declineOverdueReservationsJob,
   deleteEndedSearchEntriesJob,
   deleteEndedRateLimitWindowsJob,
@@ -64,6 +67,7 @@ export const RECURRING_JOBS: RecurringJob[] = [
   lapseCoverCreditJob,
   limitRetryDelaysJob,
   pollCardPaymentsJob,
+  refreshLiabilitiesJob,
   resumeCancellationsJob,
   settleLateVisitsJob,
   settleRecentVisitsJob,

@@ -55,6 +55,7 @@ export const failedCardRefundSchema = z.object({
 export type FailedCardRefund = z.infer<typeof failedCardRefundSchema>;
 
 export const liabilitiesSchema = z.object({
+  calculatedAt: timestampSchema,
   balancesCop: z.int(),
   purchasedVouchersCop: z.int().describe('Includes the vouchers in pending gifts'),
   coins: z.int().describe('Confirmed coins; a negative wallet counts as 0'),

@@ -81,7 +81,8 @@ export const ledger = {
 };
 
 export const liabilities = {
-  description: 'The value that guests hold now, which the network pays to venues when it is spent.',
+  description: 'The value that guests hold, which the network pays to venues when it is spent.',
+  calculatedAt: 'Updated every 15 minutes. Last calculated: %{time}',
   total: 'Owed by the network',
   erasedAccounts: 'Includes %{amount} left in deleted accounts',
   balances: 'Balances',

@@ -85,8 +85,8 @@ export const ledger: typeof en.ledger = {
 };
 
 export const liabilities: typeof en.liabilities = {
-  description:
-    'El valor que los clientes tienen ahora y que la red paga a los sitios cuando se gasta.',
+  description: 'El valor que los clientes tienen y que la red paga a los sitios cuando se gasta.',
+  calculatedAt: 'Se actualiza cada 15 minutos. Último cálculo: %{time}',
   total: 'A cargo de la red',
   erasedAccounts: 'Incluye %{amount} de cuentas eliminadas',
   balances: 'Saldos',

@@ -1,4 +1,5 @@
 import { convertCoinsToCop, type Liabilities } from '@cocuyo/core';
+import { Text } from '@mantine/core';
 import type { ReactNode } from 'react';
 import { useApiQuery } from '../../api/queries';
 import { Page } from '../../components/Page';
@@ -8,7 +9,7 @@ import { StatGrid } from '../../components/StatGrid';
 import { useTranslator } from '../../locales/useTranslator';
 
 function LiabilityTotals({ liabilities }: { liabilities: Liabilities }): ReactNode {
-  const { t, formatCop, formatInteger } = useTranslator();
+  const { t, formatCop, formatDateTime, formatInteger } = useTranslator();
 
   function describeCoins(count: number): { value: string; caption: string } {
     return {
@@ -19,6 +20,9 @@ function LiabilityTotals({ liabilities }: { liabilities: Liabilities }): ReactNo
 
   return (
     <>
+      <Text size="sm" c="dimmed">
+        {t('liabilities.calculatedAt', { time: formatDateTime(liabilities.calculatedAt) })}
+      </Text>
       <StatGrid
         stats={[
           {

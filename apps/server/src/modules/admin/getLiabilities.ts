@@ -1,7 +1,12 @@
 import { COIN_VALUE_COP, type Liabilities } from '@cocuyo/core';
-import { type SQL, sql } from 'drizzle-orm';
+import { desc, lt, type SQL, sql } from 'drizzle-orm';
 import type { Executor } from '../../database/connectDatabase';
 import { requireRow } from '../../database/requireRow';
+import type { Dependencies } from '../../dependencies';
+import type { RecurringJob } from '../../jobs/job';
+import { type LiabilitySnapshot, liabilitySnapshots, type LiabilityTotals } from './tables';
+
+const EVERY_FIFTEEN_MINUTES = '*/15 * * * *';
 
 // A negative coin balance is a guest's debt, which cannot be set against what others hold.
 const holdings = sql`(
@@ -23,7 +28,7 @@ function sumOrZero(expression: SQL): SQL<number> {
 }
 
 /** One statement, so that value moving between a wallet, a voucher and a gift is counted once. */
-export async function getLiabilities(executor: Executor): Promise<Liabilities> {
+async function sumHoldings(executor: Executor): Promise<LiabilityTotals> {
   return requireRow(
     await executor
       .select({
@@ -37,4 +42,36 @@ export async function getLiabilities(executor: Executor): Promise<Liabilities> {
       })
       .from(holdings),
   );
+}
+
+async function refreshSnapshot({ database, clock }: Dependencies): Promise<LiabilitySnapshot> {
+  const snapshot = { calculatedAt: clock.getNow(), totals: await sumHoldings(database) };
+  await database
+    .insert(liabilitySnapshots)
+    .values(snapshot)
+    .onConflictDoUpdate({ target: liabilitySnapshots.calculatedAt, set: snapshot });
+  await database
+    .delete(liabilitySnapshots)
+    .where(lt(liabilitySnapshots.calculatedAt, snapshot.calculatedAt));
+  return snapshot;
+}
+
+/** The sum reads every wallet, and a running total would be one row that every purchase locks. */
+export const refreshLiabilitiesJob: RecurringJob = {
+  name: 'refreshLiabilities',
+  schedule: EVERY_FIFTEEN_MINUTES,
+  async run(dependencies) {
+    await refreshSnapshot(dependencies);
+  },
+};
+
+/** Returns the latest snapshot, or creates the first one. */
+export async function getLiabilities(dependencies: Dependencies): Promise<Liabilities> {
+  const [latestSnapshot] = await dependencies.database
+    .select()
+    .from(liabilitySnapshots)
+    .orderBy(desc(liabilitySnapshots.calculatedAt))
+    .limit(1);
+  const { totals, calculatedAt } = latestSnapshot ?? (await refreshSnapshot(dependencies));
+  return { ...totals, calculatedAt: calculatedAt.toISOString() };
 }

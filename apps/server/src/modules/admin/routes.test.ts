@@ -1,3 +1,4 @@
+import { MINUTE_MS } from '@cocuyo/core';
 import { beforeEach, describe, expect, it } from 'vitest';
 import { eraseAccount, findTablesContaining } from '../../../test/fixtures/accounts';
 import { createFailedRefund } from '../../../test/fixtures/backOffice';
@@ -6,6 +7,7 @@ import { insertStaffedVenue, postPayment, postVoid } from '../../../test/fixture
 import { createTestAdmin, createTestUser } from '../../../test/fixtures/users';
 import { insertVenue } from '../../../test/fixtures/venues';
 import { setUpTestServer } from '../../../test/setUpTestServer';
+import { liabilitySnapshots } from './tables';
 
 const testContext = setUpTestServer();
 let admin;
@@ -99,10 +101,12 @@ describe('liabilities', () => {
   let initialLiabilities;
 
   beforeEach(async () => {
+    await testContext.database.delete(liabilitySnapshots);
     initialLiabilities = (await admin.get('/admin/liabilities')).body;
   });
 
   async function getLiabilityChanges() {
+    await testContext.runJobs();
     const { body } = await admin.get('/admin/liabilities');
     return Object.fromEntries(
       Object.keys(body).map((name) => [name, body[name] - initialLiabilities[name]]),
@@ -124,6 +128,16 @@ describe('liabilities', () => {
       totalCop: 120_400,
       erasedAccountsCop: 0,
     });
+  });
+
+  it('keep the totals and the time of the last refresh until the next one', async () => {
+    const calculatedAt = testContext.clock.getNow().toISOString();
+    testContext.clock.advanceTime(MINUTE_MS);
+    await createTestUser(testContext, { balanceCop: 70_000 });
+
+    const { body } = await admin.get('/admin/liabilities');
+
+    expect(body).toEqual({ ...initialLiabilities, calculatedAt });
   });
 
   it('include a voucher in a pending gift', async () => {

@@ -79,11 +79,11 @@ export const adminRoutes: RoutePlugin = async (server, { dependencies }) => {
     {
       config: { access: ['admin'] },
       schema: {
-        summary: 'Get what the network owes in balances, vouchers and coins',
+        summary: 'Get the latest snapshot of what the network owes in balances, vouchers and coins',
         response: { 200: liabilitiesSchema },
       },
     },
-    () => getLiabilities(database),
+    () => getLiabilities(dependencies),
   );
 
   server.get(

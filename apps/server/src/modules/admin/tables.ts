@@ -9,3 +9,4 @@ export const liabilitySnapshots = pgTable('liability_snapshots', {
   calculatedAt: createTimestampColumn().primaryKey(),
   totals: jsonb().$type<LiabilityTotals>().notNull(),
 });
+export type LiabilitySnapshot = typeof liabilitySnapshots.$inferSelect;

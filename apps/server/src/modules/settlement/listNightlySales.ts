@@ -43,8 +43,8 @@ export async function listNightlySales(
       paymentsCop: sumItem('payment'),
       vouchersCop: sumItem('voucher'),
     })
-    .from(sql`(${selectVenueMovements([venueId])}) as movement`)
-    .where(sql`created_at >= ${start} and created_at < ${end}`)
+    .from(sql`(${selectVenueMovements([{ venueId, start }])}) as movement`)
+    .where(sql`created_at < ${end}`)
     .groupBy(sql`1`);
 
   const nights: NightlySales[] = [];

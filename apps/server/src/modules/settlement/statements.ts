@@ -1,19 +1,20 @@
-import type { Period, Statement, StatementAmounts, VenueBalance } from '@cocuyo/core';
+import {
+  getBusinessDate,
+  getBusinessDateInterval,
+  type Period,
+  type Statement,
+  type StatementAmounts,
+  type VenueBalance,
+} from '@cocuyo/core';
 import { STATEMENT_COLUMNS } from '@cocuyo/core/schemas';
+import { min } from 'date-fns';
 import { and, eq, gt, ne, sum } from 'drizzle-orm';
 import type { Executor } from '../../database/connectDatabase';
+import { requireRow } from '../../database/requireRow';
 import { events } from '../events/tables';
 import { tickets } from '../tickets/tables';
-import { findSettlementLines } from './findSettlementLines';
-
-function sumColumn(lines: StatementAmounts[], column: keyof StatementAmounts): number {
-  return lines.reduce((total, line) => total + line[column], 0);
-}
-
-/** Returns the change that `lines` make to the amount owed. */
-export function calculateNetCop(lines: StatementAmounts[]): number {
-  return STATEMENT_COLUMNS.reduce((total, column) => total + sumColumn(lines, column), 0);
-}
+import { getCheckpoints } from './checkpoints';
+import { calculateNetCop, findSettlementLines, sumColumn } from './findSettlementLines';
 
 export async function getStatement(
   executor: Executor,
@@ -21,8 +22,11 @@ export async function getStatement(
   { from, to }: Period,
   now: Date,
 ): Promise<Statement> {
-  const history = await findSettlementLines(executor, [venueId], now);
-  const openingOwedCop = calculateNetCop(history.filter((line) => line.businessDate < from));
+  const checkpoint = requireRow(await getCheckpoints(executor, [venueId], from));
+  const end = min([now, getBusinessDateInterval(to).end]);
+  const history = await findSettlementLines(executor, [checkpoint], end);
+  const openingOwedCop =
+    checkpoint.owedCop + calculateNetCop(history.filter((line) => line.businessDate < from));
 
   const lines: Statement['lines'] = [];
   let owedCop = openingOwedCop;
@@ -39,12 +43,28 @@ export async function getStatement(
   return { from, to, openingOwedCop, lines, totals, closingOwedCop: owedCop };
 }
 
+/** Returns what each venue is owed at `now`, by venue id. */
+export async function getOwedAmounts(
+  executor: Executor,
+  venueIds: string[],
+  now: Date,
+): Promise<Map<string, number>> {
+  const checkpoints = await getCheckpoints(executor, venueIds, getBusinessDate(now));
+  const lines = await findSettlementLines(executor, checkpoints, now);
+  return new Map(
+    checkpoints.map(({ venueId, owedCop }) => [
+      venueId,
+      owedCop + calculateNetCop(lines.filter((line) => line.venueId === venueId)),
+    ]),
+  );
+}
+
 export async function getVenueBalance(
   executor: Executor,
   venueId: string,
   now: Date,
 ): Promise<VenueBalance> {
-  const history = await findSettlementLines(executor, [venueId], now);
+  const owedCop = (await getOwedAmounts(executor, [venueId], now)).get(venueId) ?? 0;
   const [upcoming] = await executor
     .select({ salesCop: sum(tickets.priceCop) })
     .from(tickets)
@@ -52,5 +72,5 @@ export async function getVenueBalance(
     .where(
       and(eq(events.venueId, venueId), gt(events.endsAt, now), ne(tickets.status, 'returned')),
     );
-  return { owedCop: calculateNetCop(history), upcomingTicketsCop: Number(upcoming?.salesCop ?? 0) };
+  return { owedCop, upcomingTicketsCop: Number(upcoming?.salesCop ?? 0) };
 }

@@ -1,5 +1,11 @@
 import { COIN_VALUE_COP } from '@cocuyo/core';
-import { type SQL, sql } from 'drizzle-orm';
+import { or, type SQL, sql } from 'drizzle-orm';
+
+/** The transfers of one venue from `start` on. */
+interface LedgerRange {
+  venueId: string;
+  start: Date;
+}
 
 /** The SQL counterpart of `getBusinessDate`. */
 export function toBusinessDateSql(timestamp: SQL): SQL<string> {
@@ -10,7 +16,11 @@ export function toBusinessDateSql(timestamp: SQL): SQL<string> {
  * Selects the ledger transfers that change what the venues are owed, as signed `amount_cop` with the
  * statement `item` of each. `venue_promotions` is absent because a venue funds it itself.
  */
-export function selectVenueMovements(venueIds: string[]): SQL {
+export function selectVenueMovements(ranges: LedgerRange[]): SQL {
+  const rangeConditions = ranges.map(
+    ({ venueId, start }) =>
+      sql`(transfer.venue_id = ${venueId} and transfer.created_at >= ${start})`,
+  );
   return sql`
     select
       transfer.venue_id,
@@ -32,7 +42,7 @@ export function selectVenueMovements(venueIds: string[]): SQL {
         (destination_kind, destination_id, source_kind, amount),
         (source_kind, source_id, destination_kind, -amount)
     ) as side (kind, id, other_kind, amount)
-    where transfer.venue_id = any(${sql.param(venueIds)})
+    where ${or(sql`false`, ...rangeConditions)}
       and side.kind in ('event_sales', 'venue_sales', 'venue_coins', 'venue_payouts')`;
 }
 

@@ -4,8 +4,7 @@ import { and, eq, or, type SQL, sql } from 'drizzle-orm';
 import { z } from 'zod';
 import type { Executor } from '../../database/connectDatabase';
 import { createPage, decodeCursor } from '../../database/pagination';
-import { findSettlementLines } from '../settlement/findSettlementLines';
-import { calculateNetCop } from '../settlement/statements';
+import { getOwedAmounts } from '../settlement/statements';
 import { venues } from '../venues/tables';
 import { toManagedVenue } from '../venues/venueQueries';
 
@@ -40,10 +39,10 @@ export async function listNetworkVenues(
     .limit(limit + 1);
 
   const venueIds = rows.map((row) => row.id);
-  const lines = await findSettlementLines(executor, venueIds, now);
+  const owedAmounts = await getOwedAmounts(executor, venueIds, now);
   const items = rows.map((row) => ({
     ...toManagedVenue(row),
-    owedCop: calculateNetCop(lines.filter((line) => line.venueId === row.id)),
+    owedCop: owedAmounts.get(row.id) ?? 0,
   }));
   return createPage(items, limit, ({ name, id }) => ({ name, id }));
 }
