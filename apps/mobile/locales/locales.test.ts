@@ -1,6 +1,15 @@
+import { API_ERRORS, BACK_OFFICE_ERRORS } from '@cocuyo/core';
 import { TRANSLATORS } from '.';
 import * as en from './en';
 import * as es from './es';
+
+// Only the routes of the back office and of points of sale return these.
+const CODES_OUTSIDE_THE_APP = [
+  ...Object.keys(BACK_OFFICE_ERRORS),
+  'claim_already_settled',
+  'invalid_api_key',
+  'payment_already_voided',
+];
 
 function listPlaceholders(section, path = '') {
   if (typeof section === 'string') {
@@ -13,6 +22,17 @@ function listPlaceholders(section, path = '') {
 
 it('uses the same placeholders in both languages', () => {
   expect(listPlaceholders(es).sort()).toEqual(listPlaceholders(en).sort());
+});
+
+it('has Spanish for every API error that the app can receive', () => {
+  const untranslatedCodes = Object.keys(API_ERRORS)
+    .filter((code) => !CODES_OUTSIDE_THE_APP.includes(code))
+    .filter(
+      (code) =>
+        TRANSLATORS.es.translateError({ kind: 'api', code, error: 'English' }) === 'English',
+    );
+
+  expect(untranslatedCodes).toEqual([]);
 });
 
 it('translates an API error by code and formats its amount', () => {

@@ -9,7 +9,7 @@ export const account = {
     hint: 'So that gifts can reach you',
     headline: 'Is this email yours?',
     message:
-      'We’ll send a code to %{email}. Once you enter it, gifts sent to that address reach you.',
+      'We will send a code to %{email}. Once you enter it, gifts sent to that address reach you.',
     hasCode: 'I already have a code',
     done: 'Your email is verified',
   },
@@ -35,13 +35,13 @@ export const account = {
     vouchers: 'Vouchers',
     tickets: 'Upcoming tickets',
     valueWarning:
-      'Spend it first. It can’t be withdrawn, and you can’t use it once your account is deleted.',
+      'Spend it first. It cannot be withdrawn, and you cannot use it once your account is deleted.',
     consequences: 'What happens',
     graceTitle: '%{days} days to change your mind',
     graceMessage:
       'Your account works until then. If you have tickets, we wait for your last event to end.',
     erasedTitle: 'Your personal data is erased',
-    erasedMessage: 'Your name, email, phone and ID. This can’t be undone.',
+    erasedMessage: 'Your name, email, phone and ID. This cannot be undone.',
     keptTitle: 'Invoices are kept',
     keptMessage: 'Tax law requires it. Payments are kept without your name.',
     request: 'Delete my account',

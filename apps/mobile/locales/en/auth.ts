@@ -16,7 +16,7 @@ export const auth = {
   reset: {
     title: 'New password',
     emailTitle: 'What’s your email?',
-    emailMessage: 'We’ll send you a code to choose a new password.',
+    emailMessage: 'We will send you a code to choose a new password.',
     codeMessage: 'If %{email} has an account, a code is on its way. It lasts %{minutes} minutes.',
     submit: 'Save and sign in',
   },
@@ -26,7 +26,7 @@ export const auth = {
   },
   complete: {
     title: 'One last step',
-    message: 'You’re signed in as %{email}. We need a few details before your first ticket.',
+    message: 'You are signed in as %{email}. We need a few details before your first ticket.',
   },
   passwordHint: 'At least %{length} characters',
   signUpTitle: 'Create an account',

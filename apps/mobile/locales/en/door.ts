@@ -50,7 +50,7 @@ export const door = {
     invalidIdNumber: 'Enter the whole number on the ID',
     search: 'Search',
     offline: 'Finding a guest needs a connection. Scanning still works.',
-    introTitle: "Guest's phone is dead?",
+    introTitle: 'Is their phone dead?',
     introMessage: 'Ask for their physical ID and enter its number.',
     emptyTitle: 'No ticket for tonight',
     emptyMessage: 'Check the number. If a friend holds the ticket, search for their ID.',

@@ -2,6 +2,7 @@ export const home = {
   title: 'Home',
   greeting: 'Hi, %{name}',
   nextTicket: 'Your next ticket',
+  tonight: 'Tonight',
   noTicketTitle: 'No plans yet',
   noTicketMessage: 'Buy the cover before you go out.',
 };

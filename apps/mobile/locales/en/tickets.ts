@@ -15,7 +15,7 @@ export const tickets = {
       message: 'Your nights out will be listed here.',
     },
   },
-  findVenue: 'Find a place',
+  findVenue: 'Find a venue',
   count: {
     one: '1 ticket',
     other: '%{count} tickets',

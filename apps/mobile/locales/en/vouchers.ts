@@ -3,7 +3,7 @@ export const vouchers = {
   detailTitle: 'Voucher',
   balance: 'Voucher balance',
   emptyTitle: 'No vouchers or stamps yet',
-  emptyMessage: 'Each visit earns a stamp. You can also buy a voucher for a place you love.',
+  emptyMessage: 'Each visit earns a stamp. You can also buy a voucher for a venue you love.',
   notFoundTitle: 'This voucher is not on this phone',
   notFoundMessage: 'It may belong to another account.',
   viewAll: 'View my vouchers',

@@ -74,6 +74,7 @@ export const auth: Translation<typeof en.auth> = {
     profile_incomplete: 'Primero completa tu documento y tu celular, y acepta los términos.',
     profile_already_complete: 'Tus datos ya están completos.',
     invalid_credentials: 'El correo o la contraseña no coinciden.',
+    email_proof_required: 'Este correo ya tiene cuenta. Escribe el código que le enviamos.',
     email_taken: 'Ya existe una cuenta con este correo.',
   },
 };

@@ -75,7 +75,7 @@ export const gifts: Translation<typeof en.gifts> = {
   },
   emptyTitle: 'Aún no hay regalos',
   emptyMessage: 'Para enviar uno, abre una boleta o un bono y toca Regalar.',
-  enterCode: 'Ingresar un código',
+  enterCode: 'Escribir un código',
   codeTitle: 'Recibe tu regalo',
   code: 'Código de regalo',
   optionalCode: 'Código de regalo (opcional)',

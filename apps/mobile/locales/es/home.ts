@@ -5,6 +5,7 @@ export const home: Translation<typeof en.home> = {
   title: 'Inicio',
   greeting: 'Hola, %{name}',
   nextTicket: 'Tu próxima boleta',
+  tonight: 'Esta noche',
   noTicketTitle: 'Aún no tienes plan',
   noTicketMessage: 'Compra el cover antes de salir.',
 };

@@ -17,7 +17,7 @@ export const wallet: Translation<typeof en.wallet> = {
     ticketPurchase: 'Boletas para %{venue}',
     ticketRefund: 'Reembolso de boleta de %{venue}',
     admission: 'Entraste a %{venue}',
-    admissionReversal: 'Ingreso anulado en %{venue}',
+    admissionReversal: 'Ingreso reversado en %{venue}',
     creditLapse: 'Consumible vencido en %{venue}',
     voucherPurchase: 'Bono de %{venue}',
     payment: 'Pago en %{venue}',

@@ -1,4 +1,5 @@
 export * from './adminSchemas';
+export * from './errors';
 export * from './eventSchemas';
 export * from './formatNit';
 export * from './limits';
