@@ -5,7 +5,7 @@ const STORAGE_KEY = 'displayedQrPayload';
 const IMAGE_SIZE = 400;
 
 function findVisibleQrCode(): Element | undefined {
-  return [...document.querySelectorAll('[data-testid="qr-code"]')].find((element) => {
+  return [...document.querySelectorAll('[data-testid="qr-code"] svg')].find((element) => {
     const { left, right, width } = element.getBoundingClientRect();
     return width > 0 && left >= 0 && right <= window.innerWidth;
   });

@@ -33,12 +33,12 @@ export function QrCode({ payload }: { payload: string }): ReactNode {
     <View
       accessible
       accessibilityIgnoresInvertColors
+      testID="qr-code"
       role="img"
       aria-label={t('qr.label')}
       style={styles.frame}
     >
       <QRCode
-        testID="qr-code"
         value={payload}
         size={size}
         quietZone={size * QUIET_ZONE_RATIO}
