@@ -127,7 +127,7 @@ it('carries a cancellation', async () => {
 
 it('gains an event that is rescheduled to tonight', async () => {
   const door = await createOpenDoor(testContext, { startsAt: '2027-01-15T22:00:00-05:00' });
-  const schedule = { startsAt: '2027-01-09T04:00:00.000Z', endsAt: '2027-01-09T09:00:00.000Z' };
+  const schedule = { startsAt: '2027-01-09T04:30:00.000Z', endsAt: '2027-01-09T09:00:00.000Z' };
 
   await door.manager.post(`/manage/events/${door.event.id}/reschedule`, schedule);
 
