@@ -21,7 +21,8 @@ export const events = pgTable(
   },
   (table) => [
     index('events_venue_index').on(table.venueId, table.endsAt),
-    index('events_ends_at_index').on(table.endsAt),
+    // With `startsAt`, a search for tonight's events skips the later ones without reading their rows.
+    index('events_ends_at_index').on(table.endsAt, table.startsAt),
     index('events_start_index').on(table.startsAt, table.id),
     index('events_duration_index').on(sql`(${table.endsAt} - ${table.startsAt})`),
     check('events_end_after_start', sql`${table.endsAt} > ${table.startsAt}`),
