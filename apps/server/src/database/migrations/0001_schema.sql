@@ -516,7 +516,7 @@ CREATE INDEX "offline_admissions_event_conflict_index" ON "offline_admissions" U
 CREATE INDEX "offline_admissions_venue_conflict_index" ON "offline_admissions" USING btree ("venue_id","uploaded_at") WHERE "offline_admissions"."conflict_reason" is not null;--> statement-breakpoint
 CREATE UNIQUE INDEX "email_codes_user_purpose_index" ON "email_codes" USING btree ("user_id","purpose");--> statement-breakpoint
 CREATE INDEX "events_venue_index" ON "events" USING btree ("venue_id","ends_at");--> statement-breakpoint
-CREATE INDEX "events_ends_at_index" ON "events" USING btree ("ends_at");--> statement-breakpoint
+CREATE INDEX "events_ends_at_index" ON "events" USING btree ("ends_at","starts_at");--> statement-breakpoint
 CREATE INDEX "events_start_index" ON "events" USING btree ("starts_at","id");--> statement-breakpoint
 CREATE INDEX "events_duration_index" ON "events" USING btree (("ends_at" - "starts_at"));--> statement-breakpoint
 CREATE INDEX "ticket_types_event_index" ON "ticket_types" USING btree ("event_id");--> statement-breakpoint
