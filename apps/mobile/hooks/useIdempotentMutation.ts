@@ -44,11 +44,16 @@ export function useIdempotentMutation<Body, Result>(
       : undefined;
   }
 
-  const [unconfirmedBody, setUnconfirmedBody] = useState(() => readAttempt()?.request.body);
+  const [unconfirmedAttempt, setUnconfirmedAttempt] = useState(readAttempt);
   const [isSubmitting, setIsSubmitting] = useState(false);
   const [error, setError] = useState<unknown>();
   // A second tap can arrive before `isSubmitting` has rendered.
   const isInFlightRef = useRef(false);
+
+  function clearAttempt(): void {
+    cache.remove(entryName);
+    setUnconfirmedAttempt(undefined);
+  }
 
   async function submit(body: Body): Promise<Result | undefined> {
     if (isInFlightRef.current) return undefined;
@@ -56,7 +61,8 @@ export function useIdempotentMutation<Body, Result>(
     setIsSubmitting(true);
     setError(undefined);
 
-    const storedAttempt = readAttempt();
+    // A screen that is still offering Retry keeps the key beyond `MAX_RETRY_AGE_MS`.
+    const storedAttempt = unconfirmedAttempt ?? readAttempt();
     const isRetry =
       storedAttempt && JSON.stringify(storedAttempt.request.body) === JSON.stringify(body);
     const attempt = isRetry
@@ -66,26 +72,26 @@ export function useIdempotentMutation<Body, Result>(
     try {
       cache.write(entryName, attempt);
       const result = await triggerMutation(attempt.request).unwrap();
-      cache.remove(entryName);
+      clearAttempt();
       return result;
     } catch (submitError) {
       // A rate-limited retry says nothing about the outcome of the first attempt.
       const isRateLimitedRetry = isRetry && hasErrorCode(submitError, 'rate_limited');
-      if (isClientError(submitError) && !isRateLimitedRetry) cache.remove(entryName);
+      if (isClientError(submitError) && !isRateLimitedRetry) clearAttempt();
+      else setUnconfirmedAttempt(attempt);
       setError(submitError);
       return undefined;
     } finally {
       isInFlightRef.current = false;
       setIsSubmitting(false);
-      setUnconfirmedBody(readAttempt()?.request.body);
     }
   }
 
   function reset(): void {
-    cache.remove(entryName);
-    setUnconfirmedBody(undefined);
+    clearAttempt();
     setError(undefined);
   }
 
+  const unconfirmedBody = unconfirmedAttempt?.request.body;
   return { submit, unconfirmedBody, reset, isSubmitting, error };
 }

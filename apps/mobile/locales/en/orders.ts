@@ -27,7 +27,7 @@ export const orders = {
   },
   unconfirmedTitle: 'We could not confirm your payment',
   unconfirmedMessage:
-    'Your payment of %{amount} may have gone through. Retry to find out: you will not be charged twice.',
+    'Your payment of %{amount} may have gone through. Retry to complete it: you will not be charged twice.',
   startOver: 'Start over',
   startOverTitle: 'Start a new payment?',
   startOverMessage: 'If the first one went through, paying again is a second charge.',

@@ -31,7 +31,7 @@ export const orders: Translation<typeof en.orders> = {
   },
   unconfirmedTitle: 'No pudimos confirmar tu pago',
   unconfirmedMessage:
-    'Puede que tu pago de %{amount} sí haya pasado. Reintenta para saberlo: no te cobraremos dos veces.',
+    'Puede que tu pago de %{amount} sí haya pasado. Reintenta para completarlo: no te cobraremos dos veces.',
   startOver: 'Empezar de nuevo',
   startOverTitle: '¿Empezar un pago nuevo?',
   startOverMessage: 'Si el primero sí pasó, pagar otra vez será un segundo cobro.',
