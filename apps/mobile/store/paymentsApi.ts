@@ -1,14 +1,19 @@
 import type { Bill, Page, VenueFunds, VenuePayment, VenuePaymentRequest } from '@cocuyo/core';
 import type { BaseQueryApi } from '@reduxjs/toolkit/query/react';
+import type { RequestError } from '../services/api/requestError';
 import { api, type IdempotentRequest } from './api';
 
 const RECENT_PAYMENT_COUNT = 20;
+const TAGS_CHANGED_BY_PAYMENT = ['Payments', 'Receipts', 'Tickets', 'Vouchers', 'Wallet'] as const;
 
-/** Makes the payment's QR code available offline without another request. */
+/** Makes a successful response's QR code available offline, and returns the response. */
 async function cachePayment(
-  payment: VenuePayment,
+  { data, error }: { data?: unknown; error?: RequestError },
   { dispatch, getState }: BaseQueryApi,
-): Promise<void> {
+): Promise<{ data: VenuePayment } | { error: RequestError }> {
+  if (error) return { error };
+  const payment = data as VenuePayment;
+
   // A sync that started before the payment was made would otherwise remove it.
   await dispatch(paymentsApi.util.getRunningQueryThunk('getRecentPayments', undefined));
 
@@ -20,6 +25,7 @@ async function cachePayment(
       { endpointName: 'getRecentPayments', arg: undefined, value },
     ]),
   );
+  return { data: payment };
 }
 
 export const paymentsApi = api.injectEndpoints({
@@ -36,14 +42,17 @@ export const paymentsApi = api.injectEndpoints({
       keepUnusedDataFor: 0,
     }),
     createPayment: build.mutation<VenuePayment, IdempotentRequest<VenuePaymentRequest>>({
-      async queryFn(request, queryApi, _options, sendRequest) {
-        const { data, error } = await sendRequest({ url: '/payments', method: 'POST', ...request });
-        if (error) return { error };
-        const payment = data as VenuePayment;
-        await cachePayment(payment, queryApi);
-        return { data: payment };
-      },
-      invalidatesTags: ['Payments', 'Receipts', 'Tickets', 'Vouchers', 'Wallet'],
+      queryFn: async (request, queryApi, _options, sendRequest) =>
+        cachePayment(await sendRequest({ url: '/payments', method: 'POST', ...request }), queryApi),
+      invalidatesTags: TAGS_CHANGED_BY_PAYMENT,
+    }),
+    resolvePayment: build.mutation<VenuePayment, string>({
+      queryFn: async (idempotencyKey, queryApi, _options, sendRequest) =>
+        cachePayment(
+          await sendRequest({ url: '/payments/resolve', method: 'POST', idempotencyKey }),
+          queryApi,
+        ),
+      invalidatesTags: TAGS_CHANGED_BY_PAYMENT,
     }),
     getRecentPayments: build.query<VenuePayment[], void>({
       query: () => ({ url: '/payments', params: { limit: RECENT_PAYMENT_COUNT } }),
@@ -60,6 +69,7 @@ export const {
   useGetVenueFundsQuery,
   useGetBillQuery,
   useCreatePaymentMutation,
+  useResolvePaymentMutation,
   useGetRecentPaymentsQuery,
   useGetPaymentQuery,
 } = paymentsApi;

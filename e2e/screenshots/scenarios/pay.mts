@@ -2,6 +2,8 @@ import { formatBillCode, type StaffBill } from '@cocuyo/core';
 import { createQrPayload } from '../../../apps/server/test/fixtures/tickets';
 import type { ScenarioContext } from '../scenario.mts';
 
+const PAYMENT_URL_PATTERN = /\/(health|payments|payments\/resolve)$/;
+
 export async function captureScreens({ phone, api, t }: ScenarioContext): Promise<void> {
   const staff = await api.signIn('staff');
   const guest = await api.createGuest(400_000);
@@ -43,6 +45,13 @@ export async function captureScreens({ phone, api, t }: ScenarioContext): Promis
   await phone.fillField(t('payments.amountLabel'), '485.000');
   await phone.captureScreen('pay-shortfall');
   await phone.fillField(t('payments.amountLabel'), '85.500');
+  await phone.page.route(PAYMENT_URL_PATTERN, (route) => route.abort());
+  await phone.pressButton(t('payments.title'));
+  await phone.waitForText(t('payments.resolvingTitle'));
+  await phone.captureScreen('pay-unconfirmed');
+  await phone.page.unroute(PAYMENT_URL_PATTERN);
+  await phone.page.getByLabel(t('payments.amountLabel')).waitFor();
+  await phone.captureScreen('pay-not-received');
   await phone.pressButton(t('payments.title'));
   await phone.waitForText(t('payments.showToStaff'));
   await phone.captureScreen('pay-code');

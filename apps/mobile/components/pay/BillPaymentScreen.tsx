@@ -5,7 +5,6 @@ import type { ReactNode } from 'react';
 import { useTranslation } from '../../hooks';
 import { useGetBillQuery, useGetVenueFundsQuery } from '../../store/paymentsApi';
 import { PayButton } from '../orders/PayButton';
-import { UnconfirmedPaymentScreen } from '../orders/UnconfirmedPaymentScreen';
 import {
   Column,
   DetailHeader,
@@ -16,6 +15,8 @@ import {
   Text,
 } from '../ui';
 import { BalanceGuard } from './BalanceGuard';
+import { EarlierPaymentNotice } from './EarlierPaymentNotice';
+import { PaymentResolutionScreen } from './PaymentResolutionScreen';
 import { type PaymentMutation, usePaymentMutation } from './usePaymentMutation';
 import { useVenueTenderSelection } from './useVenueTenderSelection';
 import { VenueTenderSelector } from './VenueTenderSelector';
@@ -28,7 +29,7 @@ interface OpenBillProps {
 
 function OpenBill({ bill: { id, totalCop }, funds, mutation }: OpenBillProps): ReactNode {
   const { t, formatCop } = useTranslation();
-  const selection = useVenueTenderSelection(funds);
+  const selection = useVenueTenderSelection(funds, mutation.failedRequest);
 
   return (
     <ScrollScreen
@@ -44,6 +45,7 @@ function OpenBill({ bill: { id, totalCop }, funds, mutation }: OpenBillProps): R
         </BalanceGuard>
       }
     >
+      {mutation.earlierPayment && <EarlierPaymentNotice payment={mutation.earlierPayment} />}
       <Column gap="tiny">
         <Text variant="bodyStrong" color="secondaryText" align="center">
           {funds.venueName}
@@ -65,16 +67,7 @@ export function BillPaymentScreen(): ReactNode {
   const fundsQuery = useGetVenueFundsQuery(bill?.venueId ?? skipToken);
   const mutation = usePaymentMutation(billId);
 
-  const { unconfirmedBody } = mutation;
-  if (bill && unconfirmedBody) {
-    return (
-      <UnconfirmedPaymentScreen
-        amountCop={bill.totalCop}
-        mutation={mutation}
-        onRetry={() => mutation.submit(unconfirmedBody)}
-      />
-    );
-  }
+  if (mutation.unconfirmedBody) return <PaymentResolutionScreen mutation={mutation} />;
   if (bill?.status === 'open' && fundsQuery.currentData) {
     return <OpenBill bill={bill} funds={fundsQuery.currentData} mutation={mutation} />;
   }

@@ -1,10 +1,9 @@
-import { MAX_PAYMENT_COP, MIN_PAYMENT_COP, type VenueFunds } from '@cocuyo/core';
+import { formatInteger, MAX_PAYMENT_COP, MIN_PAYMENT_COP, type VenueFunds } from '@cocuyo/core';
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from '../../hooks';
 import { useGetVenueFundsQuery } from '../../store/paymentsApi';
 import { AmountPayButton } from '../orders/AmountPayButton';
-import { UnconfirmedPaymentScreen } from '../orders/UnconfirmedPaymentScreen';
 import {
   AmountField,
   type AmountValues,
@@ -19,6 +18,8 @@ import {
   useAmountCop,
 } from '../ui';
 import { BalanceGuard } from './BalanceGuard';
+import { EarlierPaymentNotice } from './EarlierPaymentNotice';
+import { PaymentResolutionScreen } from './PaymentResolutionScreen';
 import { type PaymentMutation, usePaymentMutation } from './usePaymentMutation';
 import { useVenueTenderSelection, type VenueTenderSelection } from './useVenueTenderSelection';
 import { VenueTenderSelector } from './VenueTenderSelector';
@@ -46,6 +47,7 @@ function TypedPaymentFields({
         </BalanceGuard>
       }
     >
+      {mutation.earlierPayment && <EarlierPaymentNotice payment={mutation.earlierPayment} />}
       <AmountField label={t('payments.amountLabel')} autoFocus />
       <VenueTenderSelector selection={selection} totalCop={totalCop} />
     </FormScreen>
@@ -60,7 +62,8 @@ function TypedPaymentForm({
   mutation: PaymentMutation;
 }): ReactNode {
   const translator = useTranslation();
-  const selection = useVenueTenderSelection(funds);
+  const selection = useVenueTenderSelection(funds, mutation.failedRequest);
+  const initialCop = mutation.failedRequest?.totalCop;
 
   function submitPayment(values: AmountValues): Promise<unknown> {
     const totalCop = getAmountCop(values);
@@ -73,7 +76,7 @@ function TypedPaymentForm({
 
   return (
     <Form
-      initialValues={{ amount: '' }}
+      initialValues={{ amount: initialCop ? formatInteger(initialCop, translator.language) : '' }}
       validationSchema={createAmountSchema(translator, {
         minCop: MIN_PAYMENT_COP,
         maxCop: MAX_PAYMENT_COP,
@@ -91,16 +94,7 @@ export function TypedPaymentScreen(): ReactNode {
   const fundsQuery = useGetVenueFundsQuery(venueId);
   const mutation = usePaymentMutation(venueId);
 
-  const { unconfirmedBody } = mutation;
-  if (unconfirmedBody?.totalCop) {
-    return (
-      <UnconfirmedPaymentScreen
-        amountCop={unconfirmedBody.totalCop}
-        mutation={mutation}
-        onRetry={() => mutation.submit(unconfirmedBody)}
-      />
-    );
-  }
+  if (mutation.unconfirmedBody) return <PaymentResolutionScreen mutation={mutation} />;
   if (!fundsQuery.currentData) {
     return (
       <ScrollScreen header={<DetailHeader title={t('payments.title')} />}>

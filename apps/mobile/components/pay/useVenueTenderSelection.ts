@@ -18,9 +18,12 @@ export interface VenueTenderSelection {
 }
 
 /** Splits a total among the funds that the guest has switched on. The balance pays the rest. */
-export function useVenueTenderSelection(funds: VenueFunds): VenueTenderSelection {
-  const [isUsingVoucher, setIsUsingVoucher] = useState(true);
-  const [isUsingCoins, setIsUsingCoins] = useState(false);
+export function useVenueTenderSelection(
+  funds: VenueFunds,
+  initialRequest: VenuePaymentRequest | undefined,
+): VenueTenderSelection {
+  const [isUsingVoucher, setIsUsingVoucher] = useState(initialRequest?.useVoucher ?? true);
+  const [isUsingCoins, setIsUsingCoins] = useState(Boolean(initialRequest?.paidCoins));
 
   function allocateTenders(totalCop: number): VenueTenders {
     return allocateVenueTenders(totalCop, {

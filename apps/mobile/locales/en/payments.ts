@@ -25,6 +25,10 @@ export const payments = {
   availableBalance: 'Your balance',
   shortfall: 'Your balance is %{amount} short.',
   aboveMaxBalance: 'A balance holds at most %{amount}. Split this into smaller payments.',
+  resolvingTitle: 'Your payment is not confirmed yet',
+  resolvingMessage:
+    'Do not pay again yet. As soon as there is a connection, we will tell you whether it went through.',
+  earlierPayment: 'Your previous payment went through: %{amount} at %{venue}, at %{time}.',
   showCode: 'Show your payment code',
   showToStaff: 'Paid. Show this code to the staff.',
   paidTitle: 'You paid %{amount}',

@@ -28,6 +28,9 @@ export const payments: Translation<typeof en.payments> = {
   availableBalance: 'Tu saldo',
   shortfall: 'Te faltan %{amount} de saldo.',
   aboveMaxBalance: 'El saldo llega máximo a %{amount}. Divide esto en pagos más pequeños.',
+  resolvingTitle: 'Falta confirmar tu pago',
+  resolvingMessage: 'No pagues otra vez todavía. Apenas haya conexión te decimos si pasó.',
+  earlierPayment: 'Tu pago anterior sí pasó: %{amount} en %{venue}, a las %{time}.',
   showCode: 'Muestra tu código de pago',
   showToStaff: 'Pagado. Muéstralo a quien te atiende.',
   paidTitle: 'Pagaste %{amount}',
@@ -41,6 +44,7 @@ export const payments: Translation<typeof en.payments> = {
   apiErrors: {
     venue_not_accepting_payments: 'Este sitio no está recibiendo pagos.',
     payment_changed: 'Tu consumible o tu bono cambió. Revisa los montos y paga de nuevo.',
+    payment_not_received: 'Tu último pago no pasó. No te cobramos nada.',
     bill_already_paid: 'Esta cuenta ya está pagada.',
     bill_expired: 'Esta cuenta se venció. Pide una nueva.',
     bill_cancelled: 'Esta cuenta fue anulada. Pide una nueva.',

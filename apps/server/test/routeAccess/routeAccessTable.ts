@@ -59,6 +59,7 @@ export const ROUTE_ACCESS_TABLE = [
       'GET /payments',
       'POST /payments',
       'GET /payments/:id',
+      'POST /payments/resolve',
       'GET /purchases',
       'POST /purchases',
       'GET /purchases/:id',

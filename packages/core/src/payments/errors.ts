@@ -6,6 +6,10 @@ export const PAYMENT_ERRORS = {
     statusCode: 409,
     message: 'Your credit or voucher has changed. Check the amounts and pay again.',
   },
+  payment_not_received: {
+    statusCode: 409,
+    message: 'Your last payment did not go through. Nothing was charged.',
+  },
   payment_already_voided: { statusCode: 409, message: 'This payment was already voided' },
   bill_already_paid: { statusCode: 409, message: 'This bill is already paid' },
   bill_expired: { statusCode: 409, message: 'This bill has expired. Ask for a new one.' },

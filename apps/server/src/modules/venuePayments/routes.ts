@@ -16,6 +16,7 @@ import { assertManagesVenue, getStaffVenueId } from '../accounts/venueAccess';
 import { idempotencyHeadersSchema } from '../idempotency/runIdempotently';
 import { getVenueFunds } from './getVenueFunds';
 import { payVenue } from './payVenue';
+import { resolvePayment } from './resolvePayment';
 import { venuePayments } from './tables';
 import { getVenuePayment, listVenuePayments } from './venuePaymentQueries';
 import { verifyPayment } from './verifyPayment';
@@ -51,6 +52,19 @@ export const venuePaymentRoutes: RoutePlugin = async (server, { dependencies }) 
       },
     },
     async (request, reply) => reply.status(201).send(await payVenue(dependencies, request)),
+  );
+
+  server.post(
+    '/payments/resolve',
+    {
+      config: { access: 'authenticated' },
+      schema: {
+        summary: 'Get the payment made with an Idempotency-Key, or stop that key from paying',
+        headers: idempotencyHeadersSchema.required(),
+        response: { 200: venuePaymentSchema },
+      },
+    },
+    ({ actor, headers }) => resolvePayment(database, actor.id, headers['idempotency-key']),
   );
 
   server.get(

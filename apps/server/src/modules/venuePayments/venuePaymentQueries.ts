@@ -7,7 +7,7 @@ import { users } from '../accounts/tables';
 import { venues } from '../venues/tables';
 import { venuePayments } from './tables';
 
-async function findVenuePayments(
+export async function findVenuePayments(
   executor: Executor,
   condition: SQL | undefined,
   limit: number,

@@ -155,6 +155,11 @@ export const GUEST_REQUESTS = [
     'GET /venues/:id/directions': (user, { venue }) => user.get(`/venues/${venue.id}/directions`),
     'GET /venues/:id/funds': (user, { venue }) => user.get(`/venues/${venue.id}/funds`),
     'POST /payments': (user, { venue }) => postPayment(user, venue, 50_000, { useVoucher: false }),
+    'POST /payments/resolve': async (user, { caller, venue }) => {
+      const headers = { 'idempotency-key': 'timed-out' };
+      await postPayment(caller, venue, 50_000, { useVoucher: false }, headers);
+      return user.post('/payments/resolve', undefined, headers);
+    },
     'POST /receipts/claim': (user, { invoice }) => postClaim(user, invoice),
     'POST /voucher-purchases': (user, { venue }) => postVoucherPurchase(user, venue, 50_000),
   }),
