@@ -1,5 +1,6 @@
 import { DAY_MS, MINUTE_MS } from '@cocuyo/core';
-import { screen } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
+import { router } from 'expo-router';
 import { createQrPayload } from '../../apps/server/test/fixtures/tickets';
 import { fillField, pressButton, readQrCode, setUpAcceptanceTest } from './harness';
 
@@ -26,10 +27,12 @@ describe('a bill of 85,500', () => {
     await screen.findByText('Waiting for payment');
   });
 
-  it("turns to Paid, with the payer's name, when a guest pays its code", async () => {
-    const billId = (await readQrCode()).replace('cocuyo://bills/', '');
+  async function readBillId() {
+    return (await readQrCode()).replace('cocuyo://bills/', '');
+  }
 
-    await fixtures.postBillPayment(guest, { id: billId, totalCop: 85_500 });
+  it("turns to Paid, with the payer's name, when a guest pays its code", async () => {
+    await fixtures.postBillPayment(guest, { id: await readBillId(), totalCop: 85_500 });
 
     expect(await screen.findByRole('heading', { name: 'Paid' })).toBeOnTheScreen();
     expect(screen.getByText('Valentina Rojas')).toBeOnTheScreen();
@@ -45,6 +48,34 @@ describe('a bill of 85,500', () => {
     await pressButton('Cancel bill');
 
     expect(await screen.findByText('This bill was cancelled')).toBeOnTheScreen();
+  });
+
+  it('is shown as cancelled when the connection drops right after the cancellation', async () => {
+    phone.network.disconnectAfter(`POST /staff/bills/${await readBillId()}/cancel`);
+
+    await pressButton('Cancel bill');
+
+    expect(await screen.findByText('This bill was cancelled')).toBeOnTheScreen();
+  });
+
+  it('can be reopened from Charge after a restart', async () => {
+    const billId = await readBillId();
+
+    await phone.launchApp('/charge');
+    await pressButton(/Open bill/);
+
+    expect(await readBillId()).toBe(billId);
+  });
+
+  it("moves to tonight's payments when it is paid after staff left it", async () => {
+    const billId = await readBillId();
+    await pressButton('Back');
+    await screen.findByText('Open bill');
+
+    await fixtures.postBillPayment(guest, { id: billId, totalCop: 85_500 });
+
+    expect(await screen.findByText('Valentina Rojas')).toBeOnTheScreen();
+    await waitFor(() => expect(screen.queryByText('Open bill')).not.toBeOnTheScreen());
   });
 
   it('says that its status is unknown while offline', async () => {
@@ -82,11 +113,44 @@ describe('a payment code for 30,000', () => {
   });
 
   it('is still Verified when scanned again after a lost response', async () => {
-    phone.network.dropNextResponse(`POST /staff/payments/${payment.id}/verify`, {});
+    phone.network.dropNextResponse(`POST /staff/payments/${payment.id}/verify`);
     await scanCode(payload);
     await screen.findByText('Not checked');
 
     await pressButton('Scan again');
+    await phone.scanCode(payload);
+
+    expect(await screen.findByText('Verified')).toBeOnTheScreen();
+  });
+
+  it("is still Verified after a lost response and another guest's scan", async () => {
+    const otherGuest = await fixtures.createTestUser({ balanceCop: 12_000 });
+    const { body: otherPayment } = await fixtures.postPayment(otherGuest, venue, 12_000);
+    phone.network.dropNextResponse(`POST /staff/payments/${payment.id}/verify`);
+    await scanCode(payload);
+    await pressButton('Scan again');
+    await phone.scanCode(`cocuyo-payment:${otherPayment.id}`);
+    await screen.findByText('12,000 COP');
+
+    await phone.launchApp('/charge/scan');
+    await phone.scanCode(payload);
+
+    expect(await screen.findByText('Verified')).toBeOnTheScreen();
+  });
+
+  it('is still Verified after staff left the scanner before a slow response', async () => {
+    const releaseResponses = phone.network.holdResponses(
+      `POST /staff/payments/${payment.id}/verify`,
+    );
+    await phone.launchAppAs(venue.staff, '/charge');
+    await pressButton(/Scan a guest's code/);
+    await phone.scanCode(payload);
+    await screen.findByText('Checking');
+    act(() => router.back());
+    releaseResponses();
+    await screen.findByText('Paid');
+
+    await pressButton(/Scan a guest's code/);
     await phone.scanCode(payload);
 
     expect(await screen.findByText('Verified')).toBeOnTheScreen();

@@ -7,14 +7,34 @@ import type {
   VoucherRedemptionRequest,
   VoucherScan,
 } from '@cocuyo/core';
+import type { Dispatch } from '@reduxjs/toolkit';
 import { api, type IdempotentRequest } from './api';
 import { type Cursor, CURSOR_PAGINATION } from './pagination';
+
+/** Shows the bill that a mutation returned without a second request, which could fail. */
+async function cacheBill(
+  _argument: unknown,
+  {
+    dispatch,
+    queryFulfilled,
+  }: { dispatch: Dispatch; queryFulfilled: Promise<{ data: StaffBill }> },
+): Promise<void> {
+  // The screen shows the mutation's error.
+  const bill = (await queryFulfilled.catch(() => undefined))?.data;
+  if (!bill) return;
+  dispatch(
+    chargeApi.util.upsertQueryEntries([
+      { endpointName: 'getStaffBill', arg: bill.id, value: bill },
+    ]),
+  );
+}
 
 export const chargeApi = api.injectEndpoints({
   endpoints: (build) => ({
     // No Idempotency-Key: a bill whose response was lost is never shown, so nobody can pay it.
     createBill: build.mutation<StaffBill, BillRequest>({
       query: (body) => ({ url: '/staff/bills', method: 'POST', body }),
+      onQueryStarted: cacheBill,
     }),
     getStaffBill: build.query<StaffBill, string>({
       query: (billId) => ({ url: `/staff/bills/${billId}` }),
@@ -22,7 +42,7 @@ export const chargeApi = api.injectEndpoints({
     }),
     cancelBill: build.mutation<StaffBill, string>({
       query: (billId) => ({ url: `/staff/bills/${billId}/cancel`, method: 'POST' }),
-      invalidatesTags: ['Payments'],
+      onQueryStarted: cacheBill,
     }),
     verifyPayment: build.mutation<PaymentVerification, IdempotentRequest<{ paymentId: string }>>({
       query: ({ body, idempotencyKey }) => ({

@@ -19,8 +19,11 @@ export async function captureScreens({ phone, api, t }: ScenarioContext): Promis
   await phone.pressButton(t('charge.title'));
   await phone.waitForText(t('charge.waiting'));
   await phone.captureScreen('charge-bill');
-
   const billId = phone.page.url().split('/').at(-1);
+
+  await phone.pressButton(t('common.back'));
+  await phone.captureScreen('charge-open-bill');
+  await phone.pressButton(t('charge.openBill'));
   await api.sendRequest(guest, 'POST', '/payments', { billId, paidBalance: 85_500 });
   await phone.waitForText(t('payments.done'));
   await phone.captureScreen('charge-paid');

@@ -1,45 +1,20 @@
 import type { VenuePayment, VoucherRedemptionRequest } from '@cocuyo/core';
-import { type ReactNode, useEffect, useState } from 'react';
-import { useIdempotentMutation, useServices, useTranslation } from '../../hooks';
+import { type ReactNode, useState } from 'react';
+import { useIdempotentMutation, useTranslation } from '../../hooks';
 import { isClientError } from '../../services/api/requestError';
 import { useRedeemVoucherMutation } from '../../store/chargeApi';
 import { UnconfirmedPaymentScreen } from '../orders/UnconfirmedPaymentScreen';
-import { Button, ScannerScreen, ScanResultOverlay } from '../ui';
+import { ScannerScreen, ScanResultOverlay } from '../ui';
+import { FailureOverlay } from './FailureOverlay';
 import { PaymentResultOverlay } from './PaymentResultOverlay';
 import { RedemptionForm } from './RedemptionForm';
 import { useChargeScanner } from './useChargeScanner';
-
-const FAILURE_APPEARANCES = {
-  refused: { tone: 'error', icon: 'close-circle' },
-  // The request failed, which says nothing about the code.
-  unchecked: { tone: 'neutral', icon: 'cloud-off-outline' },
-} as const;
-
-interface FailureOverlayProps {
-  failure: keyof typeof FAILURE_APPEARANCES;
-  message: string;
-  onDismiss: () => void;
-}
-
-function FailureOverlay({ failure, message, onDismiss }: FailureOverlayProps): ReactNode {
-  const { t } = useTranslation();
-  const { haptics } = useServices();
-  useEffect(() => haptics.playResult('error'), [haptics]);
-
-  return (
-    <ScanResultOverlay
-      {...FAILURE_APPEARANCES[failure]}
-      title={t(`charge.results.${failure}`)}
-      message={message}
-      footer={<Button label={t('charge.scanAgain')} variant="onMedia" onPress={onDismiss} />}
-    />
-  );
-}
+import { VerificationOverlay } from './VerificationOverlay';
 
 /** One scanner for both codes that a guest can show: a payment's and a voucher's. */
 export function ChargeScannerScreen(): ReactNode {
   const { t, translateError } = useTranslation();
-  const { scan, error, handlePayload, dismissScan } = useChargeScanner();
+  const { scan, handlePayload, dismissScan } = useChargeScanner();
   const [redeemVoucher] = useRedeemVoucherMutation();
   const mutation = useIdempotentMutation('voucherRedemption', redeemVoucher);
   const [redemption, setRedemption] = useState<VenuePayment>();
@@ -103,7 +78,9 @@ export function ChargeScannerScreen(): ReactNode {
       {scan?.status === 'checking' && (
         <ScanResultOverlay tone="neutral" icon="timer-sand" title={t('charge.checking')} />
       )}
-      {scan?.status === 'payment' && <PaymentResultOverlay {...scan.verification} />}
+      {scan?.status === 'payment' && (
+        <VerificationOverlay paymentId={scan.paymentId} onDismiss={dismissScan} />
+      )}
       {scan?.status === 'unsupported' && (
         <FailureOverlay
           failure="refused"
@@ -113,8 +90,8 @@ export function ChargeScannerScreen(): ReactNode {
       )}
       {scan?.status === 'failed' && (
         <FailureOverlay
-          failure={isClientError(error) ? 'refused' : 'unchecked'}
-          message={translateError(error)}
+          failure={isClientError(scan.error) ? 'refused' : 'unchecked'}
+          message={translateError(scan.error)}
           onDismiss={dismissScan}
         />
       )}

@@ -16,12 +16,15 @@ import {
   Group,
   ListRow,
 } from '../ui';
+import { OpenBillLink } from './OpenBillLink';
 import { LatestPayments } from './TonightsPayments';
+import { useOpenBills } from './useOpenBills';
 
 export function ChargeScreen(): ReactNode {
   const translator = useTranslation();
   const { t } = translator;
   const [createBill, { error, isLoading }] = useCreateBillMutation();
+  const { billIds, addBill, removeBill } = useOpenBills();
 
   async function submitBill(
     values: AmountValues,
@@ -29,6 +32,7 @@ export function ChargeScreen(): ReactNode {
   ): Promise<void> {
     const { data: bill } = await createBill({ totalCop: getAmountCop(values) });
     if (!bill) return;
+    addBill(bill.id);
     resetForm();
     router.navigate(`/charge/bills/${bill.id}`);
   }
@@ -61,6 +65,9 @@ export function ChargeScreen(): ReactNode {
             onPress={() => router.navigate('/charge/scan')}
           />
         </Group>
+        {billIds.map((billId) => (
+          <OpenBillLink key={billId} billId={billId} onClosed={() => removeBill(billId)} />
+        ))}
         <LatestPayments />
       </FormScreen>
     </Form>

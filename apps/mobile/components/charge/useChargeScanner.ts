@@ -1,45 +1,33 @@
-import { parseVenueCode, type PaymentVerification, type VoucherScan } from '@cocuyo/core';
+import { parseVenueCode, type VoucherScan } from '@cocuyo/core';
 import { useRef, useState } from 'react';
-import { useIdempotentMutation } from '../../hooks';
-import { useScanVoucherMutation, useVerifyPaymentMutation } from '../../store/chargeApi';
+import { useScanVoucherMutation } from '../../store/chargeApi';
 
 type ChargeScan =
   | { status: 'checking' }
-  | { status: 'payment'; verification: PaymentVerification }
+  | { status: 'payment'; paymentId: string }
   | { status: 'voucher'; voucherScan: VoucherScan }
   | { status: 'unsupported'; codeKind: 'bill' | 'ticket' | 'unknown' }
-  | { status: 'failed'; codeKind: 'payment' | 'voucher' };
+  | { status: 'failed'; error: unknown };
 
 interface ChargeScanner {
   scan: ChargeScan | undefined;
-  /** The cause of a `failed` scan. */
-  error: unknown;
   handlePayload: (payload: string) => void;
   dismissScan: () => void;
 }
 
 /** Checks the first code that the camera reads, and ignores the rest until `dismissScan`. */
 export function useChargeScanner(): ChargeScanner {
-  const [verifyPayment] = useVerifyPaymentMutation();
-  const [scanVoucher, voucherMutation] = useScanVoucherMutation();
-  const paymentMutation = useIdempotentMutation('paymentVerification', verifyPayment);
+  const [scanVoucher] = useScanVoucherMutation();
   const [scan, setScan] = useState<ChargeScan>();
   // Two reads can arrive before `scan` has rendered.
   const isPausedRef = useRef(false);
 
   async function checkPayload(payload: string): Promise<ChargeScan> {
     const code = parseVenueCode(payload);
-    if (code?.kind === 'payment') {
-      const verification = await paymentMutation.submit({ paymentId: code.id });
-      return verification
-        ? { status: 'payment', verification }
-        : { status: 'failed', codeKind: 'payment' };
-    }
+    if (code?.kind === 'payment') return { status: 'payment', paymentId: code.id };
     if (code?.kind === 'voucher') {
-      const { data: voucherScan } = await scanVoucher(payload);
-      return voucherScan
-        ? { status: 'voucher', voucherScan }
-        : { status: 'failed', codeKind: 'voucher' };
+      const { data: voucherScan, error } = await scanVoucher(payload);
+      return voucherScan ? { status: 'voucher', voucherScan } : { status: 'failed', error };
     }
     return { status: 'unsupported', codeKind: code?.kind ?? 'unknown' };
   }
@@ -56,7 +44,5 @@ export function useChargeScanner(): ChargeScanner {
     setScan(undefined);
   }
 
-  const errors = { payment: paymentMutation.error, voucher: voucherMutation.error };
-  const error = scan?.status === 'failed' ? errors[scan.codeKind] : undefined;
-  return { scan, error, handlePayload, dismissScan };
+  return { scan, handlePayload, dismissScan };
 }

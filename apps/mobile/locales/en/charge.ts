@@ -5,6 +5,7 @@ export const charge = {
   billTotal: 'Bill total',
   billHint: 'The guest scans your code to pay.',
   billTitle: 'Bill',
+  openBill: 'Open bill',
   waiting: 'Waiting for payment',
   waitingHint: 'In Cocuyo: Pay, then Scan the bill',
   expiresIn: 'Expires in %{time}',
@@ -44,7 +45,7 @@ export const charge = {
   scanExpired: 'Time ran out. Scan the code again.',
   unconfirmedTitle: 'We could not confirm the redemption',
   unconfirmedMessage:
-    '%{amount} may have been redeemed. Retry to find out: the guest will not be charged twice.',
+    '%{amount} may have been redeemed. Retry to complete it: the guest will not be charged twice.',
   tonight: "Tonight's payments",
   noPayments: 'No payments yet. They appear here as guests pay.',
   seeAll: 'See all',

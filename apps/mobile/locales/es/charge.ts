@@ -8,6 +8,7 @@ export const charge: Translation<typeof en.charge> = {
   billTotal: 'Total de la cuenta',
   billHint: 'El cliente escanea tu código y paga.',
   billTitle: 'Cuenta',
+  openBill: 'Cuenta abierta',
   waiting: 'Esperando el pago',
   waitingHint: 'En Cocuyo: Pagar y Escanear',
   expiresIn: 'Vence en %{time}',
@@ -48,7 +49,7 @@ export const charge: Translation<typeof en.charge> = {
   scanExpired: 'Se acabó el tiempo. Escanea el código de nuevo.',
   unconfirmedTitle: 'No pudimos confirmar la redención',
   unconfirmedMessage:
-    'Puede que sí se hayan redimido %{amount}. Reintenta para saberlo: no se cobrará dos veces.',
+    'Puede que sí se hayan redimido %{amount}. Reintenta para terminar: no se cobrará dos veces.',
   tonight: 'Pagos de esta noche',
   noPayments: 'Aún no hay pagos. Aparecerán aquí cuando los clientes paguen.',
   seeAll: 'Ver todos',
@@ -59,6 +60,7 @@ export const charge: Translation<typeof en.charge> = {
     voucher_code_invalid: 'Este código de bono no es válido.',
     voucher_code_expired: 'Este código se venció. Escanea el actual.',
     voucher_code_used: 'Este código ya se redimió. Escanea el siguiente.',
+    voucher_empty: 'Este bono no tiene saldo.',
     insufficient_voucher: 'El bono solo tiene %{voucherCop}.',
   },
 };

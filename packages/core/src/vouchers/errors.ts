@@ -10,5 +10,6 @@ export const VOUCHER_ERRORS = {
     message: 'This code was already redeemed. Scan the next one.',
   },
   voucher_code_invalid: { statusCode: 422, message: 'This is not a valid voucher code' },
+  voucher_empty: { statusCode: 409, message: 'This voucher has no balance' },
   insufficient_voucher: { statusCode: 422, message: 'The voucher does not cover this amount' },
 } satisfies ErrorDefinitions;

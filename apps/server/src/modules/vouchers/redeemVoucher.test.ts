@@ -87,6 +87,12 @@ describe('scanning', () => {
     expect(await scanCurrentCode()).toMatchObject({ code: 'voucher_code_invalid' });
   });
 
+  it('refuses the cached code of a voucher with no balance', async () => {
+    await postPayment(guest, venue, 50_000, { paidBalance: 0 });
+
+    expect(await scanCurrentCode()).toMatchObject({ code: 'voucher_empty' });
+  });
+
   it('refuses a code that was redeemed', async () => {
     await postRedemption(venue.staff, await scanCurrentCode(), 10_000);
 

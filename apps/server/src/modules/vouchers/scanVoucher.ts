@@ -59,10 +59,14 @@ export async function scanVoucher(
   if (scan.redeemedAt) {
     throw new ApiError('voucher_code_used');
   }
+  const balanceCop = getVoucherBalanceCop(row.voucher);
+  if (balanceCop === 0) {
+    throw new ApiError('voucher_empty');
+  }
   return {
     id: scan.id,
     holderName: row.holderName,
-    balanceCop: getVoucherBalanceCop(row.voucher),
+    balanceCop,
     expiresAt: expiresAt.toISOString(),
   };
 }
