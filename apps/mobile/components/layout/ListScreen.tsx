@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from 'react';
+import { type ReactElement, type ReactNode, useEffect, useState } from 'react';
 import { ActivityIndicator } from 'react-native-paper';
 import Animated from 'react-native-reanimated';
 import { QueryFallback, type QueryState } from '../feedback/QueryFallback';
@@ -8,7 +8,6 @@ import { useScrollBehavior } from './useScrollBehavior';
 /** The result of a query hook or an infinite query hook. */
 export interface ListQuery extends QueryState {
   hasNextPage?: boolean;
-  isFetchingNextPage?: boolean;
   fetchNextPage?: () => unknown;
 }
 
@@ -36,9 +35,13 @@ export function ListScreen<Item extends { id: string }>({
   const { scrollOffset, scrollProps } = useScrollBehavior(query.refetch);
   const contentStyle = useContentStyle(screenProps);
 
-  function handleEndReached(): void {
-    if (query.hasNextPage && !query.isFetching) query.fetchNextPage?.();
-  }
+  // FlatList reports its end once, possibly during a refetch, so the report is kept until it is served.
+  const [itemCountAtEnd, setItemCountAtEnd] = useState<number>();
+  const { hasNextPage, isFetching, error, fetchNextPage } = query;
+  const needsNextPage = hasNextPage && itemCountAtEnd === items?.length;
+  useEffect(() => {
+    if (needsNextPage && !isFetching && !error) fetchNextPage?.();
+  }, [needsNextPage, isFetching, error, fetchNextPage]);
 
   return (
     <Screen {...screenProps} scrollOffset={scrollOffset}>
@@ -48,12 +51,16 @@ export function ListScreen<Item extends { id: string }>({
         data={items ?? []}
         keyExtractor={(item) => item.id}
         renderItem={({ item }) => renderItem(item)}
-        onEndReached={handleEndReached}
+        onEndReached={() => setItemCountAtEnd(items?.length)}
         ListHeaderComponent={listHeader}
         ListEmptyComponent={
           items ? emptyState : <QueryFallback queries={[query]} skeleton={skeleton} />
         }
-        ListFooterComponent={query.isFetchingNextPage ? <ActivityIndicator /> : undefined}
+        ListFooterComponent={
+          needsNextPage ? (
+            <QueryFallback queries={[query]} skeleton={<ActivityIndicator />} />
+          ) : undefined
+        }
       />
     </Screen>
   );
