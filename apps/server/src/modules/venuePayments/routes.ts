@@ -1,6 +1,6 @@
+import { getBusinessDate } from '@cocuyo/core';
 import {
   createPageSchema,
-  getBusinessDate,
   idParamsSchema,
   pageQuerySchema,
   paymentVerificationSchema,
@@ -8,7 +8,7 @@ import {
   venuePaymentListQuerySchema,
   venuePaymentRequestSchema,
   venuePaymentSchema,
-} from '@cocuyo/core';
+} from '@cocuyo/core/schemas';
 import { and, eq } from 'drizzle-orm';
 import type { RoutePlugin } from '../../dependencies';
 import { MANAGEMENT_ROLES, VENUE_STAFF_ROLES } from '../../plugins/accessControl';
