@@ -1,7 +1,7 @@
 export * from './contact';
-export * from './credentialSchemas';
+export type * from './credentialSchemas';
 export * from './emailCode';
 export * from './idNumber';
 export * from './limits';
-export * from './profileSchemas';
-export * from './schemas';
+export type * from './profileSchemas';
+export type * from './schemas';

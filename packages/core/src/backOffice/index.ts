@@ -1,8 +1,8 @@
-export * from './adminSchemas';
+export type * from './adminSchemas';
 export * from './errors';
-export * from './eventSchemas';
+export type * from './eventSchemas';
 export * from './formatNit';
 export * from './limits';
-export * from './settlementSchemas';
+export type * from './settlementSchemas';
 export * from './statementLabels';
-export * from './venueSchemas';
+export type * from './venueSchemas';

@@ -4,4 +4,4 @@ export * from './language';
 export * from './money';
 export * from './pagination';
 export * from './rotatingCode';
-export * from './schemas';
+export type * from './schemas';

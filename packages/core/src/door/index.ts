@@ -1,5 +1,5 @@
 export * from './admission';
 export * from './conflicts';
 export * from './limits';
-export * from './offlineSchemas';
-export * from './schemas';
+export type * from './offlineSchemas';
+export type * from './schemas';

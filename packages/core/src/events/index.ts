@@ -1,2 +1,2 @@
 export * from './limits';
-export * from './schemas';
+export type * from './schemas';

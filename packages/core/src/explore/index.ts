@@ -1,3 +1,3 @@
 export * from './eventPeriods';
 export * from './searchText';
-export * from './schemas';
+export type * from './schemas';

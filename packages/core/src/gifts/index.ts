@@ -2,4 +2,4 @@ export * from './claimCode';
 export * from './contact';
 export * from './giftRules';
 export * from './limits';
-export * from './schemas';
+export type * from './schemas';

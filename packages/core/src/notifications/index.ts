@@ -1,2 +1,2 @@
 export * from './formatNotification';
-export * from './schemas';
+export type * from './schemas';

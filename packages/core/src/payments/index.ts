@@ -1,6 +1,6 @@
 export * from './coverCredit';
 export * from './limits';
-export * from './schemas';
+export type * from './schemas';
 export * from './venueCode';
 export * from './venueTenders';
 export * from './verification';

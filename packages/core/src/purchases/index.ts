@@ -1,5 +1,5 @@
 export * from './cardOrder';
-export * from './cardOrderSchemas';
+export type * from './cardOrderSchemas';
 export * from './purchaseTenders';
-export * from './schemas';
+export type * from './schemas';
 export * from './ticketSale';

@@ -1,10 +1,10 @@
 export * from './allocateReceiptCoins';
 export * from './claimChecks';
 export * from './cufe';
-export * from './invoiceSchemas';
+export type * from './invoiceSchemas';
 export * from './invoiceValues';
 export * from './limits';
 export * from './parseInvoiceQr';
 export * from './parseIssueTime';
 export * from './qrClaim';
-export * from './schemas';
+export type * from './schemas';

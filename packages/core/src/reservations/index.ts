@@ -1,2 +1,2 @@
 export * from './reservationRules';
-export * from './schemas';
+export type * from './schemas';

@@ -1,3 +1,3 @@
 export * from './returnPolicy';
-export * from './schemas';
+export type * from './schemas';
 export * from './ticketRefund';

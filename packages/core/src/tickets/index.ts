@@ -1,2 +1,2 @@
-export * from './schemas';
+export type * from './schemas';
 export * from './ticketStatus';

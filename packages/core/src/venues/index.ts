@@ -1,4 +1,4 @@
 export * from './categories';
 export * from './distance';
 export * from './openingHours';
-export * from './schemas';
+export type * from './schemas';

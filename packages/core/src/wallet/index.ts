@@ -2,5 +2,5 @@ export * from './coins';
 export * from './ledgerTypes';
 export * from './limits';
 export * from './maxBalance';
-export * from './schemas';
+export type * from './schemas';
 export * from './spendableFunds';
