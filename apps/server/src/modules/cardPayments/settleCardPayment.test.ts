@@ -4,7 +4,7 @@ import { createApiClient } from '../../../test/createApiClient';
 import { buyTickets, getTickets, postPurchase } from '../../../test/fixtures/tickets';
 import { createTestUser } from '../../../test/fixtures/users';
 import { getTicketType, insertTicketType } from '../../../test/fixtures/venues';
-import { getTransfers, getWallet } from '../../../test/fixtures/wallets';
+import { getTransfers, getWallet, postTopUp } from '../../../test/fixtures/wallets';
 import { setUpTestServer } from '../../../test/setUpTestServer';
 import { findCardPayment } from './findCardPayment';
 
@@ -162,6 +162,17 @@ describe('an approval 30 minutes after the hold expired', () => {
     await approvePayment(purchase);
 
     expect(await getTickets(guest)).toHaveLength(1);
+  });
+
+  it('is refunded if the account was erased meanwhile', async () => {
+    const guest = await createTestUser(testContext, { erasureDueAt: testContext.clock.getNow() });
+    const { body: topUp } = await postTopUp(guest, 50_000);
+    await runJobsAfterMinutes(45);
+
+    await approvePayment(topUp);
+    await testContext.runJobs();
+
+    expect(testContext.cardProcessor.getPayment(topUp.id).status).toBe('refunded');
   });
 
   it('is acknowledged and refunded if the ticket was sold meanwhile', async () => {

@@ -5,6 +5,7 @@ import { requireRow } from '../../database/requireRow';
 import { runTransaction, type Transaction } from '../../database/runTransaction';
 import type { Dependencies } from '../../dependencies';
 import { enqueueJob, type Job } from '../../jobs/job';
+import { getUserRow } from '../accounts/users';
 import { lockWallet } from '../wallets/walletQueries';
 import { CARD_ORDER_HANDLERS } from './cardOrderHandlers';
 import { failCardOrder } from './failCardOrder';
@@ -39,7 +40,8 @@ function fulfillPayment({ database, clock }: Dependencies, payment: CardPaymentR
     const { failureCode } = requireRow(
       await transaction.select().from(handler.table).where(isThisOrder),
     );
-    if (failureCode === 'cancelled' || failureCode === 'replaced') {
+    const { erasedAt } = await getUserRow(transaction, payment.userId);
+    if (failureCode === 'cancelled' || failureCode === 'replaced' || erasedAt !== null) {
       throw new ApiError('order_withdrawn');
     }
     await handler.fulfillOrder(transaction, payment.id, clock.getNow());
