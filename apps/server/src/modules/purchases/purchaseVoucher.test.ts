@@ -1,13 +1,11 @@
 import { MINUTE_MS } from '@cocuyo/core';
-import { eq } from 'drizzle-orm';
 import { beforeEach, describe, expect, it } from 'vitest';
 import { getVoucher, postVoucherPurchase } from '../../../test/fixtures/payments';
 import { postPurchase } from '../../../test/fixtures/tickets';
 import { createTestUser } from '../../../test/fixtures/users';
-import { insertTicketType, insertVenue } from '../../../test/fixtures/venues';
+import { insertTicketType, insertVenue, suspendVenue } from '../../../test/fixtures/venues';
 import { getWallet } from '../../../test/fixtures/wallets';
 import { setUpTestServer } from '../../../test/setUpTestServer';
-import { venues } from '../venues/tables';
 
 const testContext = setUpTestServer();
 let venue;
@@ -80,10 +78,7 @@ describe('with 20,000 balance and 30,000 by card', () => {
   });
 
   it('refunds the card if the venue was suspended meanwhile', async () => {
-    await testContext.database
-      .update(venues)
-      .set({ status: 'suspended' })
-      .where(eq(venues.id, venue.id));
+    await suspendVenue(testContext, venue);
 
     await testContext.cardProcessor.completePayment(purchase.id, 'approved');
     await testContext.runJobs();

@@ -11,13 +11,22 @@ import {
   uploadInvoice,
 } from '../../../test/fixtures/receipts';
 import { buyTickets, postScan } from '../../../test/fixtures/tickets';
-import { insertEvent, insertTicketType } from '../../../test/fixtures/venues';
+import { insertEvent, insertTicketType, suspendVenue } from '../../../test/fixtures/venues';
 import { getWallet } from '../../../test/fixtures/wallets';
 import { setUpTestServer } from '../../../test/setUpTestServer';
 import { runTransaction } from '../../database/runTransaction';
 import { lockCufes } from './cufeClaims';
 
 const testContext = setUpTestServer();
+
+/** The guest buys today for tomorrow's event, so only an admission is a visit on the invoice's date. */
+async function createAdvanceSale() {
+  const issuedAt = testContext.clock.getTimeAfter(DAY_MS);
+  const { venue, guest, invoice } = await createTestSale(testContext, { issuedAt });
+  const event = await insertEvent(testContext, { venueId: venue.id, startsAt: issuedAt });
+  const [ticket] = await buyTickets(guest, await insertTicketType(testContext, { event }));
+  return { venue, guest, invoice, ticket, issuedAt };
+}
 
 describe('delivery without a scan', () => {
   it('files the invoice for a buyer who paid there that night', async () => {
@@ -63,10 +72,7 @@ describe('delivery without a scan', () => {
   });
 
   it('follows an offline admission that is uploaded six days later', async () => {
-    const issuedAt = testContext.clock.getTimeAfter(DAY_MS);
-    const { venue, guest, invoice } = await createTestSale(testContext, { issuedAt });
-    const event = await insertEvent(testContext, { venueId: venue.id, startsAt: issuedAt });
-    const [ticket] = await buyTickets(guest, await insertTicketType(testContext, { event }));
+    const { venue, guest, invoice, ticket, issuedAt } = await createAdvanceSale();
     testContext.clock.advanceTime(7 * DAY_MS);
     await uploadInvoice(venue, invoice);
 
@@ -77,10 +83,7 @@ describe('delivery without a scan', () => {
   });
 
   it('follows an admission that comes after the upload', async () => {
-    const issuedAt = testContext.clock.getTimeAfter(DAY_MS);
-    const { venue, guest, invoice } = await createTestSale(testContext, { issuedAt });
-    const event = await insertEvent(testContext, { venueId: venue.id, startsAt: issuedAt });
-    const [ticket] = await buyTickets(guest, await insertTicketType(testContext, { event }));
+    const { venue, guest, invoice, ticket, issuedAt } = await createAdvanceSale();
     testContext.clock.setTime(issuedAt);
     await uploadInvoice(venue, invoice);
 
@@ -88,6 +91,18 @@ describe('delivery without a scan', () => {
     await testContext.runJobs();
 
     expect(await getReceipts(guest)).toMatchObject([{ cufe: invoice.cufe }]);
+  });
+
+  it('does not follow an admission at a venue that was suspended after the upload', async () => {
+    const { venue, guest, invoice, ticket, issuedAt } = await createAdvanceSale();
+    testContext.clock.setTime(issuedAt);
+    await uploadInvoice(venue, invoice);
+    await suspendVenue(testContext, venue);
+
+    await postScan(testContext, venue.staff, ticket);
+    await testContext.runJobs();
+
+    expect(await getReceipts(guest)).toEqual([]);
   });
 
   it('follows a purchase that comes after the upload', async () => {

@@ -6,6 +6,7 @@ import { venueInvoices } from '../invoices/tables';
 import { purchases } from '../purchases/tables';
 import { tickets } from '../tickets/tables';
 import { venuePayments } from '../venuePayments/tables';
+import { venues } from '../venues/tables';
 import { IS_REJECTED } from './cufeClaims';
 import { IS_FULFILLED_PURCHASE } from './reconcileReceiptCoins';
 import { receipts } from './tables';
@@ -54,10 +55,12 @@ export function listInvoiceDeliveries(
   return executor
     .select({ cufe: venueInvoices.cufe, userId: sql<string>`min(${users.id}::text)` })
     .from(venueInvoices)
+    .innerJoin(venues, eq(venues.id, venueInvoices.venueId))
     .innerJoin(users, eq(users.idNumber, venueInvoices.buyerId))
     .where(
       and(
         eq(venueInvoices.businessDate, businessDate),
+        eq(venues.status, 'active'),
         invoiceCondition,
         IS_DELIVERABLE_INVOICE,
         IS_NOT_KNOWN_WRONG_BUYER,

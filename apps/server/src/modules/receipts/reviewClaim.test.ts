@@ -12,10 +12,10 @@ import {
   postRejection,
   uploadInvoice,
 } from '../../../test/fixtures/receipts';
+import { suspendVenue } from '../../../test/fixtures/venues';
 import { getWallet } from '../../../test/fixtures/wallets';
 import { setUpTestServer } from '../../../test/setUpTestServer';
 import { auditEntries } from '../auditLog/tables';
-import { venues } from '../venues/tables';
 
 const testContext = setUpTestServer();
 
@@ -92,10 +92,7 @@ describe('a confirmation', () => {
 
   it('is refused once the venue is suspended', async () => {
     const { venue, receipt } = await createPendingClaim();
-    await testContext.database
-      .update(venues)
-      .set({ status: 'suspended' })
-      .where(eq(venues.id, venue.id));
+    await suspendVenue(testContext, venue);
 
     expect((await postConfirmation(venue.manager, receipt)).status).toBe(403);
   });
