@@ -1,12 +1,15 @@
 import { execFile } from 'node:child_process';
 import { fileURLToPath } from 'node:url';
 import { beforeAll, describe, expect, it, onTestFinished } from 'vitest';
+import { postPayout } from '../../../test/fixtures/backOffice';
 import {
   admitGuest,
   insertStaffedVenue,
+  postPayment,
   postVoucherPurchase,
 } from '../../../test/fixtures/payments';
-import { createTestUser } from '../../../test/fixtures/users';
+import { createTestAdmin, createTestUser } from '../../../test/fixtures/users';
+import { postTopUp } from '../../../test/fixtures/wallets';
 import { setUpTestServer } from '../../../test/setUpTestServer';
 import { auditLedger } from './auditLedger';
 
@@ -18,6 +21,13 @@ beforeAll(async () => {
   guest = await createTestUser(testContext, { balanceCop: 200_000 });
   await admitGuest(testContext, guest, venue);
   await postVoucherPurchase(guest, venue, 50_000);
+
+  // Below the stamp minimum, so that the payer gets no voucher.
+  const payer = await createTestUser(testContext);
+  const { body: topUp } = await postTopUp(payer, 10_000);
+  await testContext.cardProcessor.completePayment(topUp.id, 'approved');
+  await postPayment(payer, venue, 10_000);
+  await postPayout(await createTestAdmin(testContext), venue, 10_000);
 });
 
 /** Adds `change` to a column until the test ends. Each table has one row to alter. */
@@ -53,6 +63,9 @@ it.each([
   ['event_sales', 'tickets', 'price_cop', 1],
   ['tickets_sold', 'ticket_types', 'sold', 1],
   ['tickets_held', 'ticket_types', 'held', 1],
+  ['card_payment', 'card_payments', 'amount_cop', 1],
+  ['venue_payment', 'venue_payments', 'total_cop', 1],
+  ['payout', 'payouts', 'amount_cop', 1],
 ])('reports %s when %s.%s is altered', async (figure, table, column, change) => {
   await alterColumn(table, column, change);
 

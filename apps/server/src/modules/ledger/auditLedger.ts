@@ -3,9 +3,9 @@ import type { Executor } from '../../database/connectDatabase';
 
 /** A stored figure that differs from the records from which it is derived. */
 export type AuditDifference = {
-  /** A ledger account kind, or the name of a hold or a count. */
+  /** A ledger account kind, or the name of a payment, a hold or a count. */
   figure: string;
-  /** The user, ticket, voucher, gift, receipt, event, purchase or ticket type with the figure. */
+  /** The id of the record that has the figure. */
   id: string;
   stored: number;
   expected: number;
@@ -24,6 +24,9 @@ const STORED_FIGURES = sql`
   union all select 'receipt_coins', id, coins_awarded from receipts where claim_status = 'confirmed'
   union all select 'receipt_pending_coins', id, coins_awarded
     from receipts where claim_status = 'pending'
+  union all select 'card_payment', id, amount_cop from card_payments where status = 'fulfilled'
+  union all select 'venue_payment', id, total_cop from venue_payments where status = 'paid'
+  union all select 'payout', id, amount_cop from payouts where reversed_at is null
   union all select 'held_balance', user_id, held_balance_cop from wallets
   union all select 'held_coins', user_id, held_coins from wallets
   union all select 'pending_top_ups', user_id, pending_top_up_cop from wallets
@@ -49,6 +52,13 @@ const RECEIPT_FIGURES = sql`
   union all select 'receipt_' || source_kind, ref_id, -amount
     from ledger_transfers where ref_type = 'receipt' and type = 'reversal'`;
 
+const PAYMENT_FIGURES = sql`
+  select 'card_payment', ref_id, amount
+    from ledger_transfers
+    where source_kind = 'card_processor' and ref_id in (select id from card_payments)
+  union all select ref_type, ref_id, case type when 'pay' then amount else -amount end
+    from ledger_transfers where ref_type in ('venue_payment', 'payout') and unit = 'COP'`;
+
 const ORDER_FIGURES = sql`
   select 'held_balance', user_id, paid_balance from purchases where status = 'pending'
   union all select 'held_coins', user_id, paid_coins from purchases where status = 'pending'
@@ -58,8 +68,9 @@ const ORDER_FIGURES = sql`
     from purchases where status = 'pending' and item ->> 'kind' = 'tickets'`;
 
 /**
- * Recomputes every running balance from the ledger, and every hold and `sold` count from orders and
- * tickets. It is one statement, so it reads one snapshot and is safe while the server runs.
+ * Recomputes every running balance, payment and payout from the ledger, and every hold and `sold`
+ * count from orders and tickets. It is one statement, so it reads one snapshot and is safe while
+ * the server runs.
  */
 export async function auditLedger(executor: Executor): Promise<AuditDifference[]> {
   const { rows } = await executor.execute<AuditDifference>(sql`
@@ -69,7 +80,8 @@ export async function auditLedger(executor: Executor): Promise<AuditDifference[]
       union all
       select figure, id, 0, amount
       from (
-        ${LEDGER_FIGURES} union all ${RECEIPT_FIGURES} union all ${ORDER_FIGURES}
+        ${LEDGER_FIGURES} union all ${RECEIPT_FIGURES}
+        union all ${PAYMENT_FIGURES} union all ${ORDER_FIGURES}
       ) as expected_figures
     ) as figures
     group by figure, id
