@@ -1,5 +1,7 @@
+import { randomUUID } from 'node:crypto';
 import { MINUTE_MS } from '@cocuyo/core';
 import { expect, it } from 'vitest';
+import { createApiClient } from '../../../test/createApiClient';
 import {
   findTablesContaining,
   generateEmail,
@@ -66,6 +68,28 @@ it('checks only 10 of 25 concurrent attempts, for an unknown email too', async (
   const responses = await postWrongPasswords(generateEmail(), 25);
 
   expect(responses.filter(({ status }) => status !== 429)).toHaveLength(10);
+});
+
+it('checks only 10 of 25 concurrent attempts from different devices', async () => {
+  const credentials = { email: generateEmail(), password: 'wrong password' };
+
+  const responses = await Promise.all(
+    Array.from({ length: 25 }, () =>
+      createApiClient(testContext).post('/auth/login', { ...credentials, deviceId: randomUUID() }),
+    ),
+  );
+
+  expect(responses.filter(({ status }) => status !== 429)).toHaveLength(10);
+});
+
+it('accepts 25 concurrent attempts with the right password', async () => {
+  const guest = await signUpTestUser(testContext);
+
+  const responses = await Promise.all(
+    Array.from({ length: 25 }, () => postLogin(testContext, guest.email)),
+  );
+
+  expect(responses.filter(({ status }) => status === 200)).toHaveLength(25);
 });
 
 it('does not store the address that it limits', async () => {

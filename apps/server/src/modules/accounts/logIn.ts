@@ -2,6 +2,7 @@ import { ApiError, type LoginRequest, MINUTE_MS, type Session } from '@cocuyo/co
 import { runTransaction } from '../../database/runTransaction';
 import type { Dependencies } from '../../dependencies';
 import { consumeRateLimit, type RateLimit, resetRateLimit } from '../rateLimits/consumeRateLimit';
+import { serializeAttempts } from '../rateLimits/serializeAttempts';
 import { getAttemptSubject, getKnownDeviceHash } from './knownDevice';
 import { verifyPassword } from './passwords';
 import { createSession } from './sessions';
@@ -14,7 +15,7 @@ export const LOGIN_RATE_LIMIT: RateLimit = {
   windowMs: 15 * MINUTE_MS,
 };
 
-export async function logIn(
+async function attemptLogin(
   dependencies: Dependencies,
   { email, password, deviceId }: LoginRequest,
 ): Promise<Session> {
@@ -38,4 +39,9 @@ export async function logIn(
     await updateUser(transaction, user.id, { knownDeviceHash });
     return createSession(transaction, lockedUser, clock.getNow());
   });
+}
+
+export function logIn(dependencies: Dependencies, request: LoginRequest): Promise<Session> {
+  const subject = `${request.email} ${request.deviceId ?? ''}`;
+  return serializeAttempts(subject, () => attemptLogin(dependencies, request));
 }
