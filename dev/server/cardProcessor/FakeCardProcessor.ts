@@ -4,6 +4,7 @@ import type { AddressInfo } from 'node:net';
 import { signHmac } from '@cocuyo/server/adapters/hmac';
 import type { HttpPaymentGatewayConfig } from '@cocuyo/server/adapters/httpPaymentGateway';
 import type { GatewayPayment } from '@cocuyo/server/adapters/paymentGateway';
+import { registerJsonBodyParser } from '@cocuyo/server/plugins/jsonBodyParser';
 import formBody from '@fastify/formbody';
 import Fastify, { type FastifyInstance } from 'fastify';
 import { renderCheckoutPage, renderResultPage } from './checkoutPages';
@@ -30,6 +31,7 @@ export class FakeCardProcessor {
 
   /** Starts listening, and returns the configuration for the production gateway adapter. */
   async start(address = { host: '127.0.0.1', port: 0 }): Promise<HttpPaymentGatewayConfig> {
+    registerJsonBodyParser(this.server);
     await this.server.register(formBody);
     await this.server.register(async (scope) => this.registerApi(scope));
     this.registerHostedPage(this.server);
