@@ -68,7 +68,8 @@ function MapView({
       {markers.map((marker) => (
         <Marker
           key={marker.id}
-          accessibilityLabel={marker.name}
+          // Screen readers announce a pin's title; `accessibilityLabel` does not reach the pin.
+          title={marker.name}
           coordinate={{ latitude: marker.lat, longitude: marker.lng }}
           pinColor={
             marker.id === selectedMarkerId ? SELECTED_PIN_COLOR : COLORS[colorScheme].accentFill
