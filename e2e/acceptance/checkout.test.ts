@@ -89,6 +89,13 @@ describe('when the response to a purchase is lost', () => {
     expect(await fixtures.getTickets(guest)).toHaveLength(1);
   });
 
+  it('delivers the ticket without Retry', async () => {
+    await pressButton('Back');
+    await pressButton('Back');
+
+    expect(await screen.findByText('1 ticket')).toBeOnTheScreen();
+  });
+
   it('charges once on Retry after a restart', async () => {
     await phone.launchApp(`/venues/${ticketType.venueId}`);
     await pressButton('Buy ticket: General');

@@ -15,7 +15,11 @@ it('opens the QR code on Retry after the secure store fails at launch', async ()
   const getItemSpy = jest
     .spyOn(phone.services.secureStore, 'getItem')
     .mockRejectedValue(new Error('Keystore operation failed'));
+  // React logs every error that a boundary catches.
+  const consoleSpy = jest.spyOn(console, 'error').mockImplementation();
   await phone.launchApp();
+  await screen.findByText('Retry');
+  consoleSpy.mockRestore();
   getItemSpy.mockRestore();
 
   await pressButton('Retry');
