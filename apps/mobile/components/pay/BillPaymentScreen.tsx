@@ -75,7 +75,7 @@ export function BillPaymentScreen(): ReactNode {
     <ScrollScreen header={<DetailHeader title={t('payments.billTitle')} />}>
       {bill && bill.status !== 'open' ? (
         <EmptyState
-          icon="receipt-text-outline"
+          illustration="receipt"
           title={t(`payments.closedBill.${bill.status}`)}
           message={t(bill.status === 'paid' ? 'payments.nothingToPay' : 'payments.askForNewBill')}
           action={{ label: t('payments.scanAnother'), onPress: () => router.replace('/pay/scan') }}

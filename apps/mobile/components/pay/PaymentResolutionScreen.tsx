@@ -36,7 +36,7 @@ export function PaymentResolutionScreen({ mutation }: { mutation: PaymentMutatio
       }
     >
       <EmptyState
-        icon="help"
+        illustration="pending"
         title={t('payments.resolvingTitle')}
         message={t('payments.resolvingMessage')}
       />
