@@ -7,8 +7,7 @@ import { Column } from '../layout/Flex';
 import { Text } from '../typography/Text';
 
 interface EmptyStateProps {
-  illustration?: IllustrationName;
-  icon?: string;
+  illustration: IllustrationName;
   title: string;
   message: string;
   action?: ButtonProps;
@@ -16,7 +15,7 @@ interface EmptyStateProps {
 
 /** An illustration, a headline and an action, centered in the available space. */
 export function EmptyState({
-  illustration = 'tickets',
+  illustration,
   title,
   message,
   action,
