@@ -15,7 +15,7 @@ import { EmptyState } from '../feedback/EmptyState';
 import { Column, Fill, Row } from '../layout/Flex';
 import { DetailHeader, navigateBack } from '../layout/headers';
 import { ScrollScreen } from '../layout/ScrollScreen';
-import { Text } from '../typography/Text';
+import { MAX_TITLE_FONT_SCALE, Text } from '../typography/Text';
 import { PermissionPrimer } from './PermissionPrimer';
 import { ScannerFrame } from './ScannerFrame';
 
@@ -105,7 +105,14 @@ export function ScannerScreen({
             onPress={navigateBack}
           />
           <Fill>
-            <Text variant="heading" role="heading" color="onMedia" align="center" numberOfLines={1}>
+            <Text
+              variant="heading"
+              role="heading"
+              color="onMedia"
+              align="center"
+              numberOfLines={1}
+              maxFontSizeMultiplier={MAX_TITLE_FONT_SCALE}
+            >
               {title}
             </Text>
           </Fill>

@@ -6,7 +6,7 @@ import { PASS_ASPECT_RATIO, RADIUS, SPACING } from '../../constants/theme';
 import { Touchable } from '../buttons/Touchable';
 import { Fill, Row } from '../layout/Flex';
 import { Icon, type IconName } from '../typography/Icon';
-import { Text } from '../typography/Text';
+import { MAX_TITLE_FONT_SCALE, Text } from '../typography/Text';
 
 const SHEEN: Gradient = ['rgba(255, 255, 255, 0.1)', 'rgba(255, 255, 255, 0)'];
 const TOP_LEFT = { x: 0, y: 0 };
@@ -65,11 +65,16 @@ export function PassCard({
           <Icon name={icon} size={20} color="onAccent" />
         </View>
         <Fill>
-          <Text variant="bodyStrong" color="onMedia" numberOfLines={1}>
+          <Text
+            variant="bodyStrong"
+            color="onMedia"
+            numberOfLines={2}
+            maxFontSizeMultiplier={MAX_TITLE_FONT_SCALE}
+          >
             {title}
           </Text>
           {subtitle ? (
-            <Text variant="caption" color="onMedia" numberOfLines={1}>
+            <Text variant="caption" color="onMedia" numberOfLines={2}>
               {subtitle}
             </Text>
           ) : null}

@@ -6,7 +6,7 @@ import { FONTS, SPACING, TYPOGRAPHY } from '../../constants/theme';
 import { useTheme } from '../../hooks';
 import { Fill } from '../layout/Flex';
 import { Icon, type IconName } from '../typography/Icon';
-import { MAX_FONT_SCALE, Text } from '../typography/Text';
+import { MAX_FONT_SCALE, MAX_TITLE_FONT_SCALE, Text } from '../typography/Text';
 import { FieldError } from './FieldError';
 
 export interface TextFieldProps extends Omit<
@@ -63,7 +63,8 @@ export function TextField({
             <Text
               variant={isLabelRaised ? 'caption' : 'body'}
               color={isFocused ? 'accent' : 'secondaryText'}
-              numberOfLines={1}
+              numberOfLines={isLabelRaised ? 2 : 1}
+              maxFontSizeMultiplier={isLabelRaised ? MAX_FONT_SCALE : MAX_TITLE_FONT_SCALE}
             >
               {label}
             </Text>

@@ -20,6 +20,11 @@ export function SplitRow({ style, ...props }: ViewProps): ReactNode {
   return <View style={[styles.row, styles.splitRow, style]} {...props} />;
 }
 
+/** The first child of a `SplitRow`, for text that wraps. It keeps at least half of the row. */
+export function SplitRowBody({ style, ...props }: ViewProps): ReactNode {
+  return <View style={[styles.splitRowBody, style]} {...props} />;
+}
+
 /** Takes the remaining space of its parent. */
 export function Fill({ style, ...props }: ViewProps): ReactNode {
   return <View style={[styles.fill, style]} {...props} />;
@@ -28,5 +33,6 @@ export function Fill({ style, ...props }: ViewProps): ReactNode {
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center' },
   splitRow: { flexWrap: 'wrap', justifyContent: 'space-between', columnGap: SPACING.small },
+  splitRowBody: { flexGrow: 1, flexBasis: '50%' },
   fill: { flex: 1 },
 });

@@ -5,11 +5,10 @@ import Animated, { interpolate, type SharedValue, useAnimatedStyle } from 'react
 import { MIN_TOUCH_SIZE, SPACING } from '../../constants/theme';
 import { useTranslation } from '../../hooks';
 import { IconButton } from '../buttons/IconButton';
-import { Text } from '../typography/Text';
+import { MAX_TITLE_FONT_SCALE, Text } from '../typography/Text';
 import { Fill, Row } from './Flex';
 
 const COLLAPSE_DISTANCE = 32;
-const MAX_TITLE_FONT_SCALE = 1.4;
 
 export const ScrollOffsetContext = createContext<SharedValue<number> | null>(null);
 

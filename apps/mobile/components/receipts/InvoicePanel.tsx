@@ -2,7 +2,7 @@ import type { InvoiceBreakdown, Language, ReceiptDetail } from '@cocuyo/core';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useTranslation } from '../../hooks';
-import { Divider, Fill, Panel, Row, SummaryRow, Text } from '../ui';
+import { Divider, Fill, Panel, Row, SplitRow, SplitRowBody, SummaryRow, Text } from '../ui';
 import { formatIssueTime } from './receiptFormatting';
 
 function formatDecimal(value: number, language: Language): string {
@@ -32,9 +32,13 @@ function BreakdownRows({ breakdown }: { breakdown: InvoiceBreakdown }): ReactNod
         <Row key={index} accessible style={styles.line}>
           <Text color="secondaryText">{formatDecimal(quantity, language)}×</Text>
           <Fill>
-            <Text>{description}</Text>
+            <SplitRow style={styles.line}>
+              <SplitRowBody>
+                <Text>{description}</Text>
+              </SplitRowBody>
+              <Text>{formatCop(totalCop)}</Text>
+            </SplitRow>
           </Fill>
-          <Text>{formatCop(totalCop)}</Text>
         </Row>
       ))}
       <Divider />

@@ -3,7 +3,7 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { useTranslation } from '../../hooks';
-import { Fill, Panel, Row, Text, Touchable } from '../ui';
+import { Panel, Row, SplitRow, SplitRowBody, Text, Touchable } from '../ui';
 import { CoinsBadge, TaxStatusBadge } from './receiptBadges';
 import { formatIssueTime } from './receiptFormatting';
 
@@ -12,15 +12,15 @@ export function ReceiptCard({ receipt }: { receipt: Receipt }): ReactNode {
   return (
     <Touchable onPress={() => router.navigate(`/receipts/${receipt.id}`)}>
       <Panel>
-        <Row style={styles.summary}>
-          <Fill>
+        <SplitRow style={styles.summary}>
+          <SplitRowBody>
             <Text variant="bodyStrong">{receipt.venueName}</Text>
             <Text variant="secondary" color="secondaryText">
               {formatIssueTime(receipt, translator)}
             </Text>
-          </Fill>
+          </SplitRowBody>
           <Text variant="bodyStrong">{translator.formatCop(receipt.totalCop)}</Text>
-        </Row>
+        </SplitRow>
         <Row gap="small" style={styles.badges}>
           <CoinsBadge receipt={receipt} />
           {receipt.claimStatus !== 'rejected' && <TaxStatusBadge taxStatus={receipt.taxStatus} />}

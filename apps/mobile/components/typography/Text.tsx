@@ -4,6 +4,8 @@ import { type ColorName, type TextVariant, TYPOGRAPHY } from '../../constants/th
 import { useTheme } from '../../hooks';
 
 export const MAX_FONT_SCALE = 2;
+/** For a title that shares its line with icons or buttons. */
+export const MAX_TITLE_FONT_SCALE = 1.4;
 
 export interface TextProps extends NativeTextProps {
   variant?: TextVariant;

@@ -1,9 +1,8 @@
 import { MAX_TICKETS_PER_PURCHASE, type TicketType, type VenueEvent } from '@cocuyo/core';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
 import { useIsOnline, useTranslation } from '../../hooks';
-import { Button, Fill, Group, ListRow, rowStyles, Text } from '../ui';
+import { Button, Group, ListRow, rowStyles, SplitRow, SplitRowBody, Text } from '../ui';
 import { EventHeader } from './EventHeader';
 
 function getSaleState({ status, available }: TicketType): 'buy' | 'soldOut' | 'notOnSale' {
@@ -20,8 +19,8 @@ function TicketTypeRow({ ticketType }: { ticketType: TicketType }): ReactNode {
   const buttonLabel = t(`venues.${saleState}`);
 
   return (
-    <View style={rowStyles.row}>
-      <Fill>
+    <SplitRow style={rowStyles.row}>
+      <SplitRowBody>
         <Text variant="secondary" color="secondaryText">
           {name}
         </Text>
@@ -41,7 +40,7 @@ function TicketTypeRow({ ticketType }: { ticketType: TicketType }): ReactNode {
             {t('venues.remaining', { count: available })}
           </Text>
         )}
-      </Fill>
+      </SplitRowBody>
       <Button
         size="compact"
         variant={isOnSale ? 'primary' : 'secondary'}
@@ -52,7 +51,7 @@ function TicketTypeRow({ ticketType }: { ticketType: TicketType }): ReactNode {
           router.navigate({ pathname: '/checkout', params: { eventId, ticketTypeId } })
         }
       />
-    </View>
+    </SplitRow>
   );
 }
 
