@@ -12,6 +12,15 @@ function calculateLuminance(hexColor) {
   return 0.2126 * red + 0.7152 * green + 0.0722 * blue;
 }
 
+function blendColors(rgbaColor, backgroundHexColor) {
+  const [red, green, blue, alpha] = rgbaColor.match(/[\d.]+/g).map(Number);
+  const background = backgroundHexColor.match(/\w\w/g).map((pair) => parseInt(pair, 16));
+  const channels = [red, green, blue].map((channel, index) =>
+    Math.round(channel * alpha + background[index] * (1 - alpha)),
+  );
+  return `#${Buffer.from(channels).toString('hex')}`;
+}
+
 function findLowContrastPairs(colorPairs) {
   return colorPairs.filter((pair) => {
     const luminances = pair.map((color) => calculateLuminance(color) + 0.05);
@@ -33,6 +42,21 @@ it.each(Object.entries(COLORS))('meets WCAG AA for text in the %s theme', (_name
     findLowContrastPairs([...textPairs, ...tonePairs, [colors.onAccent, colors.accentFill]]),
   ).toEqual([]);
 });
+
+it.each(Object.entries(COLORS))(
+  'meets WCAG AA on translucent fills in the %s theme',
+  (_name, colors) => {
+    const panelPairs = ['text', 'secondaryText', 'accent', 'success', 'error'].map((name) => [
+      colors[name],
+      blendColors(colors.panel, colors.background),
+    ]);
+    const buttonPair = [colors.text, blendColors(colors.secondaryFill, colors.background)];
+    // The camera may be pointed at white paper.
+    const scannerPair = [colors.onMedia, blendColors(colors.mediaControl, '#FFFFFF')];
+
+    expect(findLowContrastPairs([...panelPairs, buttonPair, scannerPair])).toEqual([]);
+  },
+);
 
 it('meets WCAG AA for white text on passes and scan results', () => {
   const venueColors = [...'abcdefghijklmnop'].flatMap(getVenueGradient);
