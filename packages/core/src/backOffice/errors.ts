@@ -1,5 +1,10 @@
 import type { ErrorDefinitions } from '../common/errors';
-import { MAX_PHOTO_MEGAPIXELS, MAX_VENUE_PHOTO_COUNT, MIN_PHOTO_SIDE_PIXELS } from './limits';
+import {
+  MAX_PHOTO_MEGAPIXELS,
+  MAX_VENUE_PHOTO_COUNT,
+  MIN_PHOTO_SIDE_PIXELS,
+  MIN_RESCHEDULE_NOTICE_HOURS,
+} from './limits';
 
 export const BACK_OFFICE_ERRORS = {
   capacity_below_sold: {
@@ -33,7 +38,6 @@ export const BACK_OFFICE_ERRORS = {
   },
   reschedule_too_soon: {
     statusCode: 422,
-    message:
-      'Ticket holders would have no time to return their tickets. Choose a later start, or cancel the event.',
+    message: `Ticket holders need ${MIN_RESCHEDULE_NOTICE_HOURS} hours to return their tickets before the door opens. Choose a later start, or cancel the event.`,
   },
 } satisfies ErrorDefinitions;

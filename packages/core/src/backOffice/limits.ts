@@ -6,3 +6,6 @@ export const MIN_PHOTO_SIDE_PIXELS = 300;
 export const PHOTO_FORMATS = ['jpeg', 'png', 'webp'];
 
 export const MAX_PERIOD_DAYS = 366;
+
+/** The time that holders get to return their tickets when an event moves to an earlier date. */
+export const MIN_RESCHEDULE_NOTICE_HOURS = 24;

@@ -3,6 +3,7 @@ import {
   MAX_PHOTO_MEGAPIXELS,
   MAX_VENUE_PHOTO_COUNT,
   MIN_PHOTO_SIDE_PIXELS,
+  MIN_RESCHEDULE_NOTICE_HOURS,
   MIN_TICKET_PRICE_COP,
 } from '@cocuyo/core';
 import type * as en from '../en';
@@ -58,8 +59,7 @@ export const apiErrors: typeof en.apiErrors = {
   photo_resolution_too_low: `La foto debe medir al menos ${MIN_PHOTO_SIDE_PIXELS} píxeles por lado`,
   photo_unreadable: 'El archivo está dañado o no es una foto JPEG, PNG o WebP',
   rate_limited: 'Demasiados intentos. Intenta más tarde.',
-  reschedule_too_soon:
-    'Quienes tienen boleta no alcanzarían a devolverla. Elige un inicio más tarde o cancela el evento.',
+  reschedule_too_soon: `Quienes tienen boleta necesitan ${MIN_RESCHEDULE_NOTICE_HOURS} horas para devolverla antes de que abra la puerta. Elige un inicio más tarde o cancela el evento.`,
   reservation_in_past: 'La hora de la reserva ya pasó',
   reservation_not_due: 'Solo puedes marcar que no llegó desde la hora de la reserva',
   reservation_status_conflict: 'Esta reserva ya no admite ese cambio',

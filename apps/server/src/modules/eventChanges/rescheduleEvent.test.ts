@@ -1,4 +1,4 @@
-import { describe, expect, it } from 'vitest';
+import { beforeEach, describe, expect, it } from 'vitest';
 import { createTicketHolder, getNotifications } from '../../../test/fixtures/gifts';
 import { getTickets, postPurchase, postScan } from '../../../test/fixtures/tickets';
 import { createTestManager, createTestUser } from '../../../test/fixtures/users';
@@ -57,24 +57,6 @@ describe('moving an event to another business date', () => {
     expect(ticket.returnable).toBe(false);
   });
 
-  it('is refused for sold tickets if the new door is already open, since nobody could return one', async () => {
-    const { ticketType, postReschedule } = await createSale();
-    await postReschedule(NEXT_FRIDAY);
-    await createTicketHolder(testContext, ticketType);
-
-    expect(await postReschedule(IN_PROGRESS)).toMatchObject({
-      status: 422,
-      body: { code: 'reschedule_too_soon', details: { field: 'startsAt' } },
-    });
-  });
-
-  it('accepts a door that is already open while no ticket is sold', async () => {
-    const { postReschedule } = await createSale();
-    await postReschedule(NEXT_FRIDAY);
-
-    expect((await postReschedule(IN_PROGRESS)).status).toBe(200);
-  });
-
   it('mails the holder the new time and the return deadline', async () => {
     const { ticketType, postReschedule } = await createSale();
     const { guest } = await createTicketHolder(testContext, ticketType);
@@ -85,6 +67,43 @@ describe('moving an event to another business date', () => {
     const [{ text }] = testContext.mailer.getMailsTo(guest.email);
     expect(text).toContain('is now on Friday, Jan 15 · 22:00');
     expect(text).toContain('return your ticket until Friday, Jan 15 · 20:00');
+  });
+});
+
+describe("moving next Friday's event to an earlier date, tonight at 21:00", () => {
+  const endsAt = '2027-01-10T03:00:00-05:00';
+  let ticketType, postReschedule;
+
+  beforeEach(async () => {
+    ({ ticketType, postReschedule } = await createSale());
+    await postReschedule(NEXT_FRIDAY);
+  });
+
+  it('is refused for a sold ticket if the new door opens in 23 h 59 min', async () => {
+    await createTicketHolder(testContext, ticketType);
+
+    expect(await postReschedule({ startsAt: '2027-01-09T22:59:00-05:00', endsAt })).toMatchObject({
+      status: 422,
+      body: { code: 'reschedule_too_soon', details: { field: 'startsAt' } },
+    });
+  });
+
+  it('is accepted for a sold ticket if the new door opens in 24 h', async () => {
+    await createTicketHolder(testContext, ticketType);
+
+    const response = await postReschedule({ startsAt: '2027-01-09T23:00:00-05:00', endsAt });
+
+    expect(response.status).toBe(200);
+  });
+
+  it('is refused for a pending card payment if the new door is already open', async () => {
+    await postPurchase(await createTestUser(testContext), ticketType);
+
+    expect((await postReschedule(IN_PROGRESS)).body.code).toBe('reschedule_too_soon');
+  });
+
+  it('is accepted without tickets even if the new door is already open', async () => {
+    expect((await postReschedule(IN_PROGRESS)).status).toBe(200);
   });
 });
 

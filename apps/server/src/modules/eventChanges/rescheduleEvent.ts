@@ -3,9 +3,11 @@ import {
   assertEventOpen,
   getBusinessDate,
   getDoorOpenTime,
+  MIN_RESCHEDULE_NOTICE_HOURS,
   type RescheduleEventRequest,
   type VenueEvent,
 } from '@cocuyo/core';
+import { differenceInHours } from 'date-fns/differenceInHours';
 import { isEqual } from 'date-fns/isEqual';
 import { and, eq, gt, or } from 'drizzle-orm';
 import { generateId } from '../../database/columns';
@@ -42,8 +44,8 @@ async function enqueueHolderNotifications(
 }
 
 /**
- * Moved to an earlier date whose door is already open, an event would end, and be owed to the venue,
- * without its holders having been able to return their tickets.
+ * Returns close when the door opens. Moved to an earlier date at short notice, an event would end,
+ * and be owed to the venue, before its holders could return their tickets.
  */
 async function assertHoldersCanReturn(
   transaction: Transaction,
@@ -52,7 +54,8 @@ async function assertHoldersCanReturn(
   now: Date,
 ): Promise<void> {
   const isEarlierDate = getBusinessDate(startsAt) < getBusinessDate(event.startsAt);
-  if (!isEarlierDate || now < getDoorOpenTime({ startsAt })) {
+  const noticeHours = differenceInHours(getDoorOpenTime({ startsAt }), now);
+  if (!isEarlierDate || noticeHours >= MIN_RESCHEDULE_NOTICE_HOURS) {
     return;
   }
   const orderedTypeCount = await transaction.$count(
