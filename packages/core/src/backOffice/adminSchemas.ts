@@ -21,7 +21,11 @@ export const auditEntrySchema = z.object({
   venueId: idSchema.nullable(),
   venueName: z.string().nullable(),
   targetId: idSchema,
-  targetName: z.string().nullable().describe('Present when the target is a user or an event'),
+  targetName: z.string().nullable().describe('Present for a user, a ticket type or an API key'),
+  event: z
+    .object({ title: z.string(), startsAt: timestampSchema })
+    .nullable()
+    .describe('Present when the target is an event or one of its ticket types'),
   details: z.record(z.string(), z.union([z.string(), z.number(), z.boolean()])),
   createdAt: timestampSchema,
 });

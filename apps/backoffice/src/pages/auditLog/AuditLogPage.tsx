@@ -14,7 +14,7 @@ const AMOUNT_KEYS = ['amountCop', 'totalCop', 'refundTotalCop', 'priceCop', 'sta
 
 /** Lists one venue's entries under /venues/:venueId, and the whole network's elsewhere. */
 export function AuditLogPage(): ReactNode {
-  const { t, formatCop, formatPercentage, formatTimestamp } = useTranslator();
+  const { t, formatCop, formatDateTime, formatPercentage, formatTimestamp } = useTranslator();
   const { venueId } = useParams();
   const entries = usePagedQuery<AuditEntry>(
     venueId ? `/manage/venues/${venueId}/audit-entries` : '/admin/audit-entries',
@@ -26,6 +26,12 @@ export function AuditLogPage(): ReactNode {
     }
     const amountKey = AMOUNT_KEYS.find((key) => key in details);
     return amountKey && formatCop(Number(details[amountKey]));
+  }
+
+  // Weekly events share a title, so the date identifies them.
+  function describeTarget({ targetName, event }: AuditEntry): string {
+    const eventName = event && `${event.title} (${formatDateTime(event.startsAt)})`;
+    return [targetName, eventName].filter(Boolean).join(' · ');
   }
 
   const venueColumn: Column<AuditEntry> = {
@@ -50,10 +56,10 @@ export function AuditLogPage(): ReactNode {
           },
           {
             header: t('auditLog.action'),
-            renderCell: ({ action, targetName, details }) => (
+            renderCell: (entry) => (
               <TitledCell
-                title={t(`auditLog.actions.${action}`)}
-                caption={targetName ?? details.name?.toString()}
+                title={t(`auditLog.actions.${entry.action}`)}
+                caption={describeTarget(entry)}
               />
             ),
           },
