@@ -37,6 +37,8 @@ export async function connectDatabase(
     connectionString: databaseUrl,
     max: POOL_SIZE,
     pipeline: true,
+    // Compiling a settlement query takes several times as long as running it.
+    options: '-c jit=off',
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
     ...overrides,
   };

@@ -71,6 +71,7 @@ export async function findSettlementLines(
   checkpoints: SettlementCheckpoint[],
   end: Date,
 ): Promise<SettlementLine[]> {
+  const venueIds = checkpoints.map(({ venueId }) => venueId);
   const lines = await executor
     .select({
       venueId: sql<string>`sale.venue_id`,
@@ -85,6 +86,7 @@ export async function findSettlementLines(
     .from(
       sql`(${selectOwedSales(checkpoints, end)}) as sale join venues on venues.id = sale.venue_id`,
     )
+    .where(sql`venues.id = any(${sql.param(venueIds)})`)
     .groupBy(sql`sale.venue_id, sale.business_date`)
     .orderBy(sql`sale.business_date`);
 

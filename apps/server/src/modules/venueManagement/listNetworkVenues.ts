@@ -6,15 +6,16 @@ import type { Executor } from '../../database/connectDatabase';
 import { createPage, decodeCursor } from '../../database/pagination';
 import { getOwedAmounts } from '../settlement/statements';
 import { venues } from '../venues/tables';
+import { normalizeSearchText } from '../venues/venueFilter';
 import { toManagedVenue } from '../venues/venueQueries';
 
 const sortKeySchema = z.object({ name: createTextSchema(80), id: idSchema });
 
 function matchesSearch(search: string): SQL | undefined {
   const taxId = parseNit(search);
-  const searchedText = sql`lower(unaccent(${venues.name} || ' ' || ${venues.city}))`;
+  const searchedText = sql`${venues.normalizedName} || ' ' || ${venues.normalizedCity}`;
   return or(
-    sql`strpos(${searchedText}, lower(unaccent(${search}))) > 0`,
+    sql`strpos(${searchedText}, nullif(${normalizeSearchText(search)}, '')) > 0`,
     taxId ? eq(venues.taxId, taxId) : undefined,
   );
 }
