@@ -96,6 +96,15 @@ describe("moving next Friday's event to an earlier date, tonight at 21:00", () =
     expect(response.status).toBe(200);
   });
 
+  it('cannot be followed by an earlier hour that leaves 7 h of notice', async () => {
+    await createTicketHolder(testContext, ticketType);
+    await postReschedule({ startsAt: '2027-01-09T23:00:00-05:00', endsAt });
+
+    const response = await postReschedule({ startsAt: '2027-01-09T06:00:00-05:00', endsAt });
+
+    expect(response.body.code).toBe('reschedule_too_soon');
+  });
+
   it('is refused for a pending card payment if the new door is already open', async () => {
     await postPurchase(await createTestUser(testContext), ticketType);
 

@@ -54,8 +54,11 @@ async function assertHoldersCanReturn(
   now: Date,
 ): Promise<void> {
   const isEarlierDate = getBusinessDate(startsAt) < getBusinessDate(event.startsAt);
+  // After a change of date, an earlier hour also shortens the return period that holders were given.
+  const isEarlierAfterDateChange = event.dateRevision > 0 && startsAt < event.startsAt;
+  const shortensReturnPeriod = isEarlierDate || isEarlierAfterDateChange;
   const noticeHours = differenceInHours(getDoorOpenTime({ startsAt }), now);
-  if (!isEarlierDate || noticeHours >= MIN_RESCHEDULE_NOTICE_HOURS) {
+  if (!shortensReturnPeriod || noticeHours >= MIN_RESCHEDULE_NOTICE_HOURS) {
     return;
   }
   const orderedTypeCount = await transaction.$count(
