@@ -4,6 +4,7 @@ import { useField } from 'formik';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { object } from 'yup';
+import { SPACING } from '../../constants/theme';
 import { useAppDispatch, useAppSelector, useTranslation } from '../../hooks';
 import { useSignInMutation } from '../../store/authApi';
 import { startSession } from '../../store/sessionThunks';
@@ -97,6 +98,11 @@ function AccountLinks(): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  links: { flexWrap: 'wrap', justifyContent: 'space-around', gap: 0 },
+  links: {
+    flexWrap: 'wrap',
+    justifyContent: 'space-evenly',
+    gap: 0,
+    marginHorizontal: -SPACING.gutter,
+  },
   content: { flexGrow: 1, justifyContent: 'center' },
 });

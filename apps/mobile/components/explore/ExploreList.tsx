@@ -4,8 +4,8 @@ import { usePolling, useServerTime, useTranslation } from '../../hooks';
 import { useGetEventsInfiniteQuery } from '../../store/exploreApi';
 import { flattenPages } from '../../store/pagination';
 import { useGetVenuesInfiniteQuery } from '../../store/venuesApi';
-import { CardSkeleton, EmptyState, ListScreen } from '../ui';
-import { VenueCard } from '../venues/VenueCard';
+import { EmptyState, ListScreen } from '../ui';
+import { VenueCard, VenueCardSkeleton } from '../venues/VenueCard';
 import { VenueRowSkeleton } from '../venues/VenueRow';
 import { EventRow } from './EventRow';
 import { FilterChips } from './FilterChips';
@@ -59,7 +59,7 @@ export function ExploreList({ header, filters }: ExploreListProps): ReactNode {
       query={{ ...query, refetch }}
       items={items}
       renderItem={renderItem}
-      skeleton={selection.thisWeek ? <VenueRowSkeleton /> : <CardSkeleton count={3} />}
+      skeleton={selection.thisWeek ? <VenueRowSkeleton /> : <VenueCardSkeleton />}
       emptyState={
         isFiltered ? (
           <EmptyState

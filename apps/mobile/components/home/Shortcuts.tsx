@@ -41,5 +41,5 @@ export function Shortcuts(): ReactNode {
 const styles = StyleSheet.create({
   grid: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.small },
   cell: { flexBasis: '30%', flexGrow: 1 },
-  tile: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', gap: 2, padding: 7 },
+  tile: { flexGrow: 1, alignItems: 'center', gap: 2, padding: 7 },
 });

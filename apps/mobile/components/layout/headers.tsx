@@ -87,7 +87,7 @@ export function DetailHeader({ title, actions }: HeaderProps): ReactNode {
           variant="heading"
           role="heading"
           align="center"
-          numberOfLines={1}
+          numberOfLines={2}
           maxFontSizeMultiplier={MAX_TITLE_FONT_SCALE}
         >
           {title}

@@ -1,14 +1,27 @@
 import type { Coordinates, ListedVenue } from '@cocuyo/core';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { getVenueGradient } from '../../constants/gradients';
 import { SPACING } from '../../constants/theme';
-import { useTranslation } from '../../hooks';
-import { Badge, Column, Fill, Photo, Row, Surface, Text, Touchable } from '../ui';
+import { useTheme, useTranslation } from '../../hooks';
+import {
+  Badge,
+  Column,
+  Fill,
+  Photo,
+  Row,
+  Skeleton,
+  SkeletonBlock,
+  Surface,
+  Text,
+  Touchable,
+} from '../ui';
 import { OpenStatusText } from './OpenStatusText';
 import { TonightEvent } from './TonightEvent';
 import { formatDistance, formatVenueArea, joinDetails } from './venueFormatting';
+
+const SKELETON_CARD_COUNT = 3;
 
 interface VenueCardProps {
   venue: ListedVenue;
@@ -45,7 +58,26 @@ export function VenueCard({ venue, origin }: VenueCardProps): ReactNode {
   );
 }
 
+export function VenueCardSkeleton(): ReactNode {
+  const { colors } = useTheme();
+  return (
+    <Skeleton>
+      {Array.from({ length: SKELETON_CARD_COUNT }, (_, index) => (
+        <Surface key={index}>
+          <View style={[styles.photo, { backgroundColor: colors.secondaryFill }]} />
+          <Column style={styles.skeletonDetails}>
+            <SkeletonBlock width="55%" height={18} />
+            <SkeletonBlock width="70%" />
+            <SkeletonBlock width="35%" />
+          </Column>
+        </Surface>
+      ))}
+    </Skeleton>
+  );
+}
+
 const styles = StyleSheet.create({
   photo: { aspectRatio: 2.4 },
+  skeletonDetails: { padding: SPACING.gutter },
   details: { gap: 2, paddingHorizontal: SPACING.gutter, paddingVertical: SPACING.medium },
 });
