@@ -1,16 +1,11 @@
 import { Card, Group, Table, VisuallyHidden } from '@mantine/core';
-import type { CSSProperties, Key, ReactNode } from 'react';
+import type { Key, ReactNode } from 'react';
 import { useTranslator } from '../locales/useTranslator';
-
-const CELL_STYLES = {
-  text: {},
-  date: { whiteSpace: 'nowrap' },
-  number: { whiteSpace: 'nowrap', textAlign: 'right' },
-} satisfies Record<string, CSSProperties>;
+import classes from './DataTable.module.css';
 
 export interface Column<Row> {
   header: string;
-  kind?: keyof typeof CELL_STYLES;
+  kind?: 'date' | 'number';
   renderCell: (row: Row) => ReactNode;
   footer?: string;
 }
@@ -30,24 +25,25 @@ export function DataTable<Row>({
 }: DataTableProps<Row>): ReactNode {
   const { t } = useTranslator();
 
-  function renderCells(
-    Cell: typeof Table.Td | typeof Table.Th,
-    renderContent: (column: Column<Row>) => ReactNode,
-  ): ReactNode {
+  function renderCells(renderContent: (column: Column<Row>) => ReactNode): ReactNode {
     return columns.map((column) => (
-      <Cell key={column.header} style={CELL_STYLES[column.kind ?? 'text']}>
-        {renderContent(column)}
-      </Cell>
+      <Table.Td key={column.header} data-kind={column.kind} data-label={column.header}>
+        <div>{renderContent(column)}</div>
+      </Table.Td>
     ));
   }
 
   return (
-    <Card padding={4}>
-      <Table.ScrollContainer minWidth={columns.length * 120} type="native" pos="relative">
-        <Table>
+    <Card padding={4} className={classes.container}>
+      <Table.ScrollContainer minWidth={0} type="native" pos="relative">
+        <Table className={classes.table}>
           <Table.Thead>
             <Table.Tr>
-              {renderCells(Table.Th, (column) => column.header)}
+              {columns.map(({ header, kind }) => (
+                <Table.Th key={header} data-kind={kind}>
+                  {header}
+                </Table.Th>
+              ))}
               {renderActions && (
                 <Table.Th>
                   <VisuallyHidden>{t('common.actions')}</VisuallyHidden>
@@ -58,7 +54,7 @@ export function DataTable<Row>({
           <Table.Tbody>
             {rows.map((row) => (
               <Table.Tr key={getRowKey(row)}>
-                {renderCells(Table.Td, (column) => column.renderCell(row))}
+                {renderCells((column) => column.renderCell(row))}
                 {renderActions && (
                   <Table.Td py={6}>
                     <Group gap="xs" justify="flex-end" wrap="nowrap">
@@ -71,7 +67,7 @@ export function DataTable<Row>({
           </Table.Tbody>
           {columns.some((column) => column.footer) && (
             <Table.Tfoot>
-              <tr>{renderCells(Table.Td, (column) => column.footer)}</tr>
+              <tr>{renderCells((column) => column.footer)}</tr>
             </Table.Tfoot>
           )}
         </Table>

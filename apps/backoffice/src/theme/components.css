@@ -49,6 +49,17 @@ body,
   outline: 1px solid var(--mantine-color-accent-text);
 }
 
+/* On a phone, two time fields share a line only without their picker icons. */
+@media (width < 26em) {
+  .mantine-Input-input[type='time'] {
+    padding-inline: 0.4rem;
+  }
+
+  .mantine-Input-input[type='time']::-webkit-calendar-picker-indicator {
+    display: none;
+  }
+}
+
 .mantine-Textarea-input {
   padding-block: 0.5rem;
 }
@@ -87,7 +98,7 @@ body,
 }
 
 .mantine-SegmentedControl-label {
-  padding: 0.45rem 1rem;
+  padding: 0.45rem min(1rem, 1.5vw);
   color: var(--mantine-color-text);
 }
 

@@ -19,7 +19,7 @@ export function ClaimsPage(): ReactNode {
       description={t('claims.description', { coinValue: formatCop(COIN_VALUE_COP) })}
     >
       <SegmentedControl
-        w="fit-content"
+        w={{ xs: 'fit-content' }}
         value={status}
         onChange={setStatus}
         data={CLAIM_STATUSES.map((value) => ({ value, label: t(`claims.${value}.label`) }))}

@@ -34,7 +34,7 @@ export function EventsPage(): ReactNode {
       }
     >
       <SegmentedControl
-        w="fit-content"
+        w={{ xs: 'fit-content' }}
         value={period}
         onChange={(value) => setSearchParams({ period: value }, { replace: true })}
         data={PERIODS.map((value) => ({ value, label: t(`events.${value}.label`) }))}
