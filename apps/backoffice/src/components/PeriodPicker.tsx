@@ -6,7 +6,9 @@ import { useTranslator } from '../locales/useTranslator';
 
 const PRESETS = ['lastWeek', 'lastFourWeeks', 'thisMonth', 'previousMonth'] as const;
 
-export function getPresetPeriod(preset: (typeof PRESETS)[number]): Period {
+type Preset = (typeof PRESETS)[number];
+
+export function getPresetPeriod(preset: Preset): Period {
   const tonight = getBusinessDate(new Date());
   const monthStart = `${tonight.slice(0, 7)}-01`;
   const previousMonthEnd = addBusinessDates(monthStart, -1);
@@ -19,24 +21,26 @@ export function getPresetPeriod(preset: (typeof PRESETS)[number]): Period {
 }
 
 interface PeriodPickerProps {
-  initialPeriod: Period;
+  initialPreset: Preset;
   /** Called only with a valid period. */
   onChange: (period: Period) => void;
 }
 
-export function PeriodPicker({ initialPeriod, onChange }: PeriodPickerProps): ReactNode {
+export function PeriodPicker({ initialPreset, onChange }: PeriodPickerProps): ReactNode {
   const { t } = useTranslator();
-  const [draft, setDraft] = useState(initialPeriod);
-  const presets = PRESETS.map((value) => ({ value, period: getPresetPeriod(value) }));
-  const selected = presets.find(
-    ({ period }) => period.from === draft.from && period.to === draft.to,
-  );
+  const [preset, setPreset] = useState<Preset | 'custom'>(initialPreset);
+  const [draft, setDraft] = useState(() => getPresetPeriod(initialPreset));
 
-  function changeDraft(period: Period): void {
+  function changeDraft(period: Period, source: Preset | 'custom'): void {
+    setPreset(source);
     setDraft(period);
     if (periodSchema.safeParse(period).success) {
       onChange(period);
     }
+  }
+
+  function selectPreset(selectedPreset: Preset): void {
+    changeDraft(getPresetPeriod(selectedPreset), selectedPreset);
   }
 
   return (
@@ -44,12 +48,12 @@ export function PeriodPicker({ initialPeriod, onChange }: PeriodPickerProps): Re
       <Group gap="xs">
         <NativeSelect
           label={t('period.label')}
-          value={selected?.value ?? 'custom'}
+          value={preset}
           data={[
             ...PRESETS.map((value) => ({ value, label: t(`period.${value}`) })),
             { value: 'custom', label: t('period.custom'), disabled: true },
           ]}
-          onChange={({ target }) => changeDraft(presets[target.selectedIndex]?.period ?? draft)}
+          onChange={({ target }) => selectPreset(target.value as Preset)}
         />
         {(['from', 'to'] as const).map((bound) => (
           <TextInput
@@ -57,7 +61,7 @@ export function PeriodPicker({ initialPeriod, onChange }: PeriodPickerProps): Re
             type="date"
             label={t(`period.${bound}`)}
             value={draft[bound]}
-            onChange={({ target }) => changeDraft({ ...draft, [bound]: target.value })}
+            onChange={({ target }) => changeDraft({ ...draft, [bound]: target.value }, 'custom')}
           />
         ))}
       </Group>

@@ -15,6 +15,7 @@ import { useTranslator } from '../../locales/useTranslator';
 // The chart library is loaded only by this page.
 const SalesChart = lazy(() => import('./SalesChart'));
 
+const INITIAL_PRESET = 'lastFourWeeks';
 const SALES_FIELDS = ['ticketsCop', 'paymentsCop', 'vouchersCop'] as const;
 
 function sumSales(
@@ -90,12 +91,12 @@ function SalesReport({ nights }: { nights: NightlySales[] }): ReactNode {
 export function SalesPage(): ReactNode {
   const { t } = useTranslator();
   const venue = useVenue();
-  const [period, setPeriod] = useState(() => getPresetPeriod('lastFourWeeks'));
+  const [period, setPeriod] = useState(() => getPresetPeriod(INITIAL_PRESET));
   const sales = useApiQuery<ItemPage<NightlySales>>(`/manage/venues/${venue.id}/sales`, period);
 
   return (
     <Page title={t('navigation.sales')} description={t('sales.description')}>
-      <PeriodPicker initialPeriod={period} onChange={setPeriod} />
+      <PeriodPicker initialPreset={INITIAL_PRESET} onChange={setPeriod} />
       <QueryResult query={sales}>{({ items }) => <SalesReport nights={items} />}</QueryResult>
     </Page>
   );

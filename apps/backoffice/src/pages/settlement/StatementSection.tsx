@@ -15,6 +15,8 @@ import { StatGrid } from '../../components/StatGrid';
 import { useVenue } from '../../layout/VenueLayout';
 import { useTranslator } from '../../locales/useTranslator';
 
+const INITIAL_PRESET = 'thisMonth';
+
 function saveFile(content: Blob, fileName: string): void {
   const link = document.createElement('a');
   link.href = URL.createObjectURL(content);
@@ -77,7 +79,7 @@ function StatementDetails({ statement }: { statement: Statement }): ReactNode {
 export function StatementSection(): ReactNode {
   const { t, language } = useTranslator();
   const venue = useVenue();
-  const [period, setPeriod] = useState(() => getPresetPeriod('thisMonth'));
+  const [period, setPeriod] = useState(() => getPresetPeriod(INITIAL_PRESET));
   const statement = useApiQuery<Statement>(`/manage/venues/${venue.id}/statement`, period);
 
   async function downloadCsv(): Promise<void> {
@@ -92,7 +94,7 @@ export function StatementSection(): ReactNode {
   return (
     <Section title={t('settlement.statement')} description={t('settlement.statementDescription')}>
       <Group justify="space-between" align="flex-end">
-        <PeriodPicker initialPeriod={period} onChange={setPeriod} />
+        <PeriodPicker initialPreset={INITIAL_PRESET} onChange={setPeriod} />
         <RequestButton
           variant="default"
           leftSection={<IconDownload size={18} />}
