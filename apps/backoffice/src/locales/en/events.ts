@@ -84,6 +84,7 @@ export const reservations = {
   },
   partySize: { one: '%{count} person', other: '%{count} people' },
   call: 'Call %{phone}',
+  confirmed: 'Reservation confirmed',
   decline: 'Decline',
   declineTitle: 'Decline this reservation?',
   declineMessage: '%{name} will be notified. This cannot be undone.',

@@ -91,6 +91,7 @@ export const reservations: typeof en.reservations = {
   },
   partySize: { one: '%{count} persona', other: '%{count} personas' },
   call: 'Llamar al %{phone}',
+  confirmed: 'Reserva confirmada',
   decline: 'Rechazar',
   declineTitle: '¿Rechazar esta reserva?',
   declineMessage: 'Le avisaremos a %{name}. No se puede deshacer.',

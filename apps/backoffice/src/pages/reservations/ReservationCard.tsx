@@ -76,7 +76,10 @@ export function ReservationCard({ reservation }: { reservation: ManagedReservati
             />
           )}
           {targetStatuses.includes('confirmed') && (
-            <RequestButton sendRequest={() => apiClient.post(`/manage/reservations/${id}/confirm`)}>
+            <RequestButton
+              successMessage={t('reservations.confirmed')}
+              sendRequest={() => apiClient.post(`/manage/reservations/${id}/confirm`)}
+            >
               {t('common.confirm')}
             </RequestButton>
           )}
