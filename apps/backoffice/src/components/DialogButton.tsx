@@ -10,7 +10,7 @@ const VARIANT_PROPS = {
   danger: { variant: 'light', color: 'danger' },
 } satisfies Record<string, ButtonProps>;
 
-export interface DialogButtonProps {
+interface DialogButtonProps {
   label: string;
   /** The dialog's title; the default is `label`. */
   title?: string;

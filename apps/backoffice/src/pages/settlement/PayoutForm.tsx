@@ -10,13 +10,12 @@ import { useApiForm } from '../../forms/useApiForm';
 import { useVenue } from '../../layout/VenueLayout';
 import { useTranslator } from '../../locales/useTranslator';
 
-export function PayoutForm({
-  owedCop,
-  onClose,
-}: {
+interface PayoutFormProps {
   owedCop: number;
   onClose: () => void;
-}): ReactNode {
+}
+
+export function PayoutForm({ owedCop, onClose }: PayoutFormProps): ReactNode {
   const { t, formatCop } = useTranslator();
   const venue = useVenue();
   const form = useApiForm({

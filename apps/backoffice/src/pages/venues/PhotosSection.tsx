@@ -86,8 +86,8 @@ export function PhotosSection(): ReactNode {
       actions={<UploadButton label={t('photos.add')} accept={ACCEPTED_TYPES} uploads={uploads} />}
     >
       {uploads.progress && <UploadProgressBar {...uploads.progress} />}
-      {uploads.results.map((message) => (
-        <ErrorAlert key={message}>{message}</ErrorAlert>
+      {uploads.results.map((message, index) => (
+        <ErrorAlert key={index}>{message}</ErrorAlert>
       ))}
       {photoUrls.length === 0 ? (
         <EmptyPanel
