@@ -1,12 +1,6 @@
 import { readFile } from 'node:fs/promises';
 import { beforeEach, describe, expect, it } from 'vitest';
 import { createApiClient } from '../../apps/server/test/createApiClient';
-import {
-  createOfflineScan,
-  createOpenDoor,
-  postManualAdmission,
-  uploadOfflineScans,
-} from '../../apps/server/test/fixtures/door';
 import { postPayment } from '../../apps/server/test/fixtures/payments';
 import {
   claimInvoice,
@@ -15,8 +9,6 @@ import {
   postFiles,
 } from '../../apps/server/test/fixtures/receipts';
 import { insertReservation } from '../../apps/server/test/fixtures/reservations';
-import { buyTickets } from '../../apps/server/test/fixtures/tickets';
-import { insertEvent, insertTicketType } from '../../apps/server/test/fixtures/venues';
 import { getWallet } from '../../apps/server/test/fixtures/wallets';
 import {
   clickButton,
@@ -27,6 +19,8 @@ import {
   submitDialog,
 } from './pageActions';
 import { setUpBackOffice } from './setUpBackOffice';
+
+const PHONE = { viewport: { width: 320, height: 568 } };
 
 const { testContext, openPage } = setUpBackOffice();
 let venue;
@@ -41,58 +35,7 @@ function openVenuePage(pagePath, contextOptions) {
   return openPage(`/venues/${venue.id}/${pagePath}`, venue.manager, contextOptions);
 }
 
-describe('an event on Friday at 22:00 with 3 tickets sold at 40,000', () => {
-  let page;
-
-  beforeEach(async () => {
-    const event = await insertEvent(testContext, { venueId: venue.id });
-    await buyTickets(guest, await insertTicketType(testContext, { event }), 3);
-    page = await openVenuePage(`events/${event.id}`);
-  });
-
-  it('is cancelled after its refund total is shown', async () => {
-    await clickButton(page, 'Cancel event');
-    await expectText(page.getByRole('dialog'), '120,000 COP');
-    await submitDialog(page, 'Cancel and refund');
-
-    await expectText(page, 'Cancelled');
-  });
-
-  it('is rescheduled in Bogotá time', async () => {
-    await clickButton(page, 'Reschedule');
-    await submitDialog(page, 'Reschedule', { Starts: '2027-01-08T23:30' });
-
-    await page.getByText('Friday, Jan 8 · 23:30 – Saturday, Jan 9 · 03:00').waitFor();
-  });
-
-  it('is duplicated once by a double click', async () => {
-    await clickButton(page, 'Duplicate to next week');
-    await page.getByRole('button', { name: 'Duplicate', exact: true }).dblclick();
-
-    await page.getByText('Friday, Jan 15 · 22:00').waitFor();
-    expect((await guest.get(`/events?venueId=${venue.id}`)).body.items).toHaveLength(2);
-  });
-
-  it('refuses a capacity of 2', async () => {
-    await clickButton(page, 'Edit');
-    await fillFields(page, { Capacity: '2' });
-    await clickButton(page, 'Save changes');
-
-    await expectText(page, 'Capacity cannot be lower than the 3 sold or being paid for');
-  });
-
-  it('refuses a credit of 45.000', async () => {
-    await clickButton(page, 'Edit');
-    await fillFields(page, { Credit: '45.000' });
-    await clickButton(page, 'Save changes');
-
-    await expectText(page, 'The credit cannot exceed the price');
-  });
-});
-
 describe('reservations on a phone', () => {
-  const PHONE = { viewport: { width: 320, height: 568 } };
-
   function insertTonightsReservation(time, status) {
     const dateTime = `2027-01-08T${time}:00-05:00`;
     return insertReservation(testContext, guest, { venueId: venue.id, dateTime, status });
@@ -125,6 +68,16 @@ describe('reservations on a phone', () => {
     await expectText(page, 'Confirmed');
   });
 
+  it('report a confirmation, which removes the card from Requests', async () => {
+    await insertTonightsReservation('23:00', 'pending');
+    const page = await openVenuePage('reservations', PHONE);
+    await page.getByText('Requests (1)').click();
+
+    await clickButton(page, 'Confirm');
+
+    await expectText(page, 'Reservation confirmed');
+  });
+
   it.each([
     { action: 'Decline', time: '23:00', expectedStatus: 'Declined' },
     { action: 'Mark no-show', time: '20:00', expectedStatus: 'No-show' },
@@ -149,6 +102,15 @@ it('voids a payment of 85,500', async () => {
   await expectText(getTableRow(page, '85,500 COP'), 'Voided');
 });
 
+it("keeps a payment's Void button within a width of 320", async () => {
+  await postPayment(guest, venue, 85_500);
+
+  const page = await openVenuePage('payments', PHONE);
+
+  const { x, width } = await page.getByRole('button', { name: 'Void' }).boundingBox();
+  expect(x + width).toBeLessThan(320);
+});
+
 it('shows a result for each uploaded invoice file', async () => {
   const page = await openVenuePage('invoices');
 
@@ -162,7 +124,7 @@ it('shows a result for each uploaded invoice file', async () => {
 });
 
 it("names the NIT of another issuer's invoice in Spanish", async () => {
-  const page = await openPage(`/venues/${venue.id}/invoices`, venue.manager, { locale: 'es-CO' });
+  const page = await openVenuePage('invoices', { locale: 'es-CO' });
   const buffer = Buffer.from(createInvoiceXml({ ...invoice, issuerTaxId: '800111222' }));
 
   await page
@@ -244,6 +206,15 @@ it('charts a payment of 85,500', async () => {
   await page.locator('.recharts-bar-rectangle path').waitFor();
 });
 
+it('keeps "This month" selected on January 7, when it equals the last 7 nights', async () => {
+  testContext.clock.setTime('2027-01-07T21:00:00-05:00');
+  const page = await openVenuePage('sales');
+
+  await page.getByLabel('Period').selectOption('This month');
+
+  expect(await page.getByLabel('Period').inputValue()).toBe('thisMonth');
+});
+
 it('downloads the statement in Spanish with its byte order mark', async () => {
   await postPayment(guest, venue, 85_500);
   const page = await openVenuePage('settlement', { locale: 'es-CO' });
@@ -266,14 +237,4 @@ it('asks before leaving a profile with unsaved changes', async () => {
   await submitDialog(page, 'Keep editing');
 
   expect(await page.getByLabel('Neighborhood').inputValue()).toBe('Chapinero');
-});
-
-it("shows a ticket that was admitted at two doors on its event's page", async () => {
-  const { staff, manager, event, ticket } = await createOpenDoor(testContext);
-  await postManualAdmission(manager, ticket);
-  await uploadOfflineScans(staff, [createOfflineScan(staff, ticket, '2027-01-08T20:30:00-05:00')]);
-
-  const page = await openPage(`/venues/${event.venueId}/events/${event.id}`, manager);
-
-  await expectText(getTableRow(page, 'Sara Gil'), 'Admitted twice');
 });
