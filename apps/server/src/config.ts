@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { StartupError } from './startupError';
+import { formatIssues, StartupError } from './startupError';
 
 const baseUrlSchema = z.url({ protocol: /^https?$/ }).transform((url) => url.replace(/\/+$/, ''));
 
@@ -40,10 +40,7 @@ export function parseEnvironment<Output>(
     error: (issue) => (issue.input === undefined ? 'is required' : undefined),
   });
   if (!result.success) {
-    const problems = result.error.issues.map(
-      ({ path, message }) => `${path.join('.')}: ${message}`,
-    );
-    throw new StartupError(`Invalid configuration. ${problems.join('; ')}`);
+    throw new StartupError(`Invalid configuration. ${formatIssues(result.error).join('; ')}`);
   }
   return result.data;
 }

@@ -7,7 +7,7 @@ import { readDatabaseUrl } from './config';
 import { connectDatabase } from './database/connectDatabase';
 import { migrateDatabase } from './database/migrateDatabase';
 import { createAdmin } from './modules/admin/createAdmin';
-import { exitOnStartupError, StartupError } from './startupError';
+import { exitOnStartupError, formatIssues, StartupError } from './startupError';
 
 const USAGE =
   'Usage: npm run create-admin -- EMAIL "FULL NAME"\nThe password is read from standard input.';
@@ -37,10 +37,7 @@ async function runCommand(commandArguments: string[]): Promise<void> {
       password: await readPassword(),
     });
     if (!input.success) {
-      const problems = input.error.issues.map(
-        ({ path, message }) => `${path.join('.')}: ${message}`,
-      );
-      throw new StartupError(problems.join('\n'));
+      throw new StartupError(formatIssues(input.error).join('\n'));
     }
     await migrateDatabase(database, logger);
     await createAdmin(database, input.data, systemClock.getNow());

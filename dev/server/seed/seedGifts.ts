@@ -7,9 +7,7 @@ import { tickets } from '@cocuyo/server/modules/tickets/tables';
 import { and, eq } from 'drizzle-orm';
 import { getCyclicItem } from './getCyclicItem';
 import { createSeedRequest, type SeedContext } from './seedContext';
-import { getAdvanceSaleDate } from './seedEvents';
-import { getWeeklyEventId } from './seedIds';
-import { buyTicketsByCard } from './seedOrders';
+import { buyTicketsByCard, getAdvanceSaleEventId } from './seedOrders';
 
 const GIFT_VENUE_NAME = 'Sótano 2600';
 
@@ -32,10 +30,7 @@ async function getPurchasedTicketId(
 export async function seedReceivedGift(context: SeedContext): Promise<void> {
   const { dependencies, logins, otherGuests } = context;
   const sender = getCyclicItem(otherGuests, 1);
-  const eventId = getWeeklyEventId(
-    GIFT_VENUE_NAME,
-    getAdvanceSaleDate(dependencies.clock.getNow()),
-  );
+  const eventId = getAdvanceSaleEventId(context, GIFT_VENUE_NAME);
   await buyTicketsByCard(context, sender, { eventId, quantity: 1 });
 
   const recipient = await getUserRow(dependencies.database, logins.guest.id);

@@ -44,7 +44,7 @@ export async function buyTicketsByCard(
   await approveCardPayment(context, purchase.id);
 }
 
-function getAdvanceSaleEventId({ dependencies }: SeedContext, venueName: string): string {
+export function getAdvanceSaleEventId({ dependencies }: SeedContext, venueName: string): string {
   return getWeeklyEventId(venueName, getAdvanceSaleDate(dependencies.clock.getNow()));
 }
 

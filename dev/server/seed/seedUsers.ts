@@ -3,9 +3,8 @@ import { runTransaction } from '@cocuyo/server/database/runTransaction';
 import type { Dependencies } from '@cocuyo/server/dependencies';
 import { hashPassword } from '@cocuyo/server/modules/accounts/passwords';
 import type { Actor } from '@cocuyo/server/modules/accounts/sessions';
-import { type UserRow, users } from '@cocuyo/server/modules/accounts/tables';
-import { insertUser } from '@cocuyo/server/modules/accounts/users';
-import { eq } from 'drizzle-orm';
+import type { UserRow } from '@cocuyo/server/modules/accounts/tables';
+import { findUserByEmail, insertUser } from '@cocuyo/server/modules/accounts/users';
 import accounts from '../../accounts.json';
 
 interface SeedUser {
@@ -52,10 +51,7 @@ async function createVerifiedUser(
 }
 
 async function seedUser(dependencies: Dependencies, user: SeedUser): Promise<Actor> {
-  const [existingUser] = await dependencies.database
-    .select()
-    .from(users)
-    .where(eq(users.email, user.email));
+  const existingUser = await findUserByEmail(dependencies.database, user.email);
   const { id, role, staffVenueId } = existingUser ?? (await createVerifiedUser(dependencies, user));
   return { id, role, staffVenueId, sessionTokenHash: '' };
 }

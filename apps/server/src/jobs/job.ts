@@ -23,6 +23,8 @@ export interface RecurringJob extends Job<void> {
 }
 
 export const EVERY_MINUTE = '* * * * *';
+export const EVERY_FIVE_MINUTES = '*/5 * * * *';
+export const EVERY_FIFTEEN_MINUTES = '*/15 * * * *';
 export const EVERY_HOUR = '0 * * * *';
 /** At 09:00 in Bogotá, when venues are least busy. */
 export const EVERY_DAY = '0 14 * * *';

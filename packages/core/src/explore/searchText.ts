@@ -9,3 +9,8 @@ export function splitSearchWords(text: string): string[] {
   const unaccentedText = text.normalize('NFKD').replace(/[\u0300-\u036f]/g, '');
   return unaccentedText.toLowerCase().match(/[a-z0-9]+/g) ?? [];
 }
+
+/** Returns the words of `splitSearchWords`, separated by single spaces. */
+export function normalizePhrase(text: string): string {
+  return splitSearchWords(text).join(' ');
+}

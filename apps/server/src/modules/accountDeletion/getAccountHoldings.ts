@@ -1,10 +1,11 @@
 import type { AccountHoldings } from '@cocuyo/core';
-import { and, count, eq, gt, max, ne, sum, sql } from 'drizzle-orm';
+import { and, count, eq, max } from 'drizzle-orm';
 import type { Executor } from '../../database/connectDatabase';
 import { requireRow } from '../../database/requireRow';
 import { events } from '../events/tables';
 import { tickets } from '../tickets/tables';
-import { vouchers } from '../vouchers/tables';
+import { matchUpcomingTickets } from '../tickets/ticketQueries';
+import { sumVoucherBalances } from '../vouchers/voucherBalance';
 import { getWallet } from '../wallets/walletQueries';
 
 export async function getAccountHoldings(
@@ -13,25 +14,18 @@ export async function getAccountHoldings(
   now: Date,
 ): Promise<AccountHoldings> {
   const { balanceCop, coins } = await getWallet(executor, userId);
-  const { voucherBalanceCop } = requireRow(
-    await executor
-      .select({ voucherBalanceCop: sum(sql`${vouchers.purchasedCop} + ${vouchers.rewardCop}`) })
-      .from(vouchers)
-      .where(eq(vouchers.ownerId, userId)),
-  );
+  const voucherBalanceCop = await sumVoucherBalances(executor, userId);
   const { upcomingTicketCount, lastTicketEndsAt } = requireRow(
     await executor
       .select({ upcomingTicketCount: count(), lastTicketEndsAt: max(events.endsAt) })
       .from(tickets)
       .innerJoin(events, eq(events.id, tickets.eventId))
-      .where(
-        and(eq(tickets.ownerId, userId), ne(tickets.status, 'returned'), gt(events.endsAt, now)),
-      ),
+      .where(and(eq(tickets.ownerId, userId), matchUpcomingTickets(now))),
   );
   return {
     balanceCop,
     coins,
-    voucherBalanceCop: Number(voucherBalanceCop ?? 0),
+    voucherBalanceCop,
     upcomingTicketCount,
     lastTicketEndsAt: lastTicketEndsAt?.toISOString() ?? null,
   };

@@ -1,12 +1,11 @@
 import { COIN_VALUE_COP, type Liabilities } from '@cocuyo/core';
-import { desc, lt, type SQL, sql } from 'drizzle-orm';
+import { desc, lt, sql } from 'drizzle-orm';
 import type { Executor } from '../../database/connectDatabase';
 import { requireRow } from '../../database/requireRow';
+import { sumOrZero } from '../../database/sumOrZero';
 import type { Dependencies } from '../../dependencies';
-import type { RecurringJob } from '../../jobs/job';
+import { EVERY_FIFTEEN_MINUTES, type RecurringJob } from '../../jobs/job';
 import { type LiabilitySnapshot, liabilitySnapshots, type LiabilityTotals } from './tables';
-
-const EVERY_FIFTEEN_MINUTES = '*/15 * * * *';
 
 // A negative coin balance is a guest's debt, which cannot be set against what others hold.
 const holdings = sql`(
@@ -22,10 +21,6 @@ const holdings = sql`(
 
 const owedCop = sql`balance_cop + purchased_cop + coins * ${COIN_VALUE_COP}`;
 const isErased = sql`user_id in (select id from users where erased_at is not null)`;
-
-function sumOrZero(expression: SQL): SQL<number> {
-  return sql`coalesce(sum(${expression}), 0)`.mapWith(Number);
-}
 
 /** One statement, so that value moving between a wallet, a voucher and a gift is counted once. */
 async function sumHoldings(executor: Executor): Promise<LiabilityTotals> {

@@ -9,7 +9,7 @@ import {
   type UserDetails,
   type UserSearchQuery,
 } from '@cocuyo/core';
-import { and, desc, eq, isNull, or, sql, sum } from 'drizzle-orm';
+import { and, desc, eq, isNull, or } from 'drizzle-orm';
 import type { Executor } from '../../database/connectDatabase';
 import { createPage, isBeforeIdCursor } from '../../database/pagination';
 import { requireRow } from '../../database/requireRow';
@@ -19,7 +19,7 @@ import type { Actor } from '../accounts/sessions';
 import { users } from '../accounts/tables';
 import { getUserRow, toUser } from '../accounts/users';
 import { recordAuditEntry } from '../auditLog/recordAuditEntry';
-import { vouchers } from '../vouchers/tables';
+import { sumVoucherBalances } from '../vouchers/voucherBalance';
 import { getWallet } from '../wallets/walletQueries';
 
 /** Matches whole values only, so that every alternative uses an index. */
@@ -48,16 +48,12 @@ export async function searchUsers(
 
 export async function getUserDetails(executor: Executor, userId: string): Promise<UserDetails> {
   const user = await getUserRow(executor, userId);
-  const [voucherTotal] = await executor
-    .select({ amountCop: sum(sql`${vouchers.purchasedCop} + ${vouchers.rewardCop}`) })
-    .from(vouchers)
-    .where(eq(vouchers.ownerId, userId));
 
   return {
     ...toUser(user),
     isErased: user.erasedAt !== null,
     wallet: await getWallet(executor, userId),
-    vouchersCop: Number(voucherTotal?.amountCop ?? 0),
+    vouchersCop: await sumVoucherBalances(executor, userId),
   };
 }
 

@@ -13,8 +13,7 @@ import type { Executor } from '../../database/connectDatabase';
 import { createPage, isBeforeIdCursor } from '../../database/pagination';
 import type { Actor } from '../accounts/sessions';
 import { users } from '../accounts/tables';
-import { assertManagesVenue } from '../accounts/venueAccess';
-import { getEvent } from '../events/eventQueries';
+import { getManagedEventRow } from '../events/eventQueries';
 import { ticketTypes } from '../events/tables';
 import { tickets } from '../tickets/tables';
 import { offlineAdmissions } from './tables';
@@ -83,7 +82,6 @@ export async function listEventConflicts(
   eventId: string,
   query: PageQuery,
 ): Promise<Page<DoorConflict>> {
-  const { venueId } = await getEvent(executor, eventId);
-  assertManagesVenue(actor, venueId);
+  await getManagedEventRow(executor, actor, eventId);
   return listConflicts(executor, eq(offlineAdmissions.eventId, eventId), query);
 }

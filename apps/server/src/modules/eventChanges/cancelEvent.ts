@@ -1,14 +1,14 @@
 import { assertEventOpen, type CancellationPreview, type VenueEvent } from '@cocuyo/core';
-import { count, countDistinct, eq, sql } from 'drizzle-orm';
+import { count, countDistinct, eq } from 'drizzle-orm';
 import type { Executor } from '../../database/connectDatabase';
 import { requireRow } from '../../database/requireRow';
 import { runTransaction, type Transaction } from '../../database/runTransaction';
+import { sumOrZero } from '../../database/sumOrZero';
 import type { Dependencies } from '../../dependencies';
 import { enqueueJob } from '../../jobs/job';
 import type { Actor } from '../accounts/sessions';
-import { assertManagesVenue } from '../accounts/venueAccess';
 import { recordAuditEntry } from '../auditLog/recordAuditEntry';
-import { getEvent } from '../events/eventQueries';
+import { getEvent, getManagedEventRow } from '../events/eventQueries';
 import { lockManagedEvent } from '../events/lockManagedEvent';
 import { events, ticketTypes } from '../events/tables';
 import { tickets } from '../tickets/tables';
@@ -21,7 +21,7 @@ async function sumUnusedTickets(executor: Executor, eventId: string): Promise<Ca
       .select({
         ticketCount: count(),
         holderCount: countDistinct(tickets.ownerId),
-        refundTotalCop: sql`coalesce(sum(${tickets.priceCop}), 0)`.mapWith(Number),
+        refundTotalCop: sumOrZero(tickets.priceCop),
       })
       .from(tickets)
       .where(isUnusedTicketOf(eventId)),
@@ -33,8 +33,7 @@ export async function previewCancellation(
   actor: Actor,
   eventId: string,
 ): Promise<CancellationPreview> {
-  const { venueId } = await getEvent(executor, eventId);
-  assertManagesVenue(actor, venueId);
+  await getManagedEventRow(executor, actor, eventId);
   return sumUnusedTickets(executor, eventId);
 }
 

@@ -3,7 +3,7 @@ import { removeQueryParameters } from '../../adapters/logger';
 import type { Database } from '../../database/connectDatabase';
 import { runTransaction } from '../../database/runTransaction';
 import type { Dependencies } from '../../dependencies';
-import { enqueueJob, type Job, type RecurringJob } from '../../jobs/job';
+import { enqueueJob, EVERY_FIVE_MINUTES, type Job, type RecurringJob } from '../../jobs/job';
 import { failCardOrder } from '../cardPayments/failCardOrder';
 import { getEvent } from '../events/eventQueries';
 import { cancelTicketGift } from '../gifts/giftTransitions';
@@ -15,7 +15,6 @@ import { getVenueRow } from '../venues/venueQueries';
 import { notifyTicketHolders } from './notifyTicketHolders';
 import { failedTicketRefunds, pendingCancellations } from './tables';
 
-const EVERY_FIVE_MINUTES = '*/5 * * * *';
 const UNUSED_TICKET_STATUSES: TicketRow['status'][] = ['active', 'gifted_pending'];
 
 /** Matches the tickets that a cancellation of `eventId` has yet to refund. */

@@ -1,13 +1,13 @@
 import type { ManagedEvent, ManagedEventListQuery, Page } from '@cocuyo/core';
 import { idSchema, timestampInputSchema } from '@cocuyo/core/schemas';
-import { and, count, desc, eq, gt, inArray, lte, ne, sql, sum } from 'drizzle-orm';
+import { and, count, desc, eq, gt, inArray, lte, ne, sql } from 'drizzle-orm';
 import { z } from 'zod';
 import type { Executor } from '../../database/connectDatabase';
 import { createPage, decodeCursor } from '../../database/pagination';
 import { requireRow } from '../../database/requireRow';
+import { sumOrZero } from '../../database/sumOrZero';
 import type { Actor } from '../accounts/sessions';
-import { assertManagesVenue } from '../accounts/venueAccess';
-import { attachTicketTypes } from '../events/eventQueries';
+import { attachTicketTypes, getManagedEventRow } from '../events/eventQueries';
 import { type EventRow, events } from '../events/tables';
 import { tickets } from '../tickets/tables';
 
@@ -23,7 +23,7 @@ async function attachCounts(executor: Executor, eventRows: EventRow[]): Promise<
     .select({
       ticketTypeId: tickets.ticketTypeId,
       admitted: count(tickets.usedAt),
-      salesCop: sum(tickets.priceCop).mapWith(Number),
+      salesCop: sumOrZero(tickets.priceCop),
     })
     .from(tickets)
     .where(and(inArray(tickets.eventId, eventIds), ne(tickets.status, 'returned')))
@@ -51,8 +51,7 @@ export async function getManagedEvent(
   actor: Actor,
   eventId: string,
 ): Promise<ManagedEvent> {
-  const event = requireRow(await executor.select().from(events).where(eq(events.id, eventId)));
-  assertManagesVenue(actor, event.venueId);
+  const event = await getManagedEventRow(executor, actor, eventId);
   return requireRow(await attachCounts(executor, [event]));
 }
 

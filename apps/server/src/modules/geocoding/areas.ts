@@ -1,23 +1,19 @@
-import { type GeocodeResult, splitSearchWords } from '@cocuyo/core';
+import { type GeocodeResult, normalizePhrase, splitSearchWords } from '@cocuyo/core';
 import { and, avg, count, desc, eq, like, or, type SQL } from 'drizzle-orm';
 import type { Executor } from '../../database/connectDatabase';
 import { venues } from '../venues/tables';
 
-/** A city or neighbourhood that has active venues, located at their centroid. */
+/** A city or neighborhood that has active venues, located at their centroid. */
 export type Area = GeocodeResult & { type: 'city' | 'neighborhood' };
 
 // People omit these: "Poblado" is El Poblado, and "Parque 93" is Parque de la 93.
 const OPTIONAL_WORDS = new Set(['el', 'la', 'los', 'las', 'de', 'del']);
 
-export function normalizeName(name: string): string {
-  return splitSearchWords(name).join(' ');
-}
-
 /** Merges the areas whose names differ only in case or accents, keeping the first spelling. */
 function mergeAreas(areas: Area[]): Area[] {
   const areasByKey = new Map<string, Area>();
   for (const area of areas) {
-    const key = `${normalizeName(area.city)}/${normalizeName(area.name)}`;
+    const key = `${normalizePhrase(area.city)}/${normalizePhrase(area.name)}`;
     const mergedArea = areasByKey.get(key) ?? { ...area, venueCount: 0 };
     const venueCount = mergedArea.venueCount + area.venueCount;
     areasByKey.set(key, {
@@ -30,7 +26,7 @@ function mergeAreas(areas: Area[]): Area[] {
   return [...areasByKey.values()].sort((left, right) => right.venueCount - left.venueCount);
 }
 
-/** Lists the cities and then the neighbourhoods, each with the most venues first. */
+/** Lists the cities and then the neighborhoods, each with the most venues first. */
 export async function listAreas(executor: Executor): Promise<Area[]> {
   const rows = await executor
     .select({
@@ -93,13 +89,15 @@ export function extractAreas(
 }
 
 /**
- * The condition on `venues`: in one of the cities, and in one of the neighbourhoods, of `areas`.
+ * The condition on `venues`: in one of the cities, and in one of the neighborhoods, of `areas`.
  * An area includes those that extend its name, as Chapinero includes Chapinero Alto.
  */
 export function isInAreas(areas: Pick<Area, 'type' | 'name'>[]): SQL | undefined {
   const columns = { city: venues.normalizedCity, neighborhood: venues.normalizedNeighborhood };
   const conditions = Object.entries(columns).map(([type, column]) => {
-    const names = areas.filter((area) => area.type === type).map(({ name }) => normalizeName(name));
+    const names = areas
+      .filter((area) => area.type === type)
+      .map(({ name }) => normalizePhrase(name));
     return or(...names.map((name) => or(eq(column, name), like(column, `${name} %`))));
   });
   return and(...conditions);

@@ -1,8 +1,8 @@
-import { type GeocodeResult, splitSearchWords } from '@cocuyo/core';
+import { type GeocodeResult, normalizePhrase, splitSearchWords } from '@cocuyo/core';
 import { and, eq, sql } from 'drizzle-orm';
 import type { Executor } from '../../database/connectDatabase';
 import { venues } from '../venues/tables';
-import { type Area, extractAreas, isInAreas, listAreas, normalizeName } from './areas';
+import { type Area, extractAreas, isInAreas, listAreas } from './areas';
 
 const MAX_RESULT_COUNT = 10;
 
@@ -14,7 +14,7 @@ function matchesArea(words: string[], area: Area): boolean {
 
 /** Returns the matching areas, an exact name first. */
 function findAreas(words: string[], areas: Area[]): Area[] {
-  const exactAreas = areas.filter((area) => normalizeName(area.name) === words.join(' '));
+  const exactAreas = areas.filter((area) => normalizePhrase(area.name) === words.join(' '));
   return [...new Set([...exactAreas, ...areas.filter((area) => matchesArea(words, area))])];
 }
 

@@ -1,9 +1,6 @@
 import { ApiError } from '@cocuyo/core';
-import { and, eq } from 'drizzle-orm';
-import { requireRow } from '../../database/requireRow';
 import { postTransfers } from '../ledger/postTransfers';
-import { lockOrCreateVoucher } from '../vouchers/lockVoucher';
-import { vouchers } from '../vouchers/tables';
+import { lockOrCreateVoucher, lockOwnedVoucher } from '../vouchers/lockVoucher';
 import type { GiftItemHandler } from './giftItemHandlers';
 
 const VOUCHER_PARTS = [
@@ -14,13 +11,7 @@ const VOUCHER_PARTS = [
 /** Moves a voucher's whole balance through the gift's escrow accounts. Stamps do not move. */
 export const voucherGiftHandler: GiftItemHandler = {
   async holdItem(transaction, { id, itemId, fromUserId, createdAt }) {
-    const voucher = requireRow(
-      await transaction
-        .select()
-        .from(vouchers)
-        .where(and(eq(vouchers.id, itemId), eq(vouchers.ownerId, fromUserId)))
-        .for('no key update'),
-    );
+    const voucher = await lockOwnedVoucher(transaction, { id: itemId, ownerId: fromUserId });
     const { venueId, purchasedCop, rewardCop } = voucher;
     if (purchasedCop + rewardCop === 0) {
       throw new ApiError('gift_voucher_empty');

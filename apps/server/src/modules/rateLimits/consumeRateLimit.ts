@@ -1,4 +1,4 @@
-import { createHash } from 'node:crypto';
+import { hash } from 'node:crypto';
 import { ApiError, MINUTE_MS } from '@cocuyo/core';
 import { eq, lte, sql } from 'drizzle-orm';
 import type { Executor } from '../../database/connectDatabase';
@@ -15,7 +15,7 @@ export interface RateLimit {
 }
 
 function hashKey(rateLimit: RateLimit, subject: string): string {
-  return createHash('sha256').update(`${rateLimit.name}:${subject}`).digest('hex');
+  return hash('sha256', `${rateLimit.name}:${subject}`, 'hex');
 }
 
 /**

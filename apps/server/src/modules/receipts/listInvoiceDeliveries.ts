@@ -1,5 +1,6 @@
-import { ANONYMOUS_BUYER_IDS, getBusinessDateInterval } from '@cocuyo/core';
+import { ANONYMOUS_BUYER_IDS } from '@cocuyo/core';
 import { and, count, eq, notInArray, type SQL, sql } from 'drizzle-orm';
+import { matchBusinessDate } from '../../database/businessDates';
 import type { Executor } from '../../database/connectDatabase';
 import { users } from '../accounts/tables';
 import { venueInvoices } from '../invoices/tables';
@@ -26,7 +27,6 @@ const IS_NOT_KNOWN_WRONG_BUYER = sql`not exists (
 
 /** The user paid, bought or was admitted at the invoice's venue on `businessDate`. */
 function hasVisitedVenue(businessDate: string): SQL {
-  const { start, end } = getBusinessDateInterval(businessDate);
   return sql`exists (
     select from ${venuePayments}
     where ${venuePayments.userId} = ${users.id} and ${venuePayments.venueId} = ${venueInvoices.venueId}
@@ -34,12 +34,12 @@ function hasVisitedVenue(businessDate: string): SQL {
     union all
     select from ${purchases}
     where ${purchases.userId} = ${users.id} and ${purchases.venueId} = ${venueInvoices.venueId}
-      and ${purchases.createdAt} >= ${start} and ${purchases.createdAt} < ${end}
+      and ${matchBusinessDate(purchases.createdAt, businessDate)}
       and ${IS_FULFILLED_PURCHASE}
     union all
     select from ${tickets}
     where ${tickets.ownerId} = ${users.id} and ${tickets.venueId} = ${venueInvoices.venueId}
-      and ${tickets.usedAt} >= ${start} and ${tickets.usedAt} < ${end}
+      and ${matchBusinessDate(tickets.usedAt, businessDate)}
   )`;
 }
 

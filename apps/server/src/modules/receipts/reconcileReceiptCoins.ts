@@ -1,6 +1,9 @@
-import { allocateReceiptCoins, getBusinessDateInterval, type InAppSpending } from '@cocuyo/core';
-import { and, eq, getTableColumns, gte, lt, sql, sum } from 'drizzle-orm';
+import { allocateReceiptCoins, type InAppSpending } from '@cocuyo/core';
+import { and, eq, getTableColumns, sql } from 'drizzle-orm';
+import { matchBusinessDate } from '../../database/businessDates';
+import { requireRow } from '../../database/requireRow';
 import type { Transaction } from '../../database/runTransaction';
+import { sumOrZero } from '../../database/sumOrZero';
 import { venueInvoices } from '../invoices/tables';
 import { type LedgerAccount, NETWORK_PENDING_COINS_ACCOUNT } from '../ledger/accounts';
 import { postTransfers, type Transfer } from '../ledger/postTransfers';
@@ -16,9 +19,8 @@ export type Visit = Pick<ReceiptRow, 'userId' | 'venueId' | 'businessDate'>;
 export const IS_FULFILLED_PURCHASE = sql`${purchases.status} in ('paid', 'refunded') and ${purchases.failureCode} is null`;
 
 async function getInAppSpending(transaction: Transaction, visit: Visit): Promise<InAppSpending> {
-  const { start, end } = getBusinessDateInterval(visit.businessDate);
-  const [payments] = await transaction
-    .select({ totalCop: sum(venuePayments.totalCop).mapWith(Number) })
+  const paymentTotals = await transaction
+    .select({ totalCop: sumOrZero(venuePayments.totalCop) })
     .from(venuePayments)
     .where(
       and(
@@ -35,13 +37,12 @@ async function getInAppSpending(transaction: Transaction, visit: Visit): Promise
       and(
         eq(purchases.userId, visit.userId),
         eq(purchases.venueId, visit.venueId),
-        gte(purchases.createdAt, start),
-        lt(purchases.createdAt, end),
+        matchBusinessDate(purchases.createdAt, visit.businessDate),
         IS_FULFILLED_PURCHASE,
       ),
     );
   return {
-    settledCop: payments?.totalCop ?? 0,
+    settledCop: requireRow(paymentTotals).totalCop,
     purchaseTotalsCop: purchaseRows.map((purchase) => purchase.totalCop),
   };
 }

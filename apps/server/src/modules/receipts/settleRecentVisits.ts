@@ -1,14 +1,9 @@
-import {
-  addBusinessDates,
-  DAY_MS,
-  getBusinessDate,
-  getBusinessDateInterval,
-  MAX_OFFLINE_SCAN_AGE_MS,
-} from '@cocuyo/core';
-import { and, eq, gte, lt, notExists, sql } from 'drizzle-orm';
+import { addBusinessDates, DAY_MS, getBusinessDate, MAX_OFFLINE_SCAN_AGE_MS } from '@cocuyo/core';
+import { and, eq, notExists, sql } from 'drizzle-orm';
+import { matchBusinessDate } from '../../database/businessDates';
 import { runTransaction } from '../../database/runTransaction';
 import type { Dependencies } from '../../dependencies';
-import { EVERY_DAY, type RecurringJob } from '../../jobs/job';
+import { EVERY_DAY, EVERY_FIVE_MINUTES, type RecurringJob } from '../../jobs/job';
 import { findInvoice } from '../invoices/findInvoice';
 import { purchases } from '../purchases/tables';
 import { lockWallet } from '../wallets/walletQueries';
@@ -18,8 +13,6 @@ import { IS_RECEIPT_INVOICE } from './receiptInvoices';
 import { IS_FULFILLED_PURCHASE, reconcileReceiptCoins } from './reconcileReceiptCoins';
 import { settleInvoice } from './settleInvoice';
 import { receipts } from './tables';
-
-const EVERY_FIVE_MINUTES = '*/5 * * * *';
 
 const HAS_VISIT_COINS = sql`exists (
   select from ${receipts} visit_receipts
@@ -51,7 +44,6 @@ async function reconcilePurchases(
   { database, clock }: Dependencies,
   businessDate: string,
 ): Promise<void> {
-  const { start, end } = getBusinessDateInterval(businessDate);
   const visits = await database
     .selectDistinct({ userId: receipts.userId, venueId: receipts.venueId })
     .from(receipts)
@@ -61,8 +53,7 @@ async function reconcilePurchases(
         eq(purchases.userId, receipts.userId),
         eq(purchases.venueId, receipts.venueId),
         eq(purchases.totalCop, receipts.totalCop),
-        gte(purchases.createdAt, start),
-        lt(purchases.createdAt, end),
+        matchBusinessDate(purchases.createdAt, businessDate),
         IS_FULFILLED_PURCHASE,
       ),
     )

@@ -1,4 +1,4 @@
-import { type AskResult, type ListedVenue, splitSearchWords } from '@cocuyo/core';
+import { type AskResult, type ListedVenue, normalizePhrase } from '@cocuyo/core';
 import { stemPhrase } from './lexicon/lexicon';
 import type { KeywordMatch, VenueSearch } from './rankVenues';
 
@@ -8,7 +8,7 @@ type Reason = Pick<AskResult, 'reason' | 'reasonCode'>;
 function findSpelling(phrase: string, text: string): string {
   const textWords = text.match(/[\p{L}\p{N}]+/gu) ?? [];
   const spellingsByStem = new Map(
-    textWords.map((word) => [stemPhrase(splitSearchWords(word).join(' ')), word]),
+    textWords.map((word) => [stemPhrase(normalizePhrase(word)), word]),
   );
   return phrase
     .split(' ')

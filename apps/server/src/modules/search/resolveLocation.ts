@@ -1,14 +1,14 @@
-import type { AskRequest } from '@cocuyo/core';
-import { type Area, normalizeName } from '../geocoding/areas';
+import { type AskRequest, normalizePhrase } from '@cocuyo/core';
+import type { Area } from '../geocoding/areas';
 import { getOrigin } from '../venues/venueFilter';
 import type { ParsedQuestion } from './parseQuestion';
 import type { VenueSearch } from './rankVenues';
 
-/** Several cities can have a neighbourhood of one name, so those in `city` take precedence. */
+/** Several cities can have a neighborhood of one name, so those in `city` take precedence. */
 function selectNeighborhoods(namedAreas: Area[], city: string | undefined): Area[] {
   const neighborhoods = namedAreas.filter(({ type }) => type === 'neighborhood');
   const cityNeighborhoods = neighborhoods.filter(
-    (neighborhood) => normalizeName(neighborhood.city) === normalizeName(city ?? ''),
+    (neighborhood) => normalizePhrase(neighborhood.city) === normalizePhrase(city ?? ''),
   );
   return cityNeighborhoods.length > 0 ? cityNeighborhoods : neighborhoods;
 }

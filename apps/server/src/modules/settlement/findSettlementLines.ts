@@ -1,10 +1,11 @@
 import type { StatementAmounts } from '@cocuyo/core';
 import { STATEMENT_COLUMNS } from '@cocuyo/core/schemas';
 import { type SQL, sql } from 'drizzle-orm';
+import { toBusinessDateSql } from '../../database/businessDates';
 import type { Executor } from '../../database/connectDatabase';
 import { requireRow } from '../../database/requireRow';
 import { type SettlementCheckpoint, settlementCheckpoints } from './tables';
-import { selectVenueMovements, sumItem, toBusinessDateSql } from './venueMovements';
+import { selectVenueMovements, sumItem } from './venueMovements';
 
 export interface SettlementLine extends StatementAmounts {
   venueId: string;

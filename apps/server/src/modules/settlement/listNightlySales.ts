@@ -4,11 +4,13 @@ import {
   type NightlySales,
   type Period,
 } from '@cocuyo/core';
-import { and, count, eq, gt, gte, lt, ne, sql, sum } from 'drizzle-orm';
+import { and, count, eq, gt, gte, lt, ne, sql } from 'drizzle-orm';
+import { toBusinessDateSql } from '../../database/businessDates';
 import type { Executor } from '../../database/connectDatabase';
+import { sumOrZero } from '../../database/sumOrZero';
 import { events } from '../events/tables';
 import { tickets } from '../tickets/tables';
-import { selectVenueMovements, sumItem, toBusinessDateSql } from './venueMovements';
+import { selectVenueMovements, sumItem } from './venueMovements';
 
 /** Returns an entry for every business date of the period, including those without sales. */
 export async function listNightlySales(
@@ -23,7 +25,7 @@ export async function listNightlySales(
     .select({
       businessDate: toBusinessDateSql(sql`${events.startsAt}`),
       ticketCount: count(),
-      ticketsCop: sum(tickets.priceCop).mapWith(Number),
+      ticketsCop: sumOrZero(tickets.priceCop),
     })
     .from(events)
     .innerJoin(tickets, and(eq(tickets.eventId, events.id), ne(tickets.status, 'returned')))

@@ -8,11 +8,13 @@ import {
 } from '@cocuyo/core';
 import { STATEMENT_COLUMNS } from '@cocuyo/core/schemas';
 import { min } from 'date-fns';
-import { and, eq, gt, ne, sum } from 'drizzle-orm';
+import { and, eq } from 'drizzle-orm';
 import type { Executor } from '../../database/connectDatabase';
 import { requireRow } from '../../database/requireRow';
+import { sumOrZero } from '../../database/sumOrZero';
 import { events } from '../events/tables';
 import { tickets } from '../tickets/tables';
+import { matchUpcomingTickets } from '../tickets/ticketQueries';
 import { getCheckpoints } from './checkpoints';
 import { calculateNetCop, findSettlementLines, sumColumn } from './findSettlementLines';
 
@@ -65,12 +67,12 @@ export async function getVenueBalance(
   now: Date,
 ): Promise<VenueBalance> {
   const owedCop = (await getOwedAmounts(executor, [venueId], now)).get(venueId) ?? 0;
-  const [upcoming] = await executor
-    .select({ salesCop: sum(tickets.priceCop) })
-    .from(tickets)
-    .innerJoin(events, eq(events.id, tickets.eventId))
-    .where(
-      and(eq(events.venueId, venueId), gt(events.endsAt, now), ne(tickets.status, 'returned')),
-    );
-  return { owedCop, upcomingTicketsCop: Number(upcoming?.salesCop ?? 0) };
+  const { upcomingTicketsCop } = requireRow(
+    await executor
+      .select({ upcomingTicketsCop: sumOrZero(tickets.priceCop) })
+      .from(tickets)
+      .innerJoin(events, eq(events.id, tickets.eventId))
+      .where(and(eq(events.venueId, venueId), matchUpcomingTickets(now))),
+  );
+  return { owedCop, upcomingTicketsCop };
 }

@@ -7,11 +7,6 @@ interface LedgerRange {
   start: Date;
 }
 
-/** The SQL counterpart of `getBusinessDate`. */
-export function toBusinessDateSql(timestamp: SQL): SQL<string> {
-  return sql`to_char((${timestamp}) at time zone 'America/Bogota' - interval '6 hours', 'YYYY-MM-DD')`;
-}
-
 /**
  * Selects the ledger transfers that change what the venues are owed, as signed `amount_cop` with the
  * statement `item` of each. `venue_promotions` is absent because a venue funds it itself.

@@ -1,12 +1,13 @@
-import { getBusinessDate, getBusinessDateInterval } from '@cocuyo/core';
-import { and, eq, gte, lt } from 'drizzle-orm';
+import { getBusinessDate } from '@cocuyo/core';
+import { and, eq } from 'drizzle-orm';
+import { matchBusinessDate } from '../../database/businessDates';
 import type { Transaction } from '../../database/runTransaction';
 import { postTransfers } from '../ledger/postTransfers';
 import { tickets } from '../tickets/tables';
 import { venuePayments } from '../venuePayments/tables';
 import { lockVoucher } from '../vouchers/lockVoucher';
 import { type VoucherRow, vouchers } from '../vouchers/tables';
-import type { Visit } from './grantStamp';
+import type { QualifyingVisit } from './grantStamp';
 
 type StampCard = Pick<
   VoucherRow,
@@ -18,15 +19,13 @@ async function hasQualifyingVisit(
   { ownerId, venueId }: VoucherRow,
   businessDate: string,
 ): Promise<boolean> {
-  const { start, end } = getBusinessDateInterval(businessDate);
   const admissionCount = await transaction.$count(
     tickets,
     and(
       eq(tickets.ownerId, ownerId),
       eq(tickets.venueId, venueId),
       eq(tickets.status, 'used'),
-      gte(tickets.usedAt, start),
-      lt(tickets.usedAt, end),
+      matchBusinessDate(tickets.usedAt, businessDate),
     ),
   );
   const paymentCount = await transaction.$count(
@@ -64,7 +63,7 @@ function removeStamp(card: StampCard, businessDate: string): StampCard {
  */
 export async function revokeStamp(
   transaction: Transaction,
-  visit: Visit,
+  visit: QualifyingVisit,
   now: Date,
 ): Promise<void> {
   const { userId, venueId } = visit;

@@ -7,6 +7,7 @@ import { runTransaction } from '../../database/runTransaction';
 import type { Dependencies } from '../../dependencies';
 import type { Actor } from '../accounts/sessions';
 import { users } from '../accounts/tables';
+import { updateUser } from '../accounts/users';
 import { recordAuditEntry } from '../auditLog/recordAuditEntry';
 import { getManagedVenueRow } from '../venueManagement/managedVenues';
 
@@ -57,10 +58,7 @@ export function addTeamMember(
       throw new ApiError('account_has_role', { details: { field: 'email' } });
     }
 
-    await transaction
-      .update(users)
-      .set({ role, staffVenueId: venueId })
-      .where(eq(users.id, user.id));
+    await updateUser(transaction, user.id, { role, staffVenueId: venueId });
     await recordAuditEntry(transaction, {
       actorId: actor.id,
       action: `${role}_added`,

@@ -26,6 +26,11 @@ interface PassDetails {
   venue: Ticket['venue'];
 }
 
+/** The SQL counterpart of `isTicketUpcoming`. The query must join `events`. */
+export function matchUpcomingTickets(now: Date): SQL | undefined {
+  return and(ne(tickets.status, 'returned'), gt(events.endsAt, now));
+}
+
 export function toTicket(row: TicketRow, details: PassDetails, now: Date): Ticket {
   const { ticketType, event, venue } = details;
   const status = getEffectiveTicketStatus({ status: row.status, event }, now);
@@ -77,7 +82,7 @@ export async function listTickets(
   now: Date,
 ): Promise<Page<Ticket>> {
   const periodConditions = {
-    upcoming: and(ne(tickets.status, 'returned'), gt(events.endsAt, now)),
+    upcoming: matchUpcomingTickets(now),
     past: or(eq(tickets.status, 'returned'), lte(events.endsAt, now)),
   };
   const condition = and(

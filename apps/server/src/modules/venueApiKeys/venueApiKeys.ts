@@ -8,7 +8,7 @@ import type { Dependencies } from '../../dependencies';
 import { type Actor, generateToken, hashToken } from '../accounts/sessions';
 import { assertManagesVenue } from '../accounts/venueAccess';
 import { recordAuditEntry } from '../auditLog/recordAuditEntry';
-import { getVenueRow } from '../venues/venueQueries';
+import { getManagedVenueRow } from '../venueManagement/managedVenues';
 import { type VenueApiKeyRow, venueApiKeys } from './tables';
 
 // A recognizable prefix lets secret scanners find a leaked key.
@@ -29,8 +29,7 @@ export async function createVenueApiKey(
   actor: Actor,
   { venueId, name }: { venueId: string; name: string },
 ): Promise<CreatedVenueApiKey> {
-  assertManagesVenue(actor, venueId);
-  const venue = await getVenueRow(database, venueId);
+  const venue = await getManagedVenueRow(database, actor, venueId);
   const key = KEY_PREFIX + generateToken();
   const keySuffix = key.slice(-KEY_SUFFIX_LENGTH);
   const createdAt = clock.getNow();

@@ -10,8 +10,11 @@ export function matchVoucherKey({ ownerId, venueId }: VoucherKey): SQL | undefin
   return and(eq(vouchers.ownerId, ownerId), eq(vouchers.venueId, venueId));
 }
 
-function selectForUpdate(transaction: Transaction, key: VoucherKey): Promise<VoucherRow[]> {
-  return transaction.select().from(vouchers).where(matchVoucherKey(key)).for('no key update');
+function selectForUpdate(
+  transaction: Transaction,
+  condition: SQL | undefined,
+): Promise<VoucherRow[]> {
+  return transaction.select().from(vouchers).where(condition).for('no key update');
 }
 
 /** Take this lock after the owner's wallet and tickets. */
@@ -19,7 +22,7 @@ export async function lockVoucher(
   transaction: Transaction,
   key: VoucherKey,
 ): Promise<VoucherRow | undefined> {
-  const [voucher] = await selectForUpdate(transaction, key);
+  const [voucher] = await selectForUpdate(transaction, matchVoucherKey(key));
   return voucher;
 }
 
@@ -29,5 +32,14 @@ export async function lockOrCreateVoucher(
   { ownerId, venueId }: VoucherKey,
 ): Promise<VoucherRow> {
   await transaction.insert(vouchers).values({ ownerId, venueId }).onConflictDoNothing();
-  return requireRow(await selectForUpdate(transaction, { ownerId, venueId }));
+  return requireRow(await selectForUpdate(transaction, matchVoucherKey({ ownerId, venueId })));
+}
+
+/** Like `lockVoucher`, but by id. Throws `not_found` unless `ownerId` owns the voucher. */
+export async function lockOwnedVoucher(
+  transaction: Transaction,
+  { id, ownerId }: Pick<VoucherRow, 'id' | 'ownerId'>,
+): Promise<VoucherRow> {
+  const condition = and(eq(vouchers.id, id), eq(vouchers.ownerId, ownerId));
+  return requireRow(await selectForUpdate(transaction, condition));
 }

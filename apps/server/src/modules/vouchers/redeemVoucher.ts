@@ -15,6 +15,7 @@ import { getPayableVenue } from '../venuePayments/getPayableVenue';
 import { recordVenuePayment } from '../venuePayments/recordVenuePayment';
 import { getVenuePaymentById } from '../venuePayments/venuePaymentQueries';
 import { lockWallet } from '../wallets/walletQueries';
+import { lockOwnedVoucher } from './lockVoucher';
 import { type VoucherRow, voucherScans, vouchers } from './tables';
 import { getVoucherBalanceCop } from './voucherBalance';
 
@@ -45,13 +46,7 @@ async function consumeScan(
   if (scan.expiresAt <= now) {
     throw new ApiError('voucher_code_expired');
   }
-  return requireRow(
-    await transaction
-      .select()
-      .from(vouchers)
-      .where(eq(vouchers.id, scan.voucherId))
-      .for('no key update'),
-  );
+  return lockOwnedVoucher(transaction, { id: scan.voucherId, ownerId });
 }
 
 /** Takes an amount from a scanned voucher. The code authorizes no other tender. */

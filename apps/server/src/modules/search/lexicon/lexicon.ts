@@ -1,4 +1,4 @@
-import { splitSearchWords } from '@cocuyo/core';
+import { normalizePhrase, splitSearchWords } from '@cocuyo/core';
 import type { Concept } from './concept';
 import {
   FILLER_PHRASES,
@@ -50,7 +50,7 @@ export const DEFINITIONS: (Meaning & { phraseList: string })[] = [
 
 /** Splits a comma-separated list into normalized phrases. */
 export function splitPhrases(phraseList = ''): string[] {
-  const phrases = phraseList.split(',').map((phrase) => splitSearchWords(phrase).join(' '));
+  const phrases = phraseList.split(',').map(normalizePhrase);
   return phrases.filter((phrase) => phrase !== '');
 }
 
