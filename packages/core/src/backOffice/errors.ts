@@ -1,10 +1,6 @@
 import type { ErrorDefinitions } from '../common/errors';
-import {
-  MAX_PHOTO_MEGAPIXELS,
-  MAX_VENUE_PHOTO_COUNT,
-  MIN_PHOTO_SIDE_PIXELS,
-  MIN_RESCHEDULE_NOTICE_HOURS,
-} from './limits';
+import { MAX_VENUE_PHOTO_COUNT } from '../venues/limits';
+import { MAX_PHOTO_MEGAPIXELS, MIN_PHOTO_SIDE_PIXELS, MIN_RESCHEDULE_NOTICE_HOURS } from './limits';
 
 export const BACK_OFFICE_ERRORS = {
   capacity_below_sold: {

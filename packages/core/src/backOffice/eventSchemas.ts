@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { pageQuerySchema } from '../common/schemas';
+import { listPeriodSchema, pageQuerySchema } from '../common/schemas';
 import {
   createEventRequestSchema,
   createTicketTypeRequestSchema,
@@ -7,7 +7,7 @@ import {
   venueEventSchema,
 } from '../events/schemas';
 
-export const managedTicketTypeSchema = ticketTypeSchema.extend({ admitted: z.int() });
+const managedTicketTypeSchema = ticketTypeSchema.extend({ admitted: z.int() });
 export type ManagedTicketType = z.infer<typeof managedTicketTypeSchema>;
 
 export const managedEventSchema = venueEventSchema.extend({
@@ -20,7 +20,7 @@ export const managedEventSchema = venueEventSchema.extend({
 export type ManagedEvent = z.infer<typeof managedEventSchema>;
 
 export const managedEventListQuerySchema = pageQuerySchema.extend({
-  period: z.enum(['upcoming', 'past']).default('upcoming'),
+  period: listPeriodSchema.default('upcoming'),
 });
 export type ManagedEventListQuery = z.infer<typeof managedEventListQuerySchema>;
 

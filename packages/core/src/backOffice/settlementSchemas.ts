@@ -5,16 +5,15 @@ import { MAX_AMOUNT_COP } from '../common/money';
 import {
   createIntegerSchema,
   createTextSchema,
+  dateInputSchema,
   idSchema,
   timestampSchema,
 } from '../common/schemas';
 import { MAX_PERIOD_DAYS } from './limits';
 
-const periodDateSchema = z.iso.date().regex(/^20\d\d-/, 'year must be between 2000 and 2099');
-
 /** A range of business dates that includes both ends. */
 export const periodSchema = z
-  .object({ from: periodDateSchema, to: periodDateSchema })
+  .object({ from: dateInputSchema, to: dateInputSchema })
   .refine(
     ({ from, to }) => from <= to && toEpochMs(to) - toEpochMs(from) < MAX_PERIOD_DAYS * DAY_MS,
     {
@@ -38,7 +37,7 @@ export const nightlySalesSchema = z.object({
 export type NightlySales = z.infer<typeof nightlySalesSchema>;
 
 /** Signed changes to what the network owes a venue: charges and payouts are negative. */
-export const statementAmountsSchema = z.object({
+const statementAmountsSchema = z.object({
   ticketsCop: z.int(),
   paymentsCop: z.int(),
   vouchersCop: z.int(),

@@ -9,7 +9,7 @@ export const HOUR_MS = 60 * MINUTE_MS;
 export const DAY_MS = 24 * HOUR_MS;
 
 // Colombia has no daylight saving, and Hermes may lack the Intl data that named zones need.
-const BOGOTA_OFFSET = '-05:00';
+export const BOGOTA_OFFSET = '-05:00';
 const BOGOTA_OFFSET_MS = -5 * HOUR_MS;
 const BUSINESS_DATE_START_MS = 6 * HOUR_MS;
 

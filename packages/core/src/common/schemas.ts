@@ -8,13 +8,20 @@ export const idParamsSchema = z.object({ id: idSchema });
 /** An ISO 8601 instant in a response. */
 export const timestampSchema = z.iso.datetime({ offset: true });
 
+const YEAR_PATTERN = /^20\d\d-/;
+const YEAR_MESSAGE = 'year must be between 2000 and 2099';
 const MAX_TIMESTAMP_LENGTH = '2000-01-01T00:00:00.000000000-05:00'.length;
 
 /** An ISO 8601 instant in a request, bounded so that PostgreSQL and `Date` both accept it. */
 export const timestampInputSchema = timestampSchema
   .max(MAX_TIMESTAMP_LENGTH)
-  .regex(/^20\d\d-/, 'year must be between 2000 and 2099')
+  .regex(YEAR_PATTERN, YEAR_MESSAGE)
   .regex(/(Z|[+-](0\d|1[0-4]):\d\d)$/, 'UTC offset must be less than 15 hours');
+
+/** A `yyyy-MM-dd` date in a request. */
+export const dateInputSchema = z.iso.date().regex(YEAR_PATTERN, YEAR_MESSAGE);
+
+export const listPeriodSchema = z.enum(['upcoming', 'past']);
 
 export function createIntegerSchema(min: number, max: number): z.ZodInt {
   const rangeOptions = {

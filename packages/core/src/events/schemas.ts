@@ -17,7 +17,6 @@ export const EVENT_STATUSES = ['scheduled', 'cancelled'] as const;
 export type EventStatus = (typeof EVENT_STATUSES)[number];
 
 export const TICKET_TYPE_STATUSES = ['on_sale', 'paused', 'cancelled'] as const;
-export type TicketTypeStatus = (typeof TICKET_TYPE_STATUSES)[number];
 
 export const ticketTypeSchema = z.object({
   id: idSchema,
@@ -46,18 +45,18 @@ export const venueEventSchema = z.object({
 });
 export type VenueEvent = z.infer<typeof venueEventSchema>;
 
-export const createEventRequestSchema = z
-  .object({
-    venueId: idSchema,
-    title: createTextSchema(120).min(1),
-    startsAt: timestampInputSchema,
-    endsAt: timestampInputSchema,
-    genre: createTextSchema(60).default(''),
-  })
+export const eventTimesSchema = z
+  .object({ startsAt: timestampInputSchema, endsAt: timestampInputSchema })
   .refine(({ startsAt, endsAt }) => new Date(endsAt) > new Date(startsAt), {
     path: ['endsAt'],
     message: 'must be later than startsAt',
   });
+
+export const createEventRequestSchema = eventTimesSchema.safeExtend({
+  venueId: idSchema,
+  title: createTextSchema(120).min(1),
+  genre: createTextSchema(60).default(''),
+});
 export type CreateEventRequest = z.infer<typeof createEventRequestSchema>;
 
 export const createTicketTypeRequestSchema = z

@@ -2,6 +2,7 @@ import { z } from 'zod';
 import {
   amountCopSchema,
   createIntegerSchema,
+  dateInputSchema,
   idSchema,
   pageQuerySchema,
   timestampSchema,
@@ -83,7 +84,7 @@ export const paymentVerificationSchema = z.object({
 export type PaymentVerification = z.infer<typeof paymentVerificationSchema>;
 
 export const venuePaymentListQuerySchema = pageQuerySchema.extend({
-  businessDate: z.iso.date().regex(/^20/, 'year must be between 2000 and 2099').optional(),
+  businessDate: dateInputSchema.optional(),
 });
 export type VenuePaymentListQuery = z.infer<typeof venuePaymentListQuerySchema>;
 

@@ -1,4 +1,4 @@
-import { formatInBogota } from '../common/bogotaTime';
+import { BOGOTA_OFFSET, formatInBogota } from '../common/bogotaTime';
 
 export interface IssueTime {
   /** `yyyy-MM-dd` in Bogotá. */
@@ -6,8 +6,6 @@ export interface IssueTime {
   /** ISO 8601 with Bogotá's offset; `null` if only the date is known. */
   issuedAt: string | null;
 }
-
-const BOGOTA_OFFSET = '-05:00';
 
 // Each pattern's replacement is the ISO 8601 date.
 const DATE_FORMATS = [

@@ -2,7 +2,9 @@ import { z } from 'zod';
 import {
   createIntegerSchema,
   createTextSchema,
+  dateInputSchema,
   idSchema,
+  listPeriodSchema,
   pageQuerySchema,
   timestampInputSchema,
   timestampSchema,
@@ -43,15 +45,13 @@ export const reservationRequestSchema = z.object({
 export type ReservationRequest = z.infer<typeof reservationRequestSchema>;
 
 export const reservationListQuerySchema = pageQuerySchema.extend({
-  period: z.enum(['upcoming', 'past']).optional(),
+  period: listPeriodSchema.optional(),
 });
 export type ReservationListQuery = z.infer<typeof reservationListQuerySchema>;
 
 export const managedReservationListQuerySchema = pageQuerySchema.extend({
   venueId: idSchema,
-  businessDate: z.iso
-    .date()
-    .regex(/^20\d\d-/, 'year must be between 2000 and 2099')
+  businessDate: dateInputSchema
     .optional()
     .describe('One night, from 06:00 to 06:00. Without it: the current night and all later ones'),
   status: z.enum(RESERVATION_STATUSES).optional(),

@@ -1,8 +1,9 @@
 import { z } from 'zod';
-import { idSchema, timestampInputSchema, timestampSchema } from '../common/schemas';
+import { idSchema, timestampSchema } from '../common/schemas';
+import { eventTimesSchema } from '../events/schemas';
 import { RETURN_ERROR_CODES } from './returnPolicy';
 
-export const ticketRefundSchema = z.object({
+const ticketRefundSchema = z.object({
   balanceCop: z.int().describe('The part paid by balance or card; it goes back to the balance'),
   coins: z.int().describe('The coins spent; they go back as coins'),
   reversedCoins: z.int().describe('The coins earned on balanceCop; they are taken back'),
@@ -38,10 +39,5 @@ export const failedTicketRefundSchema = z.object({
 });
 export type FailedTicketRefund = z.infer<typeof failedTicketRefundSchema>;
 
-export const rescheduleEventRequestSchema = z
-  .object({ startsAt: timestampInputSchema, endsAt: timestampInputSchema })
-  .refine(({ startsAt, endsAt }) => new Date(endsAt) > new Date(startsAt), {
-    path: ['endsAt'],
-    message: 'must be later than startsAt',
-  });
+export const rescheduleEventRequestSchema = eventTimesSchema;
 export type RescheduleEventRequest = z.infer<typeof rescheduleEventRequestSchema>;

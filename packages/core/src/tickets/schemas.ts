@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { idSchema, pageQuerySchema, timestampSchema } from '../common/schemas';
+import { idSchema, listPeriodSchema, pageQuerySchema, timestampSchema } from '../common/schemas';
 import { venueEventSchema } from '../events/schemas';
 import { venueSchema } from '../venues/schemas';
 import { TICKET_STATUSES } from './ticketStatus';
@@ -27,6 +27,6 @@ export const ticketSchema = z.object({
 export type Ticket = z.infer<typeof ticketSchema>;
 
 export const ticketListQuerySchema = pageQuerySchema.extend({
-  period: z.enum(['upcoming', 'past']).optional(),
+  period: listPeriodSchema.optional(),
 });
 export type TicketListQuery = z.infer<typeof ticketListQuerySchema>;

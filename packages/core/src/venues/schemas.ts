@@ -7,13 +7,14 @@ import {
   timestampSchema,
 } from '../common/schemas';
 import { VENUE_CATEGORIES } from './categories';
+import { MAX_VENUE_PHOTO_COUNT } from './limits';
 
 export const VENUE_STATUSES = ['active', 'suspended'] as const;
 
 const timeOfDaySchema = z.string().regex(/^([01]\d|2[0-3]):[0-5]\d$/, 'must be HH:mm');
 
 /** One shift. `day` 0 is Sunday; a `close` at or before `open` falls on the next day. */
-export const openingHoursSchema = z.object({
+const openingHoursSchema = z.object({
   day: z.int().min(0).max(6),
   open: timeOfDaySchema,
   close: timeOfDaySchema,
@@ -72,7 +73,7 @@ export const createVenueRequestSchema = z.object({
   arrivalNotes: createTextSchema(500).default(''),
   photoUrls: z
     .array(createTextSchema(500).pipe(z.url({ protocol: /^https$/ })))
-    .max(10)
+    .max(MAX_VENUE_PHOTO_COUNT)
     .default([]),
   acceptsReservations: z.boolean().default(false),
   stampGoal: z.int().min(1).max(20).default(10),

@@ -1,0 +1,1 @@
+export const MAX_VENUE_PHOTO_COUNT = 10;
