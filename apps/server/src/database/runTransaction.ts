@@ -18,9 +18,9 @@ function getExecutor(client: pg.PoolClient): Transaction {
 /**
  * Runs `operation` in a transaction and rolls it back if `operation` throws.
  *
- * Rows are locked in this order, so that transactions cannot deadlock: idempotency key, CUFEs,
- * wallets (by user id), a bill, the records that those users own (tickets before vouchers), ticket
- * types (by id).
+ * Rows are locked in this order, so that transactions cannot deadlock: idempotency key, a venue or
+ * an event, CUFEs, wallets (by user id), a bill, the records that those users own (tickets before
+ * vouchers), ticket types (by id).
  *
  * Drizzle's own `transaction()` is not used: it leaks the connection when BEGIN fails.
  */

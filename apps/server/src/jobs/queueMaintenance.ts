@@ -7,7 +7,8 @@ const FAILED_JOB_RETENTION = sql`interval '30 days'`;
 
 /**
  * Releases the jobs of a process that died, which graphile-worker keeps locked for four hours.
- * A job that is still running after `LOCK_TIMEOUT` therefore starts a second time.
+ * A job that is still running after `LOCK_TIMEOUT` therefore starts a second time, as do the other
+ * jobs that its worker pool is running: locks belong to the pool.
  */
 export const unlockAbandonedJobsJob: RecurringJob = {
   name: 'unlockAbandonedJobs',

@@ -1,4 +1,4 @@
-export const UNKNOWN_ID = '0194a1b2-c3d4-7e5f-8a6b-7c8d9e0f1a2b';
+const UNKNOWN_ID = '0194a1b2-c3d4-7e5f-8a6b-7c8d9e0f1a2b';
 export const OVERSIZED_TEXT = 'a'.repeat(20_000);
 
 // Each list has values that no field of its type accepts (`invalid`), and values that a field may

@@ -15,7 +15,7 @@ export const ROLES = ['guest', 'staff', 'manager', 'admin'] as const;
 export type Role = (typeof ROLES)[number];
 
 export const emailSchema = createParsedTextSchema(parseEmail, 'must be an email address');
-export const phoneSchema = createParsedTextSchema(parsePhone, 'must be a valid phone number');
+const phoneSchema = createParsedTextSchema(parsePhone, 'must be a valid phone number');
 export const passwordSchema = z.string().min(MIN_PASSWORD_LENGTH).max(MAX_PASSWORD_LENGTH);
 export const deviceIdSchema = idSchema
   .optional()

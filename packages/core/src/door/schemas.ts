@@ -4,7 +4,7 @@ import { REJECTION_CODES } from './admission';
 import { MAX_LOOKUP_TEXT_LENGTH, MIN_LOOKUP_TEXT_LENGTH } from './limits';
 
 /** The capacity of the largest QR code, in characters. */
-export const MAX_QR_PAYLOAD_LENGTH = 7089;
+const MAX_QR_PAYLOAD_LENGTH = 7089;
 
 export const doorScanRequestSchema = z.object({ payload: z.string().max(MAX_QR_PAYLOAD_LENGTH) });
 export type DoorScanRequest = z.infer<typeof doorScanRequestSchema>;

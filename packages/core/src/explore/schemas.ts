@@ -61,7 +61,7 @@ export type ListedEvent = z.infer<typeof listedEventSchema>;
 export const geocodeQuerySchema = z.object({
   query: createTextSchema(MAX_SEARCH_TEXT_LENGTH)
     .default('')
-    .describe('A city, a neighbourhood or an address. Without it, every city is returned'),
+    .describe('A city, a neighborhood or an address. Without it, every city is returned'),
 });
 
 export const geocodeResultSchema = z.object({
@@ -90,7 +90,7 @@ export const askRequestSchema = z
   .refine(hasBothCoordinatesOrNone, COORDINATE_PAIR_ISSUE);
 export type AskRequest = z.infer<typeof askRequestSchema>;
 
-export const askResultSchema = z.object({
+const askResultSchema = z.object({
   venue: listedVenueSchema,
   reason: z.string().describe("The venue's own text that matched, or the English name of a filter"),
   reasonCode: z

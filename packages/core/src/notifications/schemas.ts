@@ -5,7 +5,7 @@ import { giftItemSchema } from '../gifts/schemas';
 const eventFields = { eventTitle: z.string(), venueName: z.string(), startsAt: timestampSchema };
 
 /** The facts of a notification. They hold no personal data, and are formatted when displayed. */
-export const notificationContentSchema = z.discriminatedUnion('type', [
+const notificationContentSchema = z.discriminatedUnion('type', [
   z.object({
     type: z.enum([
       'gift_received',

@@ -8,7 +8,6 @@ export const PAYMENT_METHODS = ['card', 'wallet'] as const;
 export type PaymentMethod = (typeof PAYMENT_METHODS)[number];
 
 export const ORDER_STATUSES = ['pending', 'paid', 'failed', 'refunded'] as const;
-export type OrderStatus = (typeof ORDER_STATUSES)[number];
 
 /** `unfulfillable` means that the card was charged but the order cannot be delivered. */
 export const ORDER_FAILURE_CODES = [

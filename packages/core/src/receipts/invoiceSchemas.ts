@@ -24,7 +24,7 @@ export const invoiceBreakdownSchema = z.object({
 });
 export type InvoiceBreakdown = z.infer<typeof invoiceBreakdownSchema>;
 
-export const INVOICE_FILE_ERROR_CODES = [
+const INVOICE_FILE_ERROR_CODES = [
   'invalid_xml',
   'doctype_not_allowed',
   'unsupported_document',
@@ -46,7 +46,7 @@ export type InvoiceFileErrorDetails = z.infer<typeof invoiceFileErrorDetailsSche
 
 const fileNameSchema = z.string().describe('For a ZIP entry, `archive.zip/entry.xml`');
 
-export const invoiceUploadResultSchema = z.discriminatedUnion('status', [
+const invoiceUploadResultSchema = z.discriminatedUnion('status', [
   z.object({
     fileName: fileNameSchema,
     status: z

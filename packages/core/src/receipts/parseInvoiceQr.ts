@@ -29,12 +29,12 @@ function readLeadingDigest(text: string): string {
 }
 
 function listCufeCandidates(raw: string, fields: InvoiceQrFields): string[] {
-  const labelledCandidates = [
+  const labeledCandidates = [
     ...fields.cufe.map(readLeadingDigest).filter(Boolean),
     ...fields.url.flatMap((url) => /^\S*/.exec(url)?.[0].match(DIGEST_PATTERN) ?? []),
   ];
-  if (labelledCandidates.length > 0) {
-    return labelledCandidates;
+  if (labeledCandidates.length > 0) {
+    return labeledCandidates;
   }
   const compactText = raw.replace(/\s/g, '');
   const isBareDigest = !/[^0-9a-f]/i.test(compactText);

@@ -50,7 +50,7 @@ export type ReceiptDetail = z.infer<typeof receiptDetailSchema>;
 const claimTotalSchema = createIntegerSchema(0, MAX_CLAIM_TOTAL_COP);
 
 /** Typed from the printed receipt. A detail is used only where the QR lacks it. */
-export const invoiceDetailsSchema = z
+const invoiceDetailsSchema = z
   .object({
     venueId: idSchema,
     issueDate: z.iso.date(),

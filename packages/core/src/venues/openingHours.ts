@@ -2,7 +2,7 @@ import { type Instant, MINUTE_MS, toBogotaWallClock, toEpochMs } from '../common
 import type { OpeningHours } from './schemas';
 
 const DAY_MINUTES = 24 * 60;
-export const WEEK_MINUTES = 7 * DAY_MINUTES;
+const WEEK_MINUTES = 7 * DAY_MINUTES;
 
 export type OpenStatus =
   | { state: 'always_open' }

@@ -1,7 +1,7 @@
 import { ApiError } from '../errors';
 
 export const COIN_VALUE_COP = 10;
-export const COP_PER_EARNED_COIN = 1_000;
+const COP_PER_EARNED_COIN = 1_000;
 const MAX_COIN_SHARE = 0.5;
 
 /** `paidCop` is the part of a payment made with balance or card. */

@@ -43,7 +43,7 @@ export async function findUserByEmail(
   return user;
 }
 
-/** Serializes changes to an account. The lock is its wallet's, which is first in the lock order. */
+/** Serializes changes to an account. The lock is its wallet's. */
 export async function lockUser(transaction: Transaction, userId: string): Promise<UserRow> {
   await lockWallet(transaction, userId);
   return getUserRow(transaction, userId);

@@ -18,7 +18,7 @@ import { matchDoorEvents } from './matchDoorEvents';
 import { createScanContext } from './scanRecords';
 
 const LOOKUP_RATE_LIMIT: RateLimit = {
-  name: 'doorLookup',
+  name: 'door_lookup',
   maxAttempts: 60,
   windowMs: 10 * MINUTE_MS,
 };

@@ -5,7 +5,7 @@ import { z } from 'zod';
 import type { Executor } from '../../database/connectDatabase';
 import { createPage, decodeCursor } from '../../database/pagination';
 import { venues } from '../venues/tables';
-import { isListedEvent, matchesVenueFilter } from '../venues/venueFilter';
+import { isListedEvent, matchVenueFilter } from '../venues/venueFilter';
 import { attachTicketTypes } from './eventQueries';
 import { events } from './tables';
 
@@ -41,7 +41,7 @@ export async function listEvents(
     .innerJoin(venues, eq(venues.id, events.venueId))
     .where(
       and(
-        matchesVenueFilter(query, now),
+        matchVenueFilter(query, now),
         isListedEvent(now, period),
         gt(events.startsAt, earliestStart),
         venueId ? eq(events.venueId, venueId) : undefined,

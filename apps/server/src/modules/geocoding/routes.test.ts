@@ -34,7 +34,7 @@ describe('GET /geocode', () => {
   });
 
   it.each(['poblado', 'El Poblado, Medellín'])(
-    'resolves "%s" to the centroid of the neighbourhood',
+    'resolves "%s" to the centroid of the neighborhood',
     async (query) => {
       const [result] = await geocodeQuery(query);
 
@@ -55,7 +55,7 @@ describe('GET /geocode', () => {
     expect(await geocodeQuery('Calle 10 # 40-20, Bogotá')).toMatchObject([{ lat: 4.6 }]);
   });
 
-  it('resolves a street that is named after another neighbourhood', async () => {
+  it('resolves a street that is named after another neighborhood', async () => {
     expect(await geocodeQuery('Avenida El Poblado 1-50')).toMatchObject([{ lat: 6.6 }]);
   });
 

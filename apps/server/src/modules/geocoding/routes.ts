@@ -16,7 +16,7 @@ export const geocodingRoutes: RoutePlugin = async (server, { dependencies: { dat
     {
       config: { access: 'authenticated' },
       schema: {
-        summary: "Locate one of the network's cities, neighbourhoods or venue addresses",
+        summary: "Locate one of the network's cities, neighborhoods or venue addresses",
         querystring: geocodeQuerySchema,
         response: { 200: createPageSchema(geocodeResultSchema) },
       },

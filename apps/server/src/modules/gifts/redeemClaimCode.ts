@@ -9,7 +9,7 @@ import { assertGiftClaimable, setGiftRecipient } from './giftTransitions';
 import { lockGift } from './lockGift';
 import { gifts } from './tables';
 
-const CLAIM_CODE_RATE_LIMIT: RateLimit = { name: 'claimCode', maxAttempts: 20, windowMs: HOUR_MS };
+const CLAIM_CODE_RATE_LIMIT: RateLimit = { name: 'claim_code', maxAttempts: 20, windowMs: HOUR_MS };
 
 interface ClaimCodeAttempt {
   claimCode: string;

@@ -19,7 +19,7 @@ import { GIFT_ITEM_HANDLERS } from './giftItemHandlers';
 import { getGiftRecord, type GiftRecord } from './giftQueries';
 import { gifts } from './tables';
 
-const SEND_GIFT_RATE_LIMIT: RateLimit = { name: 'sendGift', maxAttempts: 50, windowMs: DAY_MS };
+const SEND_GIFT_RATE_LIMIT: RateLimit = { name: 'send_gift', maxAttempts: 50, windowMs: DAY_MS };
 
 async function createGift(
   transaction: Transaction,

@@ -19,4 +19,3 @@ export const identities = pgTable(
     index('identities_user_index').on(table.userId),
   ],
 );
-export type IdentityRow = typeof identities.$inferSelect;

@@ -27,7 +27,7 @@ import { type ReceiptContent, toClaimedInvoice, toReceiptContent } from './recei
 import { getReceiptDetail } from './receiptQueries';
 
 // Bounds the invented claims with which one account can fill a manager's queue.
-const CLAIM_RATE_LIMIT: RateLimit = { name: 'receiptClaim', maxAttempts: 120, windowMs: HOUR_MS };
+const CLAIM_RATE_LIMIT: RateLimit = { name: 'receipt_claim', maxAttempts: 120, windowMs: HOUR_MS };
 
 async function assertCufeIsFree(executor: Executor, cufe: string, userId: string): Promise<void> {
   const receipt = await findReceiptByCufe(executor, cufe);
@@ -64,7 +64,7 @@ export async function claimReceipt(
     return { coins: receipt.coinsAwarded, receipt };
   }
 
-  async function execute(transaction: Transaction, id: string): Promise<ClaimReceiptResponse> {
+  async function createClaim(transaction: Transaction, id: string): Promise<ClaimReceiptResponse> {
     await lockCufes(transaction, [qr.cufe]);
     await lockWallet(transaction, userId);
     await assertCufeIsFree(transaction, qr.cufe, userId);
@@ -90,5 +90,8 @@ export async function claimReceipt(
     return loadResponse(transaction, id);
   }
 
-  return runIdempotently(dependencies.database, request, { execute, replay: loadResponse });
+  return runIdempotently(dependencies.database, request, {
+    execute: createClaim,
+    replay: loadResponse,
+  });
 }

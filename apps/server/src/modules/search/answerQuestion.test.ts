@@ -154,7 +154,7 @@ describe('filters', () => {
     expect(await findNames(text, ORIGIN)).toEqual(['Zafiro']);
   });
 
-  it('reads "near" a neighbourhood as within 3 km of it', async () => {
+  it('reads "near" a neighborhood as within 3 km of it', async () => {
     await insertNamedVenue('Ámbar', { tags: ['salsa'], ...ONE_KM_NORTH });
     await insertNamedVenue('Zafiro', { tags: ['salsa'], ...FOUR_KM_NORTH });
     await insertNamedVenue('Jade', { neighborhood: 'Usaquén', ...FIVE_KM_NORTH });
@@ -162,7 +162,7 @@ describe('filters', () => {
     expect(await findNames('salsa near Usaquén', ORIGIN)).toEqual(['Zafiro']);
   });
 
-  it('reads a neighbourhood that two cities have as the one in the selected city', async () => {
+  it('reads a neighborhood that two cities have as the one in the selected city', async () => {
     await insertNamedVenue('Ámbar', { neighborhood: 'San Antonio', city: 'Bogotá' });
     await insertNamedVenue('Zafiro', { neighborhood: 'San Antonio', city: 'Cali' });
 

@@ -10,7 +10,7 @@ import { venues } from '../venues/tables';
 import { vouchers } from '../vouchers/tables';
 
 /** An admission or a qualifying payment. `occurredAt` decides its business date and can be past. */
-export interface Visit {
+export interface QualifyingVisit {
   userId: string;
   venueId: string;
   occurredAt: Date;
@@ -64,7 +64,7 @@ const upsertStamp = prepareStatement(
 async function completeCard(
   transaction: Transaction,
   voucherId: string,
-  { userId, venueId, occurredAt }: Visit,
+  { userId, venueId, occurredAt }: QualifyingVisit,
 ): Promise<number> {
   const { voucher, rewardCop } = requireRow(
     await transaction
@@ -103,7 +103,10 @@ async function completeCard(
  * Stamps the guest's card, unless the visit's business date already has a stamp. It locks only the
  * voucher, never the wallet, and takes one statement unless the stamp completes the card.
  */
-export async function grantStamp(transaction: Transaction, visit: Visit): Promise<StampResult> {
+export async function grantStamp(
+  transaction: Transaction,
+  visit: QualifyingVisit,
+): Promise<StampResult> {
   const [voucher] = await upsertStamp(transaction, {
     id: generateId(),
     qrSecret: generateQrSecret(),

@@ -10,7 +10,7 @@ import {
   getOrigin,
   hasEventInPeriod,
   isListedEvent,
-  matchesVenueFilter,
+  matchVenueFilter,
   selectDistanceMeters,
 } from './venueFilter';
 
@@ -62,7 +62,7 @@ export async function listVenues(
     .from(venues)
     .where(
       and(
-        matchesVenueFilter(query, now),
+        matchVenueFilter(query, now),
         query.period && hasEventInPeriod(query.period, now),
         lastKey && sql`(${sortValue}, ${venues.id}) > (${lastKey.value}, ${lastKey.id})`,
       ),

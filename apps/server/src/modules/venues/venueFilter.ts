@@ -22,7 +22,7 @@ function toEarthPosition({ lat, lng }: Coordinates): SQL {
   return sql`to_earth_position(${lat}, ${lng})`;
 }
 
-/** The straight line through the Earth: under a millimetre shorter than the surface at 3 km. */
+/** The straight line through the Earth: under a millimeter shorter than the surface at 3 km. */
 export function selectDistanceMeters(origin: Coordinates): SQL<number> {
   return sql`(${venues.position} <-> ${toEarthPosition(origin)})`;
 }
@@ -55,7 +55,7 @@ export function hasEventInPeriod(period: EventPeriod, now: Date): SQL {
 }
 
 /** The condition on `venues` for every filter of `query` except `period`. */
-export function matchesVenueFilter(query: VenueListQuery, now: Date): SQL | undefined {
+export function matchVenueFilter(query: VenueListQuery, now: Date): SQL | undefined {
   const { name, category, city, neighborhood, openNow, acceptsReservations, nearby } = query;
   const origin = getOrigin(query);
   return and(

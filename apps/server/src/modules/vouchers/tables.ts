@@ -71,4 +71,3 @@ export const voucherScans = pgTable(
   },
   (table) => [uniqueIndex('voucher_scans_code_index').on(table.voucherId, table.timeStep)],
 );
-export type VoucherScanRow = typeof voucherScans.$inferSelect;

@@ -25,7 +25,7 @@ const selectWalletForUpdate = prepareStatement(
     executor.select().from(wallets).where(eq(wallets.userId, userId)).for('no key update'),
 );
 
-/** Serializes the transactions that change what `userId` owns. Take this lock before any other. */
+/** Serializes changes to what `userId` owns. `runTransaction` has the lock order. */
 export async function lockWallet(transaction: Transaction, userId: string): Promise<Wallet> {
   return toWallet(requireRow(await selectWalletForUpdate(transaction, { userId })));
 }
