@@ -10,6 +10,7 @@ export const fakeDisplay: Display = {
     return () => clearInterval(timer);
   },
   acquireWakeLock: () => () => undefined,
+  moveScreenReaderFocus: () => undefined,
   setColorScheme(colorScheme) {
     document.documentElement.style.colorScheme =
       colorScheme === 'system' ? 'light dark' : colorScheme;

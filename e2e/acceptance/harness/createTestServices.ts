@@ -24,6 +24,7 @@ export const testCrypto = {
 function createTestDisplay() {
   return {
     fullBrightnessHolderCount: 0,
+    moveScreenReaderFocus: () => undefined,
     setColorScheme: jest.fn(),
     acquireWakeLock: jest.fn(() => jest.fn()),
     acquireFullBrightness() {

@@ -1,10 +1,10 @@
 import { BottomSheetModal, BottomSheetScrollView } from '@gorhom/bottom-sheet';
 import { usePathname } from 'expo-router';
 import { type PropsWithChildren, type ReactNode, useEffect, useRef, useState } from 'react';
-import { AccessibilityInfo, Keyboard, Platform, StyleSheet, View } from 'react-native';
+import { Keyboard, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { SPACING } from '../../constants/theme';
-import { useAndroidBack } from '../../hooks';
+import { useAndroidBack, useServices } from '../../hooks';
 import { Column } from '../layout/Flex';
 import { Text } from '../typography/Text';
 import { SheetBackdrop, SheetBackground, SheetHandle } from './sheetParts';
@@ -31,6 +31,7 @@ function PresentedSheet({
   title,
   children,
 }: PropsWithChildren<Omit<SheetProps, 'isOpen'>>): ReactNode {
+  const { display } = useServices();
   const insets = useSafeAreaInsets();
   const modalRef = useRef<BottomSheetModal>(null);
   const titleRef = useRef<View>(null);
@@ -43,8 +44,7 @@ function PresentedSheet({
   }, []);
 
   function focusTitle(snapIndex: number): void {
-    if (snapIndex < 0 || !titleRef.current || Platform.OS === 'web') return;
-    AccessibilityInfo.sendAccessibilityEvent(titleRef.current, 'focus');
+    if (snapIndex >= 0 && titleRef.current) display.moveScreenReaderFocus(titleRef.current);
   }
 
   function handleDismiss(): void {

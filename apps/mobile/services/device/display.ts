@@ -1,6 +1,6 @@
 import * as Brightness from 'expo-brightness';
 import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
-import { Appearance, Platform } from 'react-native';
+import { AccessibilityInfo, Appearance, Platform, type View } from 'react-native';
 import type { ColorScheme } from '../../constants/theme';
 import { createSerialQueue } from '../serialQueue';
 
@@ -11,6 +11,7 @@ export interface Display {
   acquireWakeLock(): () => void;
   /** Applies the app's theme to native views such as the keyboard and pickers. */
   setColorScheme(colorScheme: ColorScheme | 'system'): void;
+  moveScreenReaderFocus(view: View): void;
 }
 
 // Serialized, so that a quick release and acquire cannot record full brightness as the original.
@@ -57,4 +58,5 @@ export const display: Display = {
   setColorScheme(colorScheme) {
     Appearance.setColorScheme(colorScheme === 'system' ? 'unspecified' : colorScheme);
   },
+  moveScreenReaderFocus: (view) => AccessibilityInfo.sendAccessibilityEvent(view, 'focus'),
 };
