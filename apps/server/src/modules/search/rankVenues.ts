@@ -5,14 +5,15 @@ import {
   HOUR_MS,
   MAX_ASK_RESULT_COUNT,
   MINUTE_MS,
+  NEARBY_RADIUS_METERS,
   SAME_CITY_RADIUS_METERS,
   VENUE_CATEGORIES,
 } from '@cocuyo/core';
-import { and, desc, eq, inArray, or, type SQL, sql } from 'drizzle-orm';
+import { and, desc, eq, inArray, lte, or, type SQL, sql } from 'drizzle-orm';
 import type { Executor } from '../../database/connectDatabase';
 import { type Area, isInAreas } from '../geocoding/areas';
 import { type VenueRow, venues } from '../venues/tables';
-import { hasEventInPeriod, isNearby, isOpenNow, selectDistanceMeters } from '../venues/venueFilter';
+import { hasEventInPeriod, isOpenNow, selectDistanceMeters } from '../venues/venueFilter';
 import { lacksPhrases, selectKeywordMatches } from './keywordMatches';
 import type { ParsedQuestion } from './parseQuestion';
 import type { SearchSource } from './tables';
@@ -56,7 +57,10 @@ function matchesSearchFilters(search: VenueSearch, now: Date): SQL | undefined {
     eq(venues.status, 'active'),
     isInAreas(areas),
     categories.length > 0 ? inArray(venues.category, categories) : undefined,
-    filters.has('nearby') && origin ? isNearby(origin) : undefined,
+    // With `isNearby`, the planner expects one venue and does not use the text index.
+    filters.has('nearby') && origin
+      ? lte(selectDistanceMeters(origin), NEARBY_RADIUS_METERS)
+      : undefined,
     filters.has('open_now') ? isOpenNow(now) : undefined,
     filters.has('tonight') ? or(isOpenTonight(now), hasEventInPeriod('tonight', now)) : undefined,
     excludedPhrases.length > 0 ? lacksPhrases(excludedPhrases) : undefined,
