@@ -13,7 +13,7 @@ async function openTicket({ quantity = 1, ...terms } = {}) {
   return guest;
 }
 
-it('returns a ticket 3 days before a 24-hour deadline event, and raises the balance by 40,000', async () => {
+it('refunds 40,000 to the balance 3 days before the event, with a 24-hour deadline', async () => {
   await openTicket({ returnDeadlineHours: 24 });
 
   await pressButton('Return');

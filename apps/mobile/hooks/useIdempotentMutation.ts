@@ -3,15 +3,20 @@ import { useRef, useState } from 'react';
 import { useServices } from '../context/ServicesContext';
 import { hasErrorCode, isClientError } from '../services/api/requestError';
 import type { IdempotentRequest } from '../store/api';
-import { useAppStorage, useCurrentUser } from '../store/hooks';
+import { useUserCache } from '../store/hooks';
 
-// After this long, the same request is a new intention rather than a retry.
+// After this long, the same request is a new operation rather than a retry.
 const MAX_RETRY_AGE_MS = 12 * HOUR_MS;
 
 interface Attempt<Body> {
   request: IdempotentRequest<Body>;
   createdAtMs: number;
 }
+
+/** The trigger function of an RTK Query mutation hook. */
+export type MutationTrigger<Body, Result> = (request: IdempotentRequest<Body>) => {
+  unwrap(): Promise<Result>;
+};
 
 export interface IdempotentMutation<Body, Result> {
   /** Resolves to `undefined` on failure, and when another call is in flight (a double tap). */
@@ -30,11 +35,10 @@ export interface IdempotentMutation<Body, Result> {
  */
 export function useIdempotentMutation<Body, Result>(
   operationName: string,
-  triggerMutation: (request: IdempotentRequest<Body>) => { unwrap(): Promise<Result> },
+  triggerMutation: MutationTrigger<Body, Result>,
 ): IdempotentMutation<Body, Result> {
   const { clock, crypto } = useServices();
-  const user = useCurrentUser();
-  const cache = useAppStorage().getUserCache(user?.id ?? 'anonymous');
+  const cache = useUserCache();
   const entryName = `attempt.${operationName}`;
 
   function readAttempt(): Attempt<Body> | undefined {

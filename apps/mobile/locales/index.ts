@@ -35,6 +35,11 @@ export function capitalizeText(text: string): string {
   return text.charAt(0).toUpperCase() + text.slice(1);
 }
 
+/** Converts `2.4` to `2,4` in Spanish. */
+export function localizeDecimal(decimal: number | string, language: Language): string {
+  return language === 'es' ? String(decimal).replace('.', ',') : String(decimal);
+}
+
 function createTranslator(language: Language): Translator {
   const sections = SECTIONS[language];
   const apiErrors: Record<string, string> = Object.assign(

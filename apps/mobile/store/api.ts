@@ -35,8 +35,11 @@ const STALE_AFTER_SECONDS = 30;
 // A response that takes longer was held while the app was suspended, so its time is outdated.
 const MAX_CLOCK_SYNC_ROUND_TRIP_MS = 15_000;
 
-/** Query options for a screen whose amounts must be current when it opens. */
+/** Query options for a screen whose data must be current when it opens. */
 export const ALWAYS_REFETCH = { refetchOnMountOrArgChange: true };
+
+/** Query options for a screen that opens without a request if its data is cached. */
+export const PREFER_CACHE = { refetchOnMountOrArgChange: false };
 
 /** The argument of a mutation that is sent through `useIdempotentMutation`. */
 export interface IdempotentRequest<Body> {

@@ -2,6 +2,7 @@ import { useMemo } from 'react';
 import { useDispatch, useSelector, useStore } from 'react-redux';
 import type { User } from '@cocuyo/core';
 import type { AppStorage } from '../services/storage';
+import type { JsonStorage } from '../services/storage/jsonStorage';
 import type { AppDispatch, AppStore, RootState } from './createStore';
 
 export const useAppDispatch = useDispatch.withTypes<AppDispatch>();
@@ -26,4 +27,10 @@ export function useIsOnline(): boolean {
 export function useAppStorage(): AppStorage {
   const dispatch = useAppDispatch();
   return useMemo(() => dispatch((_dispatch, _getState, { storage }) => storage), [dispatch]);
+}
+
+/** Returns the signed-in user's storage, which sign-out clears. */
+export function useUserCache(): JsonStorage {
+  const userId = useCurrentUser()?.id ?? 'anonymous';
+  return useAppStorage().getUserCache(userId);
 }

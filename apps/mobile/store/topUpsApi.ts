@@ -1,15 +1,17 @@
 import type { Page, TopUp, TopUpRequest } from '@cocuyo/core';
 import { api, type IdempotentRequest } from './api';
 
+const TAGS_CHANGED_BY_TOP_UP = ['PendingOrders', 'Wallet'] as const;
+
 export const topUpsApi = api.injectEndpoints({
   endpoints: (build) => ({
     createTopUp: build.mutation<TopUp, IdempotentRequest<TopUpRequest>>({
       query: (request) => ({ url: '/topups', method: 'POST', ...request }),
-      invalidatesTags: ['PendingOrders', 'Wallet'],
+      invalidatesTags: TAGS_CHANGED_BY_TOP_UP,
     }),
     cancelTopUp: build.mutation<TopUp, string>({
       query: (topUpId) => ({ url: `/topups/${topUpId}/cancel`, method: 'POST' }),
-      invalidatesTags: ['PendingOrders', 'Wallet'],
+      invalidatesTags: TAGS_CHANGED_BY_TOP_UP,
     }),
     getTopUp: build.query<TopUp, string>({
       async queryFn(topUpId, { dispatch }, _options, sendRequest) {
@@ -17,7 +19,7 @@ export const topUpsApi = api.injectEndpoints({
         if (error) return { error };
         const topUp = data as TopUp;
         if (topUp.status !== 'pending')
-          dispatch(api.util.invalidateTags(['PendingOrders', 'Wallet']));
+          dispatch(api.util.invalidateTags([...TAGS_CHANGED_BY_TOP_UP]));
         return { data: topUp };
       },
     }),

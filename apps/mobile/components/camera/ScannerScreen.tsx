@@ -19,6 +19,9 @@ import { MAX_TITLE_FONT_SCALE, Text } from '../typography/Text';
 import { PermissionPrimer } from './PermissionPrimer';
 import { ScannerFrame } from './ScannerFrame';
 
+/** A code must be out of view this long before reading it again counts as a new scan. */
+export const RESCAN_GAP_MS = 2_000;
+
 interface ScannerScreenProps {
   title: string;
   instruction: string;

@@ -1,11 +1,10 @@
 import type { VenuePayment, VoucherRedemptionRequest } from '@cocuyo/core';
 import { type ReactNode, useState } from 'react';
 import { useIdempotentMutation, useTranslation } from '../../hooks';
-import { isClientError } from '../../services/api/requestError';
 import { useRedeemVoucherMutation } from '../../store/chargeApi';
 import { UnconfirmedPaymentScreen } from '../orders/UnconfirmedPaymentScreen';
 import { ScannerScreen, ScanResultOverlay } from '../ui';
-import { FailureOverlay } from './FailureOverlay';
+import { FailureOverlay, RequestFailureOverlay } from './FailureOverlay';
 import { PaymentResultOverlay } from './PaymentResultOverlay';
 import { RedemptionForm } from './RedemptionForm';
 import { useChargeScanner } from './useChargeScanner';
@@ -89,11 +88,7 @@ export function ChargeScannerScreen(): ReactNode {
         />
       )}
       {scan?.status === 'failed' && (
-        <FailureOverlay
-          failure={isClientError(scan.error) ? 'refused' : 'unchecked'}
-          message={translateError(scan.error)}
-          onDismiss={dismissScan}
-        />
+        <RequestFailureOverlay error={scan.error} onDismiss={dismissScan} />
       )}
     </ScannerScreen>
   );

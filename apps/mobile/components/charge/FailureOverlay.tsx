@@ -1,5 +1,6 @@
 import { type ReactNode, useEffect } from 'react';
 import { useServices, useTranslation } from '../../hooks';
+import { isClientError } from '../../services/api/requestError';
 import { Button, ScanResultOverlay } from '../ui';
 
 const FAILURE_APPEARANCES = {
@@ -25,6 +26,22 @@ export function FailureOverlay({ failure, message, onDismiss }: FailureOverlayPr
       title={t(`charge.results.${failure}`)}
       message={message}
       footer={<Button label={t('charge.scanAgain')} variant="onMedia" onPress={onDismiss} />}
+    />
+  );
+}
+
+interface RequestFailureOverlayProps {
+  error: unknown;
+  onDismiss: () => void;
+}
+
+export function RequestFailureOverlay({ error, onDismiss }: RequestFailureOverlayProps): ReactNode {
+  const { translateError } = useTranslation();
+  return (
+    <FailureOverlay
+      failure={isClientError(error) ? 'refused' : 'unchecked'}
+      message={translateError(error)}
+      onDismiss={onDismiss}
     />
   );
 }

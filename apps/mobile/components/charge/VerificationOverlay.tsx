@@ -1,10 +1,9 @@
 import { type ReactNode, useEffect, useEffectEvent, useRef } from 'react';
 import { useIdempotentMutation, useTranslation } from '../../hooks';
-import { isClientError } from '../../services/api/requestError';
 import type { IdempotentRequest } from '../../store/api';
 import { useVerifyPaymentMutation } from '../../store/chargeApi';
 import { ScanResultOverlay } from '../ui';
-import { FailureOverlay } from './FailureOverlay';
+import { RequestFailureOverlay } from './FailureOverlay';
 import { PaymentResultOverlay } from './PaymentResultOverlay';
 
 interface VerificationOverlayProps {
@@ -17,7 +16,7 @@ interface VerificationOverlayProps {
  * result, so that a rescan after a lost response does not report a used code.
  */
 export function VerificationOverlay({ paymentId, onDismiss }: VerificationOverlayProps): ReactNode {
-  const { t, translateError } = useTranslation();
+  const { t } = useTranslation();
   const [verifyPayment, { data: verification }] = useVerifyPaymentMutation();
   const requestRef = useRef<ReturnType<typeof verifyPayment>>(null);
   const { submit, error } = useIdempotentMutation(
@@ -36,14 +35,6 @@ export function VerificationOverlay({ paymentId, onDismiss }: VerificationOverla
   }, []);
 
   if (verification) return <PaymentResultOverlay {...verification} />;
-  if (error !== undefined) {
-    return (
-      <FailureOverlay
-        failure={isClientError(error) ? 'refused' : 'unchecked'}
-        message={translateError(error)}
-        onDismiss={onDismiss}
-      />
-    );
-  }
+  if (error !== undefined) return <RequestFailureOverlay error={error} onDismiss={onDismiss} />;
   return <ScanResultOverlay tone="neutral" icon="timer-sand" title={t('charge.checking')} />;
 }

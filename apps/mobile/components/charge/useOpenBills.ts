@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { useAppStorage, useCurrentUser } from '../../store/hooks';
+import { useUserCache } from '../../hooks';
 
 const ENTRY_NAME = 'openBillIds';
 
@@ -11,7 +11,7 @@ interface OpenBills {
 
 /** The bills that this phone showed and has not seen closed. The list survives a restart. */
 export function useOpenBills(): OpenBills {
-  const cache = useAppStorage().getUserCache(useCurrentUser()?.id ?? 'anonymous');
+  const cache = useUserCache();
   const readBillIds = (): string[] => (cache.read(ENTRY_NAME) as string[] | undefined) ?? [];
   const [billIds, setBillIds] = useState(readBillIds);
 

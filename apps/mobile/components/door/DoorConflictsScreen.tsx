@@ -1,6 +1,7 @@
 import { type DoorConflict, formatBogotaTime, RECENT_CONFLICT_HOURS } from '@cocuyo/core';
 import type { ReactNode } from 'react';
 import { useTranslation } from '../../hooks';
+import { ALWAYS_REFETCH } from '../../store/api';
 import { useGetDoorConflictsInfiniteQuery } from '../../store/doorApi';
 import { flattenPages } from '../../store/pagination';
 import {
@@ -40,7 +41,7 @@ function ConflictPanel({ conflict }: { conflict: DoorConflict }): ReactNode {
 
 export function DoorConflictsScreen(): ReactNode {
   const { t } = useTranslation();
-  const query = useGetDoorConflictsInfiniteQuery(undefined, { refetchOnMountOrArgChange: true });
+  const query = useGetDoorConflictsInfiniteQuery(undefined, ALWAYS_REFETCH);
   const conflicts = flattenPages(query.data);
   const explanation = <Text color="secondaryText">{t('door.conflicts.explanation')}</Text>;
 

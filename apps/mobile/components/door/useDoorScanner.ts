@@ -2,9 +2,8 @@ import { getCodeId } from '@cocuyo/core';
 import { useRef, useState } from 'react';
 import { useAppDispatch, useIsOnline, usePolling, useServices } from '../../hooks';
 import { type ScanOutcome, type ScanSource, scanTicket } from '../../store/doorScanThunks';
+import { RESCAN_GAP_MS } from '../ui';
 
-/** A code must be out of view this long before reading it again counts as a new scan. */
-const RESCAN_GAP_MS = 2_000;
 /** ADMIT clears itself, so that it cannot be mistaken for the next guest's result. */
 const ADMIT_VISIBLE_MS = 4_000;
 const ADMIT_CHECK_INTERVAL_MS = 500;

@@ -10,7 +10,7 @@ import { useAppDispatch, useAppSelector } from '../../hooks';
 import { preferencesChanged } from '../../store/preferencesSlice';
 import type { VenueFilter } from '../../store/venuesApi';
 
-export interface ExploreSelection {
+interface ExploreSelection {
   openNow?: boolean;
   nearby?: boolean;
   tonight?: boolean;

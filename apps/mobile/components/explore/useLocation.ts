@@ -2,7 +2,7 @@ import type { Coordinates } from '@cocuyo/core';
 import { type Permission, useServices } from '../../hooks';
 import { useGetLocationPermissionQuery, useGetPositionQuery } from '../../store/locationApi';
 
-export interface LocationState {
+interface LocationState {
   permission: Permission;
   /** `undefined` without permission or without a position. */
   coordinates: Coordinates | undefined;

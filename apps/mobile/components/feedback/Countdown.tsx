@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { SECOND_MS, useServerTime } from '../../hooks';
 
 /** Returns the two largest units: `2 d 4 h`, `3 h 12 min` or `12 min 5 s`. */
-export function formatRemainingTime(remainingMs: number): string {
+function formatRemainingTime(remainingMs: number): string {
   const days = Math.floor(remainingMs / DAY_MS);
   const hours = Math.floor((remainingMs % DAY_MS) / HOUR_MS);
   const minutes = Math.floor((remainingMs % HOUR_MS) / MINUTE_MS);

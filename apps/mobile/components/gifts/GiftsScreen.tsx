@@ -2,6 +2,7 @@ import type { Gift } from '@cocuyo/core';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useCurrentUser, useTranslation } from '../../hooks';
+import { ALWAYS_REFETCH } from '../../store/api';
 import { useGetGiftsInfiniteQuery } from '../../store/giftsApi';
 import { flattenPages } from '../../store/pagination';
 import { AccountAlerts } from '../account/AccountAlerts';
@@ -11,7 +12,7 @@ import { GiftCard } from './GiftCard';
 export function GiftsScreen(): ReactNode {
   const { t } = useTranslation();
   const user = useCurrentUser();
-  const query = useGetGiftsInfiniteQuery(undefined, { refetchOnMountOrArgChange: true });
+  const query = useGetGiftsInfiniteQuery(undefined, ALWAYS_REFETCH);
 
   const isAwaitingUser = (gift: Gift): boolean =>
     gift.status === 'sent' && gift.fromUserId !== user?.id;

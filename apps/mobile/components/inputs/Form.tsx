@@ -4,7 +4,7 @@ import { createContext, type ReactNode, use, useState } from 'react';
 import { Keyboard } from 'react-native';
 import type { AnyObjectSchema } from 'yup';
 import { useTranslation } from '../../hooks';
-import { isRequestError } from '../../services/api/requestError';
+import { isApiError } from '../../services/api/requestError';
 import { Button, type ButtonProps } from '../buttons/Button';
 import { Notice } from '../feedback/Notice';
 
@@ -38,8 +38,7 @@ export function Form<Values extends FormikValues>({
       const outcome = await onSubmit(values, helpers);
       if (outcome !== 'unsaved') setSavedValues(values);
     } catch (error) {
-      const isApiError = isRequestError(error) && error.kind === 'api';
-      const field = isApiError && errorFields[error.code as ErrorCode];
+      const field = isApiError(error) && errorFields[error.code as ErrorCode];
       if (field) helpers.setFieldError(field, translateError(error));
       else helpers.setStatus(translateError(error));
     }

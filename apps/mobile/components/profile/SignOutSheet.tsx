@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { useAppDispatch, useCurrentUser, useIsOnline, useTranslation } from '../../hooks';
+import { useAppDispatch, useIsOnline, useIsStaff, useTranslation } from '../../hooks';
 import { signOut } from '../../store/sessionThunks';
 import { QueuedScansNotice } from '../door/QueuedScansNotice';
 import { ConfirmationSheet, Notice, type SheetProps } from '../ui';
@@ -8,8 +8,8 @@ export function SignOutSheet(props: Omit<SheetProps, 'title'>): ReactNode {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const isOnline = useIsOnline();
-  const isVenueStaff = Boolean(useCurrentUser()?.staffVenueId);
-  const offlineWarning = t(isVenueStaff ? 'door.offline.signOutWarning' : 'profile.signOutOffline');
+  const isStaff = useIsStaff();
+  const offlineWarning = t(isStaff ? 'door.offline.signOutWarning' : 'profile.signOutOffline');
   return (
     <ConfirmationSheet
       {...props}

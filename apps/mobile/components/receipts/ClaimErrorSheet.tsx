@@ -3,11 +3,11 @@ import { router } from 'expo-router';
 import { type ReactNode, useEffect } from 'react';
 import { useServices, useTranslation } from '../../hooks';
 import type { Translator } from '../../locales';
-import { hasErrorCode, isClientError, isRequestError } from '../../services/api/requestError';
+import { hasErrorCode, isApiError, isClientError } from '../../services/api/requestError';
 import { Button, Column, Notice, Sheet } from '../ui';
 import type { ReceiptClaimState } from './useReceiptClaim';
 
-const REFUSAL_CODES = [
+const CLAIM_ERROR_CODES = [
   ...CLAIM_FAILURE_CODES,
   'already_claimed',
   'missing_cufe',
@@ -18,7 +18,7 @@ function describeError(
   error: unknown,
   { t, translateError }: Translator,
 ): { title: string; advice: string } {
-  const code = REFUSAL_CODES.find((refusalCode) => hasErrorCode(error, refusalCode));
+  const code = CLAIM_ERROR_CODES.find((errorCode) => hasErrorCode(error, errorCode));
   const title = code ? t(`receipts.reasons.${code}`) : t('receipts.claimFailed');
   // The API's text for these two codes is the title alone.
   if (code === 'already_claimed' || code === 'claim_window_closed') {
@@ -45,7 +45,7 @@ export function ClaimErrorSheet({ claim, onClose }: ClaimErrorSheetProps): React
 
   if (!error || !request) return null;
   const { title, advice } = describeError(error, translator);
-  const ownReceiptId = isRequestError(error) && error.kind === 'api' && error.details?.receiptId;
+  const ownReceiptId = isApiError(error) && error.details?.receiptId;
 
   function openOwnReceipt(): void {
     onClose();

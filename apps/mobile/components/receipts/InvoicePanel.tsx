@@ -1,13 +1,10 @@
-import type { InvoiceBreakdown, Language, ReceiptDetail } from '@cocuyo/core';
+import type { InvoiceBreakdown, ReceiptDetail } from '@cocuyo/core';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useTranslation } from '../../hooks';
+import { localizeDecimal } from '../../locales';
 import { Divider, Fill, Panel, Row, SplitRow, SplitRowBody, SummaryRow, Text } from '../ui';
 import { formatIssueTime } from './receiptFormatting';
-
-function formatDecimal(value: number, language: Language): string {
-  return language === 'es' ? String(value).replace('.', ',') : String(value);
-}
 
 function BreakdownRows({ breakdown }: { breakdown: InvoiceBreakdown }): ReactNode {
   const { t, formatCop, language } = useTranslation();
@@ -19,7 +16,7 @@ function BreakdownRows({ breakdown }: { breakdown: InvoiceBreakdown }): ReactNod
     },
     { label: t('receipts.discount'), amountCop: -discountCop },
     ...taxes.map(({ name, percent, amountCop }) => {
-      const rate = percent === null ? '' : ` ${formatDecimal(percent, language)}%`;
+      const rate = percent === null ? '' : ` ${localizeDecimal(percent, language)}%`;
       return { label: (name || t('receipts.tax')) + rate, amountCop };
     }),
     { label: t('receipts.tip'), amountCop: tipCop },
@@ -30,7 +27,7 @@ function BreakdownRows({ breakdown }: { breakdown: InvoiceBreakdown }): ReactNod
     <>
       {lines.map(({ quantity, description, totalCop }, index) => (
         <Row key={index} accessible style={styles.line}>
-          <Text color="secondaryText">{formatDecimal(quantity, language)}×</Text>
+          <Text color="secondaryText">{localizeDecimal(quantity, language)}×</Text>
           <Fill>
             <SplitRow style={styles.line}>
               <SplitRowBody>

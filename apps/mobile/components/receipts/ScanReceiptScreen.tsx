@@ -1,14 +1,11 @@
 import { router } from 'expo-router';
 import { type ReactNode, useRef } from 'react';
 import { useIsOnline, useServices, useTranslation } from '../../hooks';
-import { Button, Fill, IconButton, Notice, Row, ScannerScreen } from '../ui';
+import { Button, Fill, IconButton, Notice, RESCAN_GAP_MS, Row, ScannerScreen } from '../ui';
 import { ClaimErrorSheet } from './ClaimErrorSheet';
 import { ClaimForm } from './ClaimForm';
 import { ClaimSuccessScreen } from './ClaimSuccessScreen';
 import { useReceiptClaim } from './useReceiptClaim';
-
-/** A code must be out of view this long before reading it again counts as a new scan. */
-const RESCAN_GAP_MS = 2_000;
 
 export function ScanReceiptScreen(): ReactNode {
   const { t } = useTranslation();

@@ -1,6 +1,6 @@
 import { calculateEarnedCoins, type ReceiptDetail } from '@cocuyo/core';
 
-export type CoinStatus =
+type CoinStatus =
   | 'spendable'
   | 'pending'
   | 'claimRejected'

@@ -1,7 +1,7 @@
 import type { ClaimReceiptRequest, InvoiceDetails, ReceiptDetail } from '@cocuyo/core';
 import { useState } from 'react';
 import { useIdempotentMutation } from '../../hooks';
-import { isRequestError } from '../../services/api/requestError';
+import { isApiError } from '../../services/api/requestError';
 import { useClaimReceiptMutation } from '../../store/receiptsApi';
 
 export type DetailField = keyof InvoiceDetails;
@@ -22,8 +22,9 @@ export interface ReceiptClaimState {
 }
 
 function readMissingFields(error: unknown): DetailField[] | undefined {
-  const isApiError = isRequestError(error) && error.kind === 'api';
-  return isApiError ? (error.details?.missingFields as DetailField[] | undefined) : undefined;
+  return isApiError(error)
+    ? (error.details?.missingFields as DetailField[] | undefined)
+    : undefined;
 }
 
 export function useReceiptClaim(): ReceiptClaimState {

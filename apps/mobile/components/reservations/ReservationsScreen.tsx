@@ -2,6 +2,7 @@ import { MINUTE_MS } from '@cocuyo/core';
 import { router, useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 import { SECOND_MS, usePolling, useServerTime, useTranslation } from '../../hooks';
+import { ALWAYS_REFETCH } from '../../store/api';
 import { flattenPages } from '../../store/pagination';
 import {
   useGetPastReservationsInfiniteQuery,
@@ -28,9 +29,7 @@ export function ReservationsScreen(): ReactNode {
   const { t } = useTranslation();
   const now = useServerTime(MINUTE_MS);
   const period = useLocalSearchParams().period === 'past' ? 'past' : 'upcoming';
-  const upcomingQuery = useGetUpcomingReservationsQuery(undefined, {
-    refetchOnMountOrArgChange: true,
-  });
+  const upcomingQuery = useGetUpcomingReservationsQuery(undefined, ALWAYS_REFETCH);
   const pastQuery = useGetPastReservationsInfiniteQuery(undefined, { skip: period !== 'past' });
   const lists = {
     upcoming: { query: upcomingQuery, items: upcomingQuery.data },

@@ -1,4 +1,9 @@
-import { getDoorOpenTime, isTicketUpcoming, toEpochMs } from '@cocuyo/core';
+import {
+  getDoorOpenTime,
+  getEffectiveTicketStatus,
+  isTicketUpcoming,
+  toEpochMs,
+} from '@cocuyo/core';
 import type { CachedTicket } from '../../store/ticketsApi';
 
 /** The tickets of one event, which lists show as one pass. `id` is the event's. */
@@ -38,15 +43,16 @@ export function groupUpcomingTickets(upcomingTickets: CachedTicket[], now: Date)
   return groupByEvent(upcomingTickets.filter((ticket) => isTicketUpcoming(ticket, now)));
 }
 
-/** Returns the first upcoming group that has a ticket which its door would admit at `now`. */
+/** Whether `ticket` is active and its door is open at `now`. */
+export function isTicketAdmissible(ticket: CachedTicket, now: Date): boolean {
+  return getEffectiveTicketStatus(ticket, now) === 'active' && now >= getDoorOpenTime(ticket.event);
+}
+
 export function findAdmissibleGroup(
   upcomingGroups: TicketGroup[],
   now: Date,
 ): TicketGroup | undefined {
-  return upcomingGroups.find(
-    ({ primaryTicket }) =>
-      primaryTicket.status === 'active' && now >= getDoorOpenTime(primaryTicket.event),
-  );
+  return upcomingGroups.find(({ primaryTicket }) => isTicketAdmissible(primaryTicket, now));
 }
 
 /** Returns the past groups, latest first, including tickets that ended after the last sync. */

@@ -1,6 +1,7 @@
-import { getDoorOpenTime, getEffectiveTicketStatus, MINUTE_MS } from '@cocuyo/core';
+import { MINUTE_MS } from '@cocuyo/core';
 import { useIsOnline, usePolling, useServerTime } from '../../hooks';
 import type { CachedTicket } from '../../store/ticketsApi';
+import { isTicketAdmissible } from './ticketGroups';
 
 const POLL_INTERVAL_MS = 5_000;
 
@@ -11,9 +12,6 @@ const POLL_INTERVAL_MS = 5_000;
 export function useAdmissionPolling(tickets: CachedTicket[], refetchTickets: () => void): void {
   const isOnline = useIsOnline();
   const now = useServerTime(MINUTE_MS);
-  const canBeAdmitted = tickets.some(
-    (ticket) =>
-      getEffectiveTicketStatus(ticket, now) === 'active' && now >= getDoorOpenTime(ticket.event),
-  );
+  const canBeAdmitted = tickets.some((ticket) => isTicketAdmissible(ticket, now));
   usePolling(() => isOnline && canBeAdmitted && refetchTickets(), POLL_INTERVAL_MS);
 }

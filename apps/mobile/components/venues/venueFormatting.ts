@@ -11,7 +11,7 @@ import {
   type Venue,
   type VenueCategory,
 } from '@cocuyo/core';
-import type { Translator } from '../../locales';
+import { localizeDecimal, type Translator } from '../../locales';
 import type { IconName } from '../ui';
 
 const NO_BREAK_SPACE = '\u00a0';
@@ -46,7 +46,7 @@ export function formatDistance(
   if (meters >= 10_000)
     return `${formatInteger(Math.round(meters / 1_000), language)}${NO_BREAK_SPACE}km`;
   const kilometers = (meters / 1_000).toFixed(1);
-  return `${language === 'es' ? kilometers.replace('.', ',') : kilometers}${NO_BREAK_SPACE}km`;
+  return `${localizeDecimal(kilometers, language)}${NO_BREAK_SPACE}km`;
 }
 
 /** Returns the shifts that start on `day`, earliest first, as `20:00 – 03:00`. */

@@ -1,16 +1,10 @@
-import { getSpendableFunds, type VoucherPurchaseRequest } from '@cocuyo/core';
-import { router, useLocalSearchParams } from 'expo-router';
+import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
-import { useIdempotentMutation, useTranslation } from '../../hooks';
-import { ALWAYS_REFETCH } from '../../store/api';
-import {
-  useCreateVoucherPurchaseMutation,
-  useGetPendingPurchasesQuery,
-} from '../../store/purchasesApi';
+import { useTranslation } from '../../hooks';
+import { useCreateVoucherPurchaseMutation } from '../../store/purchasesApi';
 import { useGetVenueQuery } from '../../store/venuesApi';
-import { useGetWalletQuery } from '../../store/walletApi';
+import { usePurchase } from '../checkout/usePurchase';
 import { UnconfirmedPaymentScreen } from '../orders/UnconfirmedPaymentScreen';
-import { useOpenPaymentPage } from '../orders/useOpenPaymentPage';
 import { DetailHeader, QueryFallback, RowSkeleton, ScrollScreen } from '../ui';
 import { BuyVoucherForm } from './BuyVoucherForm';
 
@@ -20,18 +14,12 @@ export function BuyVoucherScreen(): ReactNode {
   const { t } = useTranslation();
   const { venueId, amountCop } = useLocalSearchParams<{ venueId: string; amountCop?: string }>();
   const venueQuery = useGetVenueQuery(venueId);
-  const walletQuery = useGetWalletQuery(undefined, ALWAYS_REFETCH);
-  const { data: pendingPurchases } = useGetPendingPurchasesQuery(undefined, ALWAYS_REFETCH);
   const [createVoucherPurchase] = useCreateVoucherPurchaseMutation();
-  const mutation = useIdempotentMutation(`voucherPurchase.${venueId}`, createVoucherPurchase);
-  const openPaymentPage = useOpenPaymentPage();
-
-  async function submitPurchase(request: VoucherPurchaseRequest): Promise<void> {
-    const purchase = await mutation.submit(request);
-    if (!purchase) return;
-    router.replace(`/purchases/${purchase.id}`);
-    openPaymentPage(purchase);
-  }
+  const { walletQuery, funds, mutation, submitPurchase } = usePurchase(
+    'voucher',
+    `voucherPurchase.${venueId}`,
+    createVoucherPurchase,
+  );
 
   const { unconfirmedBody } = mutation;
   if (unconfirmedBody) {
@@ -43,7 +31,7 @@ export function BuyVoucherScreen(): ReactNode {
       />
     );
   }
-  if (!venueQuery.currentData || !walletQuery.data) {
+  if (!venueQuery.currentData || !funds) {
     return (
       <ScrollScreen header={<DetailHeader title={t('vouchers.buy')} />}>
         <QueryFallback queries={[venueQuery, walletQuery]} skeleton={<RowSkeleton count={6} />} />
@@ -51,11 +39,10 @@ export function BuyVoucherScreen(): ReactNode {
     );
   }
 
-  const replacedPurchase = pendingPurchases?.find(({ item }) => item.kind === 'voucher');
   return (
     <BuyVoucherForm
       venue={venueQuery.currentData}
-      funds={getSpendableFunds(walletQuery.data, replacedPurchase)}
+      funds={funds}
       initialAmountCop={Number(amountCop) || DEFAULT_AMOUNT_COP}
       mutation={mutation}
       onSubmit={submitPurchase}

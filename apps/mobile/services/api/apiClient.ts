@@ -13,7 +13,7 @@ export interface ApiRequest {
   timeoutMs?: number;
 }
 
-export interface ApiResponse {
+interface ApiResponse {
   data?: unknown;
   error?: RequestError;
   /** Present whenever our API answered. */

@@ -1,8 +1,10 @@
 import type { ErrorCode, ErrorResponse } from '@cocuyo/core';
 
+/** Our API answered with an error. */
+type ApiRequestError = { kind: 'api'; status: number } & ErrorResponse;
+
 export type RequestError =
-  /** Our API answered with an error. */
-  | ({ kind: 'api'; status: number } & ErrorResponse)
+  | ApiRequestError
   /** Nothing answered, or something other than our API did, such as a captive portal. */
   | { kind: 'unreachable' }
   | { kind: 'timeout' }
@@ -13,13 +15,17 @@ export function isRequestError(error: unknown): error is RequestError {
   return typeof error === 'object' && error !== null && 'kind' in error;
 }
 
+export function isApiError(error: unknown): error is ApiRequestError {
+  return isRequestError(error) && error.kind === 'api';
+}
+
 export function hasErrorCode(error: unknown, code: ErrorCode): boolean {
-  return isRequestError(error) && error.kind === 'api' && error.code === code;
+  return isApiError(error) && error.code === code;
 }
 
 /** Whether the API refused the request. After any other failure, it may have been committed. */
 export function isClientError(error: unknown): boolean {
-  return isRequestError(error) && error.kind === 'api' && error.status < 500;
+  return isApiError(error) && error.status < 500;
 }
 
 export function isConnectivityError(error: RequestError): boolean {

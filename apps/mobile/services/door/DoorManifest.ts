@@ -9,7 +9,7 @@ import { createJsonStorage, type JsonStorage } from '../storage/jsonStorage';
 import { loadStoredMap, type StoredMap } from '../storage/storedMap';
 
 type LocalChange = Pick<ManifestTicket, 'status' | 'usedAt'>;
-export type LocalChanges = [ticketId: string, change: LocalChange][];
+type LocalChanges = [ticketId: string, change: LocalChange][];
 export type LocalTicket = ManifestTicket & { venueId: string; event: ManifestEvent };
 
 export interface ManifestSummary {
