@@ -129,6 +129,7 @@ describe('a message', () => {
   it('that a background task handled leaves Home complete when the app opens offline', async () => {
     const runBackgroundTask = installPollingPushService();
     const { changeEvent } = await launchWithTicket();
+    await screen.findByText('0 COP');
     phone.launchInBackground();
     await changeEvent('reschedule', NEXT_FRIDAY);
     await runBackgroundTask();
