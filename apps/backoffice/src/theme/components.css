@@ -98,7 +98,7 @@ body,
 }
 
 .mantine-SegmentedControl-label {
-  padding: 0.45rem min(1rem, 1.5vw);
+  padding: 0.45rem 1rem;
   color: var(--mantine-color-text);
 }
 

@@ -109,6 +109,6 @@ export const theme = createTheme({
       defaultProps: { inputWrapperOrder: ['label', 'input', 'error', 'description'] },
     },
     SegmentedControl: { defaultProps: { radius: 'xl', withItemsBorders: false } },
-    Table: { defaultProps: { verticalSpacing: 'sm', horizontalSpacing: 'md', tabularNums: true } },
+    Table: { defaultProps: { verticalSpacing: 'sm', horizontalSpacing: 'sm', tabularNums: true } },
   },
 });

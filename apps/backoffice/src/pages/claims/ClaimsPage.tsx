@@ -20,6 +20,7 @@ export function ClaimsPage(): ReactNode {
     >
       <SegmentedControl
         w={{ xs: 'fit-content' }}
+        styles={{ label: { paddingInline: 'min(1rem, 1.5vw)' } }}
         value={status}
         onChange={setStatus}
         data={CLAIM_STATUSES.map((value) => ({ value, label: t(`claims.${value}.label`) }))}

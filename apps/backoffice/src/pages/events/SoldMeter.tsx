@@ -6,7 +6,7 @@ export function SoldMeter({ sold, capacity }: { sold: number; capacity: number }
   const { t, formatInteger } = useTranslator();
 
   return (
-    <Stack gap={4} w={130}>
+    <Stack gap={4} miw={80} maw={130}>
       {t('common.fraction', { part: formatInteger(sold), total: formatInteger(capacity) })}
       <Progress
         size="sm"
