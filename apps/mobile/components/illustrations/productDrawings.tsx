@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { Circle, Ellipse, G, Path, Rect } from 'react-native-svg';
 import { ILLUSTRATION_COLORS } from '../../constants/theme';
-import { Coin, Sparkle, Ticket, TICKET_PATH } from './shapes';
+import { Coin, Ticket, TICKET_PATH } from './shapes';
 
 const { amber, berry, orange, paper, rust } = ILLUSTRATION_COLORS;
 
