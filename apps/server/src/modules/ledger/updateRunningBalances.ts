@@ -56,10 +56,12 @@ const addToVoucher = prepareStatement(
 
 /** Returns, in lock order, the ids of the accounts of `kinds` that `transfers` touch. */
 function listAccountIds(transfers: Transfer[], kinds: AccountKind[]): string[] {
-  const ids = transfers
-    .flatMap(({ source, destination }) => [source, destination])
-    .flatMap(({ kind, id }) => (id !== null && kinds.includes(kind) ? [id] : []));
-  return [...new Set(ids)].sort();
+  const ids = new Set<string>();
+  for (const { source, destination } of transfers) {
+    if (source.id && kinds.includes(source.kind)) ids.add(source.id);
+    if (destination.id && kinds.includes(destination.kind)) ids.add(destination.id);
+  }
+  return [...ids].sort();
 }
 
 function calculateNetChange(transfers: Transfer[], kind: AccountKind, id: string): number {

@@ -34,13 +34,25 @@ export function matchUpcomingTickets(now: Date): SQL | undefined {
 export function toTicket(row: TicketRow, details: PassDetails, now: Date): Ticket {
   const { ticketType, event, venue } = details;
   const status = getEffectiveTicketStatus({ status: row.status, event }, now);
+  const { returnable, returnDeadlineHours } = getReturnTerms(row, event);
   return {
-    ...row,
-    ...getReturnTerms(row, event),
+    id: row.id,
+    ticketTypeId: row.ticketTypeId,
+    eventId: row.eventId,
+    venueId: row.venueId,
+    ownerId: row.ownerId,
+    purchaseId: row.purchaseId,
+    priceCop: row.priceCop,
+    creditCop: row.creditCop,
+    returnable,
+    returnDeadlineHours,
     status,
     qrSecret: status === 'active' ? row.qrSecret : undefined,
     usedAt: row.usedAt?.toISOString() ?? null,
-    creditRemainingCop: getUsableCreditCop({ ...row, event }, now),
+    creditRemainingCop: getUsableCreditCop(
+      { creditRemainingCop: row.creditRemainingCop, event },
+      now,
+    ),
     ticketTypeName: ticketType.name,
     event: {
       title: event.title,

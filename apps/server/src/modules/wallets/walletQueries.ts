@@ -6,11 +6,15 @@ import { requireRow } from '../../database/requireRow';
 import type { Transaction } from '../../database/runTransaction';
 import { type WalletRow, wallets } from './tables';
 
-function toWallet({ userId, confirmedCoins, updatedAt, ...amounts }: WalletRow): Wallet {
+function toWallet(row: WalletRow): Wallet {
   return {
-    ...amounts,
-    coins: confirmedCoins + amounts.pendingCoins,
-    updatedAt: updatedAt.toISOString(),
+    balanceCop: row.balanceCop,
+    coins: row.confirmedCoins + row.pendingCoins,
+    pendingCoins: row.pendingCoins,
+    heldBalanceCop: row.heldBalanceCop,
+    heldCoins: row.heldCoins,
+    pendingTopUpCop: row.pendingTopUpCop,
+    updatedAt: row.updatedAt.toISOString(),
   };
 }
 
