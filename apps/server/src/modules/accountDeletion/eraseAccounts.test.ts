@@ -38,14 +38,12 @@ describe('a deletion request', () => {
       await insertTicketType(testContext, { priceCop: 40_000 }),
       2,
     );
-    await testContext.database
-      .insert(vouchers)
-      .values({
-        ownerId: guest.id,
-        venueId: ticket.venueId,
-        purchasedCop: 50_000,
-        rewardCop: 10_000,
-      });
+    await testContext.database.insert(vouchers).values({
+      ownerId: guest.id,
+      venueId: ticket.venueId,
+      purchasedCop: 50_000,
+      rewardCop: 10_000,
+    });
 
     expect((await guest.get('/me/holdings')).body).toEqual({
       balanceCop: 20_000,
