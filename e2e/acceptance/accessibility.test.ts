@@ -4,7 +4,7 @@ import { fillField, pressButton, setUpAcceptanceTest } from './harness';
 
 const { phone, fixtures } = setUpAcceptanceTest();
 
-const CONTROL_ROLES = /^(button|tab|checkbox|radio|link)$/;
+const CONTROL_ROLES = /^(button|tab|checkbox|radio|switch|link)$/;
 
 beforeEach(() => jest.mocked(AccessibilityInfo.announceForAccessibility).mockClear());
 
@@ -73,6 +73,20 @@ describe('every pressable has a role and a name', () => {
 
     expectLabelledPressables();
   });
+});
+
+it('exposes a switch row as one switch, named by its title', async () => {
+  const { guest, ticket } = await fixtures.createTicketHolder(await fixtures.insertTicketType());
+
+  await phone.launchAppAs(
+    guest,
+    `/checkout?eventId=${ticket.eventId}&ticketTypeId=${ticket.ticketTypeId}`,
+  );
+
+  const switches = await screen.findAllByRole('switch');
+  expect(switches).toHaveLength(2);
+  expect(switches[0]).toHaveAccessibleName(/Use balance/);
+  expect(switches[1]).toHaveAccessibleName(/Use coins/);
 });
 
 describe('a screen reader announces', () => {

@@ -31,10 +31,9 @@ export async function signInWithPassword(email, password = 'correct horse') {
   await pressButton('Sign in');
 }
 
-/** The native switch has its state in `value` on iOS and in `on` on Android. */
-export async function toggleSwitch(label) {
-  const control = await screen.findByLabelText(label);
-  fireEvent(control, 'valueChange', !(control.props.value ?? control.props.on));
+/** The accessible name of a switch row is its title, then its subtitle. */
+export function toggleSwitch(title) {
+  return pressControl('switch', new RegExp(title));
 }
 
 /** Rasterizes the first QR code on screen over a black background, and decodes it with jsQR. */

@@ -32,7 +32,7 @@ export async function captureScreens({ phone, api, t }: ScenarioContext): Promis
   await phone.captureScreen('pay-scanner');
 
   await phone.scanCode(formatBillCode(bill.id));
-  await phone.page.getByLabel(t('checkout.useCoins')).first().click();
+  await phone.page.getByRole('switch', { name: t('checkout.useCoins') }).click();
   await phone.captureScreen('pay-bill');
   await phone.pressButton(t('payments.title'));
   await phone.waitForText(t('payments.done'));

@@ -68,22 +68,25 @@ interface SwitchRowProps extends Pick<ListRowProps, 'title' | 'subtitle' | 'icon
   isDisabled?: boolean;
 }
 
+/** The whole row is the control. The native switch only displays `isOn`. */
 export function SwitchRow({ isOn, onChange, isDisabled, ...rowProps }: SwitchRowProps): ReactNode {
   const { colors } = useTheme();
   return (
-    <ListRow
-      {...rowProps}
-      trailing={
-        <Switch
-          accessibilityLabel={rowProps.title}
-          value={isOn}
-          onValueChange={onChange}
-          disabled={isDisabled}
-          color={colors.accentFill}
-          style={isDisabled && rowStyles.disabledSwitch}
-        />
-      }
-    />
+    <Touchable
+      role="switch"
+      aria-checked={isOn}
+      disabled={isDisabled}
+      onPress={() => onChange(!isOn)}
+    >
+      <ListRow
+        {...rowProps}
+        trailing={
+          <View aria-hidden style={rowStyles.switchIndicator}>
+            <Switch value={isOn} color={colors.accentFill} />
+          </View>
+        }
+      />
+    </Touchable>
   );
 }
 
@@ -96,6 +99,6 @@ export const rowStyles = StyleSheet.create({
     paddingHorizontal: SPACING.panelHorizontal,
     paddingVertical: 10,
   },
-  disabledSwitch: { opacity: 0.45 },
+  switchIndicator: { pointerEvents: 'none' },
   text: { flexShrink: 1 },
 });
