@@ -20,11 +20,11 @@ export type MutationTrigger<Body, Result> = (request: IdempotentRequest<Body>) =
 
 export interface IdempotentMutation<Body, Result> {
   /** Resolves to `undefined` on failure, and when another call is in flight (a double tap). */
-  submit: (body: Body) => Promise<Result | undefined>;
-  /** The body of a request whose outcome is unknown. Pass it to `submit` to retry with its key. */
+  submitRequest: (body: Body) => Promise<Result | undefined>;
+  /** The body of a request whose outcome is unknown. Pass it to `submitRequest` to retry with its key. */
   unconfirmedBody: Body | undefined;
   /** Forgets the error and the unconfirmed request. */
-  reset: () => void;
+  resetState: () => void;
   isSubmitting: boolean;
   error: unknown;
 }
@@ -59,7 +59,7 @@ export function useIdempotentMutation<Body, Result>(
     setUnconfirmedAttempt(undefined);
   }
 
-  async function submit(body: Body): Promise<Result | undefined> {
+  async function submitRequest(body: Body): Promise<Result | undefined> {
     if (isInFlightRef.current) return undefined;
     isInFlightRef.current = true;
     setIsSubmitting(true);
@@ -91,11 +91,11 @@ export function useIdempotentMutation<Body, Result>(
     }
   }
 
-  function reset(): void {
+  function resetState(): void {
     clearAttempt();
     setError(undefined);
   }
 
   const unconfirmedBody = unconfirmedAttempt?.request.body;
-  return { submit, unconfirmedBody, reset, isSubmitting, error };
+  return { submitRequest, unconfirmedBody, resetState, isSubmitting, error };
 }

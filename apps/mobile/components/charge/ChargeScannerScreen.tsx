@@ -19,11 +19,11 @@ export function ChargeScannerScreen(): ReactNode {
   const [redemption, setRedemption] = useState<VenuePayment>();
 
   async function submitRedemption(request: VoucherRedemptionRequest): Promise<void> {
-    setRedemption(await mutation.submit(request));
+    setRedemption(await mutation.submitRequest(request));
   }
 
   function returnToScanner(): void {
-    mutation.reset();
+    mutation.resetState();
     dismissScan();
   }
 

@@ -19,7 +19,7 @@ export function VerificationOverlay({ paymentId, onDismiss }: VerificationOverla
   const { t } = useTranslation();
   const [verifyPayment, { data: verification }] = useVerifyPaymentMutation();
   const requestRef = useRef<ReturnType<typeof verifyPayment>>(null);
-  const { submit, error } = useIdempotentMutation(
+  const { submitRequest, error } = useIdempotentMutation(
     `paymentVerification.${paymentId}`,
     (request: IdempotentRequest<{ paymentId: string }>) => {
       requestRef.current = verifyPayment(request);
@@ -27,7 +27,7 @@ export function VerificationOverlay({ paymentId, onDismiss }: VerificationOverla
     },
   );
 
-  const startVerification = useEffectEvent(() => void submit({ paymentId }));
+  const startVerification = useEffectEvent(() => void submitRequest({ paymentId }));
   useEffect(() => {
     startVerification();
     // An aborted request keeps its key, which covers staff who leave before the response arrives.

@@ -27,7 +27,7 @@ export function usePurchase<Request>(
   const openPaymentPage = useOpenPaymentPage();
 
   async function submitPurchase(request: Request): Promise<void> {
-    const purchase = await mutation.submit(request);
+    const purchase = await mutation.submitRequest(request);
     if (!purchase) return;
     router.replace(`/purchases/${purchase.id}`);
     openPaymentPage(purchase);

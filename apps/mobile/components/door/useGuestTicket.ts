@@ -34,9 +34,9 @@ export function useGuestTicket(initialTicket: GuestTicket): GuestTicketActions {
   const reversal = useIdempotentMutation(`admissionReversal.${ticketId}`, triggerReversal);
 
   async function admitGuest(): Promise<void> {
-    reversal.reset();
+    reversal.resetState();
     setResult(undefined);
-    const response = await admission.submit({ ticketId });
+    const response = await admission.submitRequest({ ticketId });
     if (!response?.ticket) return;
 
     const { usedAt } = response.ticket;
@@ -53,9 +53,9 @@ export function useGuestTicket(initialTicket: GuestTicket): GuestTicketActions {
   }
 
   async function reverseAdmission(): Promise<void> {
-    admission.reset();
+    admission.resetState();
     setResult(undefined);
-    const restoredTicket = await reversal.submit({ ticketId });
+    const restoredTicket = await reversal.submitRequest({ ticketId });
     if (!restoredTicket) return;
 
     setTicket(restoredTicket);

@@ -41,10 +41,10 @@ export function ExploreList({ header, filters }: ExploreListProps): ReactNode {
   const items = events ? insertNightHeadings(events, now) : flattenPages(venuesQuery.currentData);
 
   // A skipped query throws if it is refetched.
-  async function refetch(): Promise<void> {
+  async function refetchItems(): Promise<void> {
     if (!isLocating) await query.refetch();
   }
-  usePolling(refetch, REFRESH_INTERVAL_MS);
+  usePolling(refetchItems, REFRESH_INTERVAL_MS);
 
   function renderItem(item: ExploreItem): ReactElement {
     if ('businessDate' in item) return <NightHeading night={item} now={now} />;
@@ -56,7 +56,7 @@ export function ExploreList({ header, filters }: ExploreListProps): ReactNode {
     <ListScreen<ExploreItem>
       header={header}
       listHeader={<FilterChips filters={filters} />}
-      query={{ ...query, refetch }}
+      query={{ ...query, refetch: refetchItems }}
       items={items}
       renderItem={renderItem}
       skeleton={selection.thisWeek ? <VenueRowSkeleton /> : <VenueCardSkeleton />}
@@ -73,7 +73,7 @@ export function ExploreList({ header, filters }: ExploreListProps): ReactNode {
             illustration="nightlife"
             title={t('explore.emptyTitle')}
             message={t('explore.emptyMessage')}
-            action={{ label: t('common.retry'), variant: 'secondary', onPress: refetch }}
+            action={{ label: t('common.retry'), variant: 'secondary', onPress: refetchItems }}
           />
         )
       }

@@ -32,7 +32,7 @@ export function GiftConfirmation({
   const contactType = isEmailContact(request.toContact) ? 'email' : 'phone';
 
   async function handleSend(): Promise<void> {
-    const gift = await mutation.submit(request);
+    const gift = await mutation.submitRequest(request);
     if (!gift) return;
     if (gift.status === 'sent' || gift.status === 'claimed') onSent(gift);
     // The stored key belonged to an earlier gift that has since come back, so a new key is needed.

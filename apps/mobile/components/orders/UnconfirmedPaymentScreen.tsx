@@ -7,7 +7,7 @@ const LOCALE_SECTIONS = { guest: 'orders', staff: 'charge' } as const;
 interface UnconfirmedPaymentScreenProps {
   audience?: keyof typeof LOCALE_SECTIONS;
   amountCop: number;
-  mutation: Pick<IdempotentMutation<unknown, unknown>, 'error' | 'isSubmitting' | 'reset'>;
+  mutation: Pick<IdempotentMutation<unknown, unknown>, 'error' | 'isSubmitting' | 'resetState'>;
   /** Submits the mutation's `unconfirmedBody`. */
   onRetry: () => void;
 }
@@ -58,7 +58,7 @@ export function UnconfirmedPaymentScreen({
         message={t('orders.startOverMessage')}
         confirmLabel={t('orders.startOverConfirm')}
         variant="destructive"
-        onConfirm={mutation.reset}
+        onConfirm={mutation.resetState}
       />
     </ScrollScreen>
   );

@@ -40,7 +40,9 @@ function OpenBill({ bill: { id, totalCop }, funds, mutation }: OpenBillProps): R
             label={t('checkout.pay', { amount: formatCop(totalCop) })}
             offlineMessage={t('payments.offline')}
             mutation={mutation}
-            onPress={() => mutation.submit({ billId: id, ...selection.getAgreedTenders(totalCop) })}
+            onPress={() =>
+              mutation.submitRequest({ billId: id, ...selection.getAgreedTenders(totalCop) })
+            }
           />
         </BalanceGuard>
       }

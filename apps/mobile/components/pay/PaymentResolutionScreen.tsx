@@ -10,7 +10,7 @@ export function PaymentResolutionScreen({ mutation }: { mutation: PaymentMutatio
   const { unconfirmedBody, error, isSubmitting } = mutation;
 
   function resolvePayment(): void {
-    if (unconfirmedBody) void mutation.submit(unconfirmedBody);
+    if (unconfirmedBody) void mutation.submitRequest(unconfirmedBody);
   }
 
   const handleOnline = useEffectEvent(resolvePayment);

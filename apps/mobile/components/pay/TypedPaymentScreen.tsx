@@ -67,7 +67,7 @@ function TypedPaymentForm({
 
   function submitPayment(values: AmountValues): Promise<unknown> {
     const totalCop = getAmountCop(values);
-    return mutation.submit({
+    return mutation.submitRequest({
       venueId: funds.venueId,
       totalCop,
       ...selection.getAgreedTenders(totalCop),

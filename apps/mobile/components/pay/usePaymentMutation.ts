@@ -28,11 +28,11 @@ export function usePaymentMutation(targetId: string): PaymentMutation {
     mutation.unconfirmedBody ? resolvePayment(request.idempotencyKey) : createPayment(request),
   );
 
-  async function submit(request: VenuePaymentRequest): Promise<VenuePayment | undefined> {
+  async function submitPayment(request: VenuePaymentRequest): Promise<VenuePayment | undefined> {
     const isForTarget = (request.billId ?? request.venueId) === targetId;
     if (isForTarget) setLastRequest(request);
 
-    const payment = await mutation.submit(request);
+    const payment = await mutation.submitRequest(request);
     if (!payment) return undefined;
 
     // A typed amount that staff already verified belongs to the guest's previous order.
@@ -47,5 +47,5 @@ export function usePaymentMutation(targetId: string): PaymentMutation {
   }
 
   const failedRequest = mutation.error === undefined ? undefined : lastRequest;
-  return { ...mutation, submit, failedRequest, earlierPayment };
+  return { ...mutation, submitRequest: submitPayment, failedRequest, earlierPayment };
 }

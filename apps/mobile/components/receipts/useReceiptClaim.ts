@@ -33,7 +33,7 @@ export function useReceiptClaim(): ReceiptClaimState {
   const [request, setRequest] = useState<ClaimReceiptRequest>();
   const [receipt, setReceipt] = useState<ReceiptDetail>();
   const [missingFields, setMissingFields] = useState<DetailField[]>([]);
-  // `mutation.reset` would also discard the idempotency key that a rescan must reuse.
+  // `mutation.resetState` would also discard the idempotency key that a rescan must reuse.
   const [dismissedError, setDismissedError] = useState<unknown>();
 
   // The fields outlive the error that listed them, which the next submission clears.
@@ -48,7 +48,7 @@ export function useReceiptClaim(): ReceiptClaimState {
     isSubmitting: mutation.isSubmitting,
     async submitClaim(nextRequest) {
       setRequest(nextRequest);
-      const response = await mutation.submit(nextRequest);
+      const response = await mutation.submitRequest(nextRequest);
       if (response) setReceipt(response.receipt);
       return response?.receipt;
     },

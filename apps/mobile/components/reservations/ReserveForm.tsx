@@ -63,7 +63,7 @@ export function ReserveForm({ venue }: { venue: Venue }): ReactNode {
   });
 
   async function submitReservation(values: ReservationValues): Promise<SubmitOutcome> {
-    const reservation = await mutation.submit({
+    const reservation = await mutation.submitRequest({
       venueId: venue.id,
       dateTime: parseBogotaDateTime(values.date, values.time).toISOString(),
       partySize: values.partySize,

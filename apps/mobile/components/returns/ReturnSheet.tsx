@@ -26,7 +26,7 @@ export function ReturnSheet({ ticketId, onClose }: ReturnSheetProps): ReactNode 
   const deadline = preview?.deadline ? formatBogotaDateTime(preview.deadline, language) : '';
 
   async function handleReturn({ refund, purchaser }: ReturnPreview): Promise<void> {
-    if (!(await mutation.submit({ ticketId }))) return;
+    if (!(await mutation.submitRequest({ ticketId }))) return;
     const isRefundedToUser = purchaser === null && refund.balanceCop > 0;
     const amount = formatCop(refund.balanceCop);
     haptics.playResult('success');

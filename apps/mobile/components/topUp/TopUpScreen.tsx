@@ -48,7 +48,7 @@ export function TopUpScreen(): ReactNode {
   const header = <DetailHeader title={t('topUp.title')} />;
 
   async function submitTopUp(request: TopUpRequest): Promise<void> {
-    const topUp = await mutation.submit(request);
+    const topUp = await mutation.submitRequest(request);
     if (!topUp) return;
     router.replace(`/top-ups/${topUp.id}`);
     openPaymentPage(topUp);
