@@ -54,4 +54,8 @@ END;
 $$;--> statement-breakpoint
 CREATE TRIGGER search_entries_collect_words
   AFTER INSERT ON search_entries REFERENCING NEW TABLE AS new_entries
-  FOR EACH STATEMENT EXECUTE FUNCTION collect_search_words();
+  FOR EACH STATEMENT EXECUTE FUNCTION collect_search_words();--> statement-breakpoint
+-- Checked at COMMIT, when the purchase already holds the ticket type's row lock. Checked at INSERT,
+-- every waiting buyer would add a shared lock to that contended row.
+ALTER TABLE tickets ALTER CONSTRAINT tickets_ticket_type_id_ticket_types_id_fk
+  DEFERRABLE INITIALLY DEFERRED;
